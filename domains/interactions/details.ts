@@ -1,0 +1,37 @@
+import { array, boolean, object, string, type InferType } from "yup";
+import { dateSchema, nullableTextSchema } from "../shared/fields";
+
+/** An external person on an email or a meeting. */
+export const participantSchema = object({
+  email: string().required(),
+  name: nullableTextSchema,
+  /** The CRM record that has this address and that the member may read. */
+  recordId: nullableTextSchema,
+});
+export type Participant = InferType<typeof participantSchema>;
+
+export const emailDetailsSchema = object({
+  threadId: string().required(),
+  /** The sender's new text, without quoted history. Null while the email is unmatched. */
+  text: nullableTextSchema,
+});
+export type EmailDetails = InferType<typeof emailDetailsSchema>;
+
+export const meetingDetailsSchema = object({
+  /**
+   * `cancelled` (also declined): the CRM Event goes, unless a member attends or wrote a summary.
+   * `withdrawn` (made private): the CRM Event loses all that this member contributed.
+   * The CRM sync then deletes the interaction, except a cancelled one with a summary.
+   */
+  status: string()
+    .oneOf(["confirmed", "cancelled", "withdrawn"] as const)
+    .required(),
+  /** The inclusive dates of an all-day meeting. */
+  allDay: object({ firstDate: dateSchema, lastDate: dateSchema }).nullable().defined(),
+  location: nullableTextSchema,
+  joinUrl: nullableTextSchema,
+  isOrganizer: boolean().required(),
+});
+export type MeetingDetails = InferType<typeof meetingDetailsSchema>;
+
+export const participantListSchema = array(participantSchema).required();

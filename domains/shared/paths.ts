@@ -1,0 +1,30 @@
+/** Collections under `workspaces/{workspaceId}`. */
+export type WorkspaceCollection =
+  | "alerts"
+  | "connections"
+  | "crmAccounts"
+  | "crmRecords"
+  | "feedback"
+  | "interactions"
+  | "leases"
+  | "opportunities"
+  | "settings"
+  | "suggestions";
+
+/** Collections under `members/{memberId}`. */
+export type MemberCollection = "alertViews" | "devices" | "exclusions";
+
+export const getWorkspacePath = (workspaceId: string): string => `workspaces/${workspaceId}`;
+
+export const getMemberPath = (memberId: string): string => `members/${memberId}`;
+
+export const getWorkspaceCollectionPath = (
+  workspaceId: string,
+  collection: WorkspaceCollection,
+): string => `${getWorkspacePath(workspaceId)}/${collection}`;
+
+export const getMemberCollectionPath = (memberId: string, collection: MemberCollection): string =>
+  `${getMemberPath(memberId)}/${collection}`;
+
+export const getCaptureRulePath = (workspaceId: string): string =>
+  `${getWorkspaceCollectionPath(workspaceId, "settings")}/captureRule`;

@@ -1,0 +1,77 @@
+import js from "@eslint/js";
+import prettierConfig from "eslint-config-prettier";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+const TEST_FILES = ["**/tests/**"];
+
+const matchWorkspaces = (...names) => ({
+  regex: `^(@ringnote/(${names.join("|")})|(\\.\\./)+(${names.join("|")})/)`,
+  message: "This import crosses a workspace boundary. See docs/architecture.md.",
+});
+
+const restrictImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
+
+export default defineConfig(
+  globalIgnores(["**/build/", "**/.expo/", "**/android/", "**/ios/", "test-results/"]),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  prettierConfig,
+  {
+    rules: {
+      eqeqeq: "error",
+      "no-console": "error",
+      "@typescript-eslint/consistent-type-definitions": ["error", "type"],
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ["domains/**/*.ts"],
+    ignores: TEST_FILES,
+    rules: {
+      ...restrictImports(matchWorkspaces("app", "functions", "dev"), {
+        regex: "^(react|expo|firebase|node:)",
+        message: "domains/ is pure TypeScript: no React, Firebase or I/O.",
+      }),
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Pass the current time as a parameter." },
+      ],
+    },
+  },
+  {
+    files: ["functions/**/*.ts"],
+    ignores: TEST_FILES,
+    rules: restrictImports(matchWorkspaces("app", "dev")),
+  },
+  {
+    files: ["app/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: restrictImports(matchWorkspaces("functions", "dev"), {
+      regex: "^(@ringnote/domains|date-fns|@expo/vector-icons|@expo-google-fonts/inter)$",
+      message: "Import a subpath: Metro bundles everything that an index module exports.",
+    }),
+  },
+  { files: ["app/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: [...TEST_FILES, "**/*.js"],
+    rules: {
+      "@typescript-eslint/explicit-module-boundary-types": "off",
+      "@typescript-eslint/no-non-null-assertion": "off",
+    },
+  },
+  {
+    files: ["{app,dev/phone,dev/preview}/**/*.js"],
+    languageOptions: { sourceType: "commonjs" },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["dev/**", "benchmarks/**", "functions/scripts/**", "app/adapters/logger.ts"],
+    rules: { "no-console": "off" },
+  },
+);

@@ -1,0 +1,41 @@
+import type { Member } from "@ringnote/domains/accounts/member";
+import type { WorkspaceCollection } from "@ringnote/domains/shared/paths";
+import type { Request } from "firebase-functions/https";
+import type { Response } from "express";
+import type { ServerContext } from "./context";
+import type { OperationHandler } from "./operations";
+
+/** Delivered at least once and in any order. `before` is null on create, `after` on delete. */
+export type DocumentChange<Document> = {
+  workspaceId: string;
+  documentId: string;
+  before: Document | null;
+  after: Document | null;
+};
+
+export type DocumentTrigger<Document> = {
+  /** Triggers with one `functionName` deploy as one function and must share `collection`. */
+  functionName: string;
+  collection: WorkspaceCollection;
+  handle(context: ServerContext, change: DocumentChange<Document>): Promise<void>;
+};
+
+/** Runs every minute, and runs can overlap. A slower job stores its own due time. */
+export type ScheduledJob = { name: string; run: (context: ServerContext) => Promise<void> };
+
+export type HttpEndpoint = {
+  functionName: string;
+  minInstances?: number;
+  handle: (context: ServerContext, request: Request, response: Response) => Promise<void>;
+};
+
+/** What one directory of `features/` contributes to the deployment. */
+export type Feature = {
+  operations?: OperationHandler[];
+  triggers?: DocumentTrigger<unknown>[];
+  jobs?: ScheduledJob[];
+  endpoints?: HttpEndpoint[];
+};
+
+/** Deletes one feature's data about `member`. A repeated call resumes an interrupted one. */
+export type MemberDataDeleter = (context: ServerContext, member: Member) => Promise<void>;

@@ -1,0 +1,114 @@
+import { OperationError } from "@ringnote/domains/shared/operation";
+import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import { onDocumentWritten } from "firebase-functions/firestore";
+import { HttpsError, onCall, onRequest, type CallableRequest } from "firebase-functions/https";
+import { onSchedule } from "firebase-functions/scheduler";
+import type { ServerContext } from "./core/context";
+import { describeError } from "./core/describeError";
+import type { DocumentTrigger } from "./core/feature";
+import type { OperationHandler } from "./core/operations";
+import { runJobs } from "./core/runJobs";
+import { FEATURES } from "./features/features";
+
+type ContextGetter = () => ServerContext;
+type OperationRequest = { operation?: unknown; input?: unknown } | null;
+
+const EVENT_TIMEOUT_SECONDS = 540;
+const CALLABLE_TIMEOUT_SECONDS = 300;
+
+const groupByFunctionName = <Item extends { functionName: string }>(
+  items: Item[],
+): [string, [Item, ...Item[]]][] => {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    groups.set(item.functionName, [item, ...(groups.get(item.functionName) ?? [])]);
+  }
+  return [...groups];
+};
+
+const executeOperation = async (
+  context: ServerContext,
+  handlers: OperationHandler[],
+  { auth, data }: CallableRequest<OperationRequest>,
+): Promise<unknown> => {
+  const handler = handlers.find(({ name }) => name === data?.operation);
+  if (!handler) throw new HttpsError("not-found", "Unknown value of parameter `operation`");
+  const user = auth
+    ? {
+        id: auth.uid,
+        email: auth.token.email ?? null,
+        isEmailVerified: !!auth.token.email_verified,
+      }
+    : null;
+  try {
+    return await handler.execute(context, user, data?.input);
+  } catch (error) {
+    if (error instanceof OperationError) {
+      const { message, reason, values } = error;
+      throw new HttpsError("failed-precondition", message, { reason, values });
+    }
+    context.logger.error("Operation failed", { operation: handler.name, ...describeError(error) });
+    throw new HttpsError("internal", `Operation "${handler.name}" failed`, {
+      reason: "unexpected",
+      values: {},
+    });
+  }
+};
+
+const createTriggerFunction = (
+  getContext: ContextGetter,
+  triggers: [DocumentTrigger<unknown>, ...DocumentTrigger<unknown>[]],
+): unknown => {
+  const { functionName, collection } = triggers[0];
+  const document = `${getWorkspaceCollectionPath("{workspaceId}", collection)}/{documentId}`;
+  return onDocumentWritten(
+    { document, retry: true, timeoutSeconds: EVENT_TIMEOUT_SECONDS },
+    async ({ data, params }) => {
+      const context = getContext();
+      const change = {
+        ...(params as { workspaceId: string; documentId: string }),
+        before: data?.before.data() ?? null,
+        after: data?.after.data() ?? null,
+      };
+      const results = await Promise.allSettled(
+        triggers.map((trigger) => trigger.handle(context, change)),
+      );
+      const failure = results.find((result) => result.status === "rejected");
+      if (!failure) return;
+      context.logger.error("Trigger failed", { functionName, ...describeError(failure.reason) });
+      throw new Error(`Trigger "${functionName}" failed; the event is delivered again`);
+    },
+  );
+};
+
+/** Returns the Cloud Functions of all features by name. `getContext` is called at request time. */
+export const createFunctions = (getContext: ContextGetter): Record<string, unknown> => {
+  const functions: Record<string, unknown> = {};
+
+  const operations = FEATURES.flatMap((feature) => feature.operations ?? []);
+  for (const [functionName, handlers] of groupByFunctionName(operations)) {
+    functions[functionName] = onCall({ timeoutSeconds: CALLABLE_TIMEOUT_SECONDS }, (request) =>
+      executeOperation(getContext(), handlers, request),
+    );
+  }
+
+  const triggers = FEATURES.flatMap((feature) => feature.triggers ?? []);
+  for (const [functionName, group] of groupByFunctionName(triggers)) {
+    functions[functionName] = createTriggerFunction(getContext, group);
+  }
+
+  const endpoints = FEATURES.flatMap((feature) => feature.endpoints ?? []);
+  for (const { functionName, minInstances = 0, handle } of endpoints) {
+    functions[functionName] = onRequest({ minInstances }, (request, response) =>
+      handle(getContext(), request, response),
+    );
+  }
+
+  const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
+  functions.runScheduledJobs = onSchedule(
+    { schedule: "every 1 minutes", timeoutSeconds: EVENT_TIMEOUT_SECONDS },
+    () => runJobs(getContext(), jobs),
+  );
+
+  return functions;
+};
