@@ -31,6 +31,8 @@ export const meetingDetailsSchema = object({
   location: nullableTextSchema,
   joinUrl: nullableTextSchema,
   isOrganizer: boolean().required(),
+  /** True when the member organizes or has accepted the meeting, not while it is unanswered. */
+  isAccepted: boolean().required(),
 });
 export type MeetingDetails = InferType<typeof meetingDetailsSchema>;
 
