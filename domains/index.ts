@@ -1,1 +1,2 @@
 export { normalizePhoneNumber } from "./phone/normalizePhoneNumber";
+export { extractReplyText } from "./email/replyText";
