@@ -1,0 +1,42 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { Adapters } from "../adapters/adapters";
+import { createOperationCaller, type CallOperation } from "./callOperation";
+import { createConnectivityStore, followNetwork, type ConnectivityStore } from "./connectivity";
+import { followMember } from "./followMember";
+import { createQueryClient, persistQueryCache } from "./queryCache";
+import { createSessionStore, followSession, type SessionStore } from "./session";
+
+/** The running app without its screens. Background tasks and screens share one instance. */
+export type Runtime = {
+  adapters: Adapters;
+  connectivity: ConnectivityStore;
+  session: SessionStore;
+  callOperation: CallOperation;
+  queryClient: QueryClient;
+  stop: () => void;
+};
+
+export const createRuntime = (adapters: Adapters): Runtime => {
+  const connectivity = createConnectivityStore();
+  const session = createSessionStore();
+  const callOperation = createOperationCaller(adapters.firebase.functions, connectivity);
+  const queryClient = createQueryClient();
+
+  const subscriptions = [
+    followNetwork(adapters, connectivity),
+    followSession(adapters, connectivity, session),
+    followMember(session, ({ id }) => persistQueryCache(adapters.storage, queryClient, id)),
+    connectivity.subscribe((state, previousState) => {
+      if (state.isOnline && !previousState.isOnline) void queryClient.invalidateQueries();
+    }),
+  ];
+
+  return {
+    adapters,
+    connectivity,
+    session,
+    callOperation,
+    queryClient,
+    stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+  };
+};
