@@ -1,7 +1,11 @@
 import type { Feature } from "../core/feature";
+import { accountsFeature } from "./accounts/feature";
+import { workspacesFeature } from "./workspaces/feature";
 
 export const FEATURES: Feature[] = [
   // Accounts and connections
+  accountsFeature,
+  workspacesFeature,
 
   // Salesforce
 

@@ -1,0 +1,42 @@
+import {
+  getWorkspaceCollectionPath,
+  type WorkspaceCollection,
+} from "@ringnote/domains/shared/paths";
+import { deleteDocuments } from "../../core/batches";
+import type { MemberDataDeleter } from "../../core/feature";
+
+/** Returns a deleter of the documents in `collection` whose `memberId` is the member's id. */
+const createCollectionDeleter =
+  (collection: WorkspaceCollection): MemberDataDeleter =>
+  (context, { id, workspaceId }) =>
+    deleteDocuments(
+      context,
+      context.firestore
+        .collection(getWorkspaceCollectionPath(workspaceId, collection))
+        .where("memberId", "==", id),
+    );
+
+/**
+ * What "Delete my data" deletes, in order. Interactions are first, so that no trigger derives new
+ * data from them after a later deleter has run.
+ */
+export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
+  createCollectionDeleter("interactions"),
+
+  // Salesforce
+
+  // Calendar, briefings and push
+
+  // Mail and suggestions
+
+  // Signals, alerts and competitors
+
+  // Reports and risk
+];
+
+/** What is also deleted when the member is removed or deletes their account. */
+export const MEMBERSHIP_DELETERS: MemberDataDeleter[] = [
+  // Mailbox and calendar connections
+
+  createCollectionDeleter("feedback"),
+];

@@ -1,0 +1,55 @@
+import type { Member } from "@ringnote/domains/accounts/member";
+import { tryConditionalWrite } from "../../core/conditionalWrite";
+import type { ServerContext } from "../../core/context";
+import { describeError } from "../../core/describeError";
+import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
+import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
+import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
+
+const deleteMemberDocuments = async (
+  context: ServerContext,
+  member: Member,
+  scopes: DeletionScope[],
+): Promise<void> => {
+  // Connections go before interactions, so that no poll stores new ones afterwards.
+  if (scopes.includes("membership")) {
+    for (const deleteData of MEMBERSHIP_DELETERS) await deleteData(context, member);
+    await context.firestore.recursiveDelete(getMemberCollection(context).doc(member.id));
+  }
+  for (const deleteData of MEMBER_DATA_DELETERS) await deleteData(context, member);
+  if (scopes.includes("workspace")) {
+    await context.firestore.recursiveDelete(
+      getWorkspaceCollection(context).doc(member.workspaceId),
+    );
+  }
+};
+
+const deleteUser = async (context: ServerContext, userId: string): Promise<void> => {
+  // Unlike `deleteUser`, `deleteUsers` succeeds for a user that an earlier run has deleted.
+  const { errors } = await context.auth.deleteUsers([userId]);
+  if (errors[0]) throw errors[0].error;
+};
+
+/** Carries out the deletion request of `userId`. Every step is idempotent. */
+export const runDeletion = async (context: ServerContext, userId: string): Promise<void> => {
+  const snapshot = await getDeletionRequestCollection(context).doc(userId).get();
+  const request = snapshot.data();
+  if (!request) return;
+
+  if (request.member) await deleteMemberDocuments(context, request.member, request.scopes);
+  if (request.scopes.includes("account")) await deleteUser(context, userId);
+
+  // The precondition keeps a request that was replaced by a wider one during this run.
+  await tryConditionalWrite(snapshot.ref.delete({ lastUpdateTime: snapshot.updateTime }));
+};
+
+export const resumeDeletions = async (context: ServerContext): Promise<void> => {
+  const requests = await readDocuments(
+    getDeletionRequestCollection(context).where("resumeAt", "<=", context.getTime()),
+  );
+  for (const { userId } of requests) {
+    await runDeletion(context, userId).catch((error: unknown) =>
+      context.logger.error("Deletion failed", { userId, ...describeError(error) }),
+    );
+  }
+};
