@@ -1,7 +1,9 @@
 /** Collections under `workspaces/{workspaceId}`. */
 export type WorkspaceCollection =
   | "alerts"
+  | "connectionCursors"
   | "connections"
+  | "credentials"
   | "crmAccounts"
   | "crmRecords"
   | "feedback"
