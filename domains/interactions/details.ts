@@ -33,6 +33,8 @@ export const meetingDetailsSchema = object({
   isOrganizer: boolean().required(),
   /** True when the member organizes or has accepted the meeting, not while it is unanswered. */
   isAccepted: boolean().required(),
+  /** The calendar event, which a poll after a reconnect fetches by id. */
+  origin: object({ calendarId: string().required(), eventId: string().required() }).required(),
 });
 export type MeetingDetails = InferType<typeof meetingDetailsSchema>;
 
