@@ -65,10 +65,10 @@ service cloud.firestore {
         && isText(request.resource.data.displayName, 80)
         && request.resource.data.timezone.matches('[A-Za-z0-9_+/-]{1,64}')
         && request.resource.data.region.matches('[A-Z]{2}')
-        && request.resource.data.mutedNotifications.size() <= 7
+        && request.resource.data.mutedNotifications.size() <= 8
         && request.resource.data.mutedNotifications.hasOnly([
           'intent_to_buy', 'termination_risk', 'ready_to_sign', 'opportunity_at_risk',
-          'competitor_mention', 'meeting_brief', 'daily_summary'
+          'competitor_mention', 'meeting_brief', 'meeting_summary', 'daily_summary'
         ])
         && request.resource.data.quietHoursEnabled is bool;
 

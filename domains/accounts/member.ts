@@ -6,7 +6,12 @@ import { idSchema, instantSchema, nullableTextSchema } from "../shared/fields";
 export const ROLES = ["rep", "manager", "admin"] as const;
 export type Role = (typeof ROLES)[number];
 
-export const NOTIFICATION_KINDS = [...ALERT_KINDS, "meeting_brief", "daily_summary"] as const;
+export const NOTIFICATION_KINDS = [
+  ...ALERT_KINDS,
+  "meeting_brief",
+  "meeting_summary",
+  "daily_summary",
+] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** `members/{uid}`. The id is the Firebase Authentication user id. */
