@@ -47,6 +47,8 @@ export const ownerFieldsSchema = object({
   syncDeferredUntil: nullableInstantSchema,
   /** The member chose Later, which holds the CRM write until they save. */
   isHeldForSummary: boolean().required(),
+  /** The member deleted this email or meeting. It stays, ignored, so that no poll imports it again. */
+  isDeleted: boolean().required(),
   /** Incremented by every change that the CRM must receive, from the phone or from a provider. */
   revision: number().integer().min(1).required(),
   /** When the CRM sync next reads the document; null for never. The phone writes only 0. */
@@ -152,6 +154,7 @@ export const createInteraction = (fields: NewInteractionFields, now: number): In
   syncState: "pending",
   syncDeferredUntil: null,
   isHeldForSummary: false,
+  isDeleted: false,
   revision: 1,
   nextAttemptAt: DUE_IMMEDIATELY,
   capturedAt: now,
