@@ -1,5 +1,25 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
-  test: { include: ["{domains,functions,dev}/tests/**/*.test.ts"] },
+  test: {
+    maxWorkers: 2,
+    // Tests share no state, so a worker loads the server's modules once.
+    isolate: false,
+    projects: [
+      {
+        extends: true,
+        test: { name: "unit", include: ["{domains,functions,dev}/tests/**/*.test.ts"] },
+      },
+      {
+        extends: true,
+        test: {
+          name: "emulator",
+          include: ["tests/**/*.test.ts"],
+          globalSetup: "tests/support/vitestSetup.ts",
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
 });

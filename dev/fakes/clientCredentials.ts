@@ -1,0 +1,10 @@
+/** The app registrations that the fakes accept. */
+export const SALESFORCE_CLIENT = {
+  clientId: "dev-salesforce-client",
+  clientSecret: "dev-salesforce-secret",
+};
+export const GOOGLE_CLIENT = { clientId: "dev-google-client", clientSecret: "dev-google-secret" };
+export const MICROSOFT_CLIENT = {
+  clientId: "dev-microsoft-client",
+  clientSecret: "dev-microsoft-secret",
+};

@@ -1,0 +1,63 @@
+import express, { type Router } from "express";
+import { getPort, LOOPBACK_HOST, type ServiceName, type StackAddress } from "../network";
+import { listen } from "../stack/listen";
+import { createConsentReturnPage } from "./consentReturn";
+
+export type FakeServerOptions = { origin: string; getTime: () => number };
+
+type FakeFactory = (options: FakeServerOptions) => { router: Router } | Promise<{ router: Router }>;
+
+const FAKE_FACTORIES = {
+  consentReturn: createConsentReturnPage,
+} satisfies Partial<Record<ServiceName, FakeFactory>>;
+
+type FakeName = keyof typeof FAKE_FACTORIES;
+
+export type Fakes = { [Name in FakeName]: Awaited<ReturnType<(typeof FAKE_FACTORIES)[Name]>> };
+
+export type FakeServers = {
+  fakes: Fakes;
+  getOrigin: (service: ServiceName) => string;
+  stop: () => Promise<void>;
+};
+
+type Options = {
+  /** Null serves each fake on a free loopback port. */
+  address: StackAddress | null;
+  getTime: () => number;
+  /** Added to every request. */
+  latencyMs?: number;
+};
+
+/** Serves the fake of each outside service on its own origin. */
+export const startFakes = async ({
+  address,
+  getTime,
+  latencyMs = 0,
+}: Options): Promise<FakeServers> => {
+  const started = await Promise.all(
+    (Object.entries(FAKE_FACTORIES) as [FakeName, FakeFactory][]).map(
+      async ([name, createFake]) => {
+        const server = await listen(
+          address?.host ?? LOOPBACK_HOST,
+          address ? getPort(address, name) : 0,
+        );
+        const fake = await createFake({ origin: server.origin, getTime });
+        const app = express();
+        if (latencyMs > 0) app.use((_request, _response, next) => setTimeout(next, latencyMs));
+        server.setHandler(app.use(fake.router));
+        return { name, fake, server };
+      },
+    ),
+  );
+
+  return {
+    fakes: Object.fromEntries(started.map(({ name, fake }) => [name, fake])) as Fakes,
+    getOrigin: (service) => {
+      const origin = started.find(({ name }) => name === service)?.server.origin;
+      if (!origin) throw new Error(`No fake serves "${service}"`);
+      return origin;
+    },
+    stop: async () => void (await Promise.all(started.map(({ server }) => server.stop()))),
+  };
+};

@@ -1,0 +1,17 @@
+import type { DevServer } from "../stack/devServer";
+import { createTeam, type Team, type TeamOptions } from "./createTeam";
+
+/** Creates the workspace that `npm run dev` opens with. */
+export const seedDemo = async (server: DevServer, options: TeamOptions): Promise<Team> => {
+  const team = await createTeam(server, { ...options, captureRule: { logTexts: true } });
+
+  // Salesforce
+
+  // Competitors
+
+  // Mailboxes and calendars
+
+  // History
+
+  return team;
+};

@@ -1,0 +1,70 @@
+import type { ServerContext } from "@ringnote/functions/core/context";
+import type { DocumentChange } from "@ringnote/functions/core/feature";
+import { FEATURES } from "@ringnote/functions/features/features";
+import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+
+export type CollectionChange = DocumentChange<unknown> & { collection: string };
+
+const MAX_ROUND_COUNT = 30;
+const TRIGGERS = FEATURES.flatMap((feature) => feature.triggers ?? []);
+const COLLECTIONS = [...new Set(TRIGGERS.map(({ collection }) => collection))];
+
+const toChange = (
+  path: string,
+  before: QueryDocumentSnapshot | undefined,
+  after: QueryDocumentSnapshot | undefined,
+): CollectionChange => {
+  const [, workspaceId, collection, documentId] = path.split("/") as [
+    string,
+    string,
+    string,
+    string,
+  ];
+  return {
+    workspaceId,
+    collection,
+    documentId,
+    before: before?.data() ?? null,
+    after: after?.data() ?? null,
+  };
+};
+
+/** Delivers Firestore triggers in this process, by comparing the database with its last state. */
+export const createTriggerRunner = (context: ServerContext) => {
+  let previous = new Map<string, QueryDocumentSnapshot>();
+
+  /** Returns the changes since the last call, without delivering them. */
+  const takeChanges = async (): Promise<CollectionChange[]> => {
+    const results = await Promise.all(
+      COLLECTIONS.map((name) => context.firestore.collectionGroup(name).get()),
+    );
+    const current = new Map(
+      results.flatMap(({ docs }) => docs).map((snapshot) => [snapshot.ref.path, snapshot]),
+    );
+    const changes = [...new Set([...previous.keys(), ...current.keys()])].flatMap((path) => {
+      const [before, after] = [previous.get(path), current.get(path)];
+      return before && after?.updateTime.isEqual(before.updateTime)
+        ? []
+        : [toChange(path, before, after)];
+    });
+    previous = current;
+    return changes;
+  };
+
+  const deliverChange = async (change: CollectionChange): Promise<void> => {
+    const triggers = TRIGGERS.filter(({ collection }) => collection === change.collection);
+    await Promise.all(triggers.map((trigger) => trigger.handle(context, change)));
+  };
+
+  /** Delivers changes until none follows. `arrange` can duplicate or reorder each round. */
+  const runTriggers = async (arrange = (changes: CollectionChange[]) => changes): Promise<void> => {
+    for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
+      const changes = await takeChanges();
+      if (changes.length === 0) return;
+      for (const change of arrange(changes)) await deliverChange(change);
+    }
+    throw new Error(`Triggers still change documents after ${MAX_ROUND_COUNT} rounds`);
+  };
+
+  return { takeChanges, deliverChange, runTriggers };
+};
