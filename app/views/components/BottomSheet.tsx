@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../../i18n";
+import { RADIUS, SPACING } from "../theme/metrics";
+import { useAppTheme } from "../theme/theme";
+import { AppText } from "./AppText";
+
+type BottomSheetProps = {
+  isVisible: boolean;
+  /** Called for a tap on the backdrop and for Android back. */
+  onDismiss: () => void;
+  title?: string;
+  children: ReactNode;
+  /** Stays above the keyboard while `children` scroll. */
+  footer?: ReactNode;
+};
+
+/** A native modal: it covers dialogs and snackbars, so close it before showing one. */
+export const BottomSheet = ({
+  isVisible,
+  onDismiss,
+  title,
+  children,
+  footer,
+}: BottomSheetProps): ReactElement => {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={() => onDismiss()}
+          style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {title !== undefined && (
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  backdrop: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    marginBottom: SPACING.lg,
+    borderRadius: RADIUS.full,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { getValidationMessage } from "../../i18n/getErrorMessage";
+import { TextField, type TextFieldProps } from "./TextField";
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "onBlur" | "ref"
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+/** A `TextField` bound to react-hook-form. It shows `error`, else the field's validation error. */
+export const FormTextField = <Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  error,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={String(value ?? "")}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error ?? (fieldState.error && getValidationMessage(fieldState.error.message))}
+      {...textFieldProps}
+    />
+  );
+};

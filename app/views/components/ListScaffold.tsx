@@ -1,0 +1,49 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../theme/metrics";
+import { FLOATING_BUTTON_CLEARANCE, ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { useRefreshControl } from "./useRefreshControl";
+
+/** FlashList anchors the first visible item by default, which would hide new items above it. */
+const UNANCHORED_SCROLL = { disabled: true };
+
+type ListScaffoldProps<Item> = ScreenFrameProps &
+  Omit<FlashListProps<Item>, "onRefresh"> & {
+    /** Enables pull to refresh. */
+    onRefresh?: () => unknown;
+    /** Separates items that are cards. */
+    hasItemGap?: boolean;
+  };
+
+const ItemGap = (): ReactElement => <View style={styles.itemGap} />;
+
+/** A screen with one virtualized list. `ListEmptyComponent` holds its skeleton and its states. */
+export const ListScaffold = <Item,>({
+  header,
+  footer,
+  floatingButton,
+  onRefresh,
+  hasItemGap = false,
+  ...listProps
+}: ListScaffoldProps<Item>): ReactElement => {
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl;
+  return (
+    <ScreenFrame {...{ header, footer, floatingButton }}>
+      <FlashList
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={UNANCHORED_SCROLL}
+        ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
+        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  itemGap: { height: SPACING.md },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../theme/metrics";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+type RowProps = {
+  title: string;
+  subtitle?: string | null;
+  /** The line limit of `subtitle`; 0 for none. Default: 1 beside `leading`, else none. */
+  subtitleLineCount?: number;
+  icon?: IconName;
+  /** Replaces `icon`, for example with an `Avatar`. */
+  leading?: ReactNode;
+  /** The current value of a setting, shown before the chevron. */
+  value?: string;
+  /** Replaces the chevron that a row with `onPress` has; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+};
+
+export const Row = ({
+  title,
+  subtitle,
+  icon,
+  leading,
+  subtitleLineCount = leading ? 1 : 0,
+  value,
+  onPress,
+  isDestructive = false,
+  trailing = onPress && !isDestructive && <Icon name="chevron-right" size={20} />,
+  accessibilityLabel,
+  testID,
+}: RowProps): ReactElement => {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} aria-label={accessibilityLabel} testID={testID} style={styles.row}>
+      {leading ?? (icon && <Icon name={icon} color={isDestructive ? "error" : undefined} />)}
+      <View style={styles.text}>
+        <AppText
+          variant="rowTitle"
+          color={isDestructive ? "error" : "onSurface"}
+          numberOfLines={leading ? 1 : 2}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={subtitleLineCount || undefined}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    minHeight: 54,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 13,
+  },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: "45%" },
+  trailing: { alignItems: "flex-end", gap: SPACING.xs },
+});

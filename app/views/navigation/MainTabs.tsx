@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../../i18n";
+import { Icon, type IconName } from "../components/Icon";
+import { useAppTheme } from "../theme/theme";
+import { FONT_FAMILIES } from "../theme/typography";
+import { MoreTabScreen } from "./routes/accountRoutes";
+import { ActivityTabScreen } from "./routes/activityRoutes";
+import { AlertsTabScreen, useAlertsBadgeCount } from "./routes/alertRoutes";
+import { BriefingTabScreen } from "./routes/briefingRoutes";
+import { ReportsTabScreen } from "./routes/reportRoutes";
+import { useSuggestionsBadgeCount } from "./routes/suggestionRoutes";
+import type { TabParamList } from "./types";
+
+const TAB_BAR_HEIGHT = 60;
+const MAX_BADGE_COUNT = 99;
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Activity: "history",
+  Briefing: "calendar-clock-outline",
+  Alerts: "bell-outline",
+  Reports: "chart-box-outline",
+  More: "dots-horizontal",
+};
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const formatBadge = (count: number): string | undefined => {
+  if (count === 0) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+};
+
+export const MainTabs = (): ReactElement => {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const alertsBadge = formatBadge(useAlertsBadgeCount());
+  const moreBadge = formatBadge(useSuggestionsBadgeCount());
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon name={TAB_ICONS[route.name]} size={24} color={focused ? "primary" : undefined} />
+        ),
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.badge, { color: colors.onError }],
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      })}
+    >
+      <Tabs.Screen name="Activity" component={ActivityTabScreen} />
+      <Tabs.Screen name="Briefing" component={BriefingTabScreen} />
+      <Tabs.Screen
+        name="Alerts"
+        component={AlertsTabScreen}
+        options={{ tabBarBadge: alertsBadge }}
+      />
+      <Tabs.Screen name="Reports" component={ReportsTabScreen} />
+      <Tabs.Screen name="More" component={MoreTabScreen} options={{ tabBarBadge: moreBadge }} />
+    </Tabs.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 2, elevation: 0 },
+  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 15 },
+  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10 },
+});

@@ -1,0 +1,3 @@
+export const ActivityTabScreen = (): null => null;
+
+export const activityRoutes = <></>;

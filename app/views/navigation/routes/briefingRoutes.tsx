@@ -1,0 +1,3 @@
+export const BriefingTabScreen = (): null => null;
+
+export const briefingRoutes = <></>;

@@ -1,0 +1,3 @@
+export const ReportsTabScreen = (): null => null;
+
+export const reportRoutes = <></>;

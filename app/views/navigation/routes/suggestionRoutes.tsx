@@ -1,0 +1,3 @@
+export const useSuggestionsBadgeCount = (): number => 0;
+
+export const suggestionRoutes = <></>;

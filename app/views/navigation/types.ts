@@ -1,0 +1,58 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  Activity: undefined;
+  Briefing: undefined;
+  Alerts: undefined;
+  Reports: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Activity and records
+  InteractionDetail: { interactionId: string };
+  LogInteraction: { recordId?: string } | undefined;
+  /** With `interactionId`, a selection matches that interaction. Otherwise it opens the record. */
+  RecordSearch: { interactionId?: string } | undefined;
+  Record: { recordId: string };
+  /** With `interactionId`, the form is prefilled from that interaction. */
+  NewRecord: { interactionId?: string } | undefined;
+
+  // Accounts
+  SignIn: undefined;
+  Onboarding: undefined;
+  Team: undefined;
+  Settings: undefined;
+  Connections: undefined;
+
+  // Briefings
+  Brief: { interactionId: string };
+
+  // Suggestions
+  Suggestions: undefined;
+
+  // Alerts and competitors
+  AlertDetail: { alertId: string };
+  Competitors: { periodDays?: number; memberId?: string } | undefined;
+  CompetitorDetail: { competitorId: string; periodDays?: number; memberId?: string };
+  TrackedCompetitors: undefined;
+
+  // Reports
+  ReportDetail: { section: string; periodDays: number; memberId?: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation declares this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/consistent-type-definitions, @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
