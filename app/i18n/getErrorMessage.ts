@@ -1,6 +1,5 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { t } from ".";
-import { en } from "./en";
 
 /** Returns the string `errors.<reason>` of an `OperationError`, else `errors.unexpected`. */
 export const getErrorMessage = (error: unknown): string => {
@@ -10,6 +9,6 @@ export const getErrorMessage = (error: unknown): string => {
     : defaultValue;
 };
 
-/** Resolves a schema's message: a reason with a string at `errors.<reason>`, or finished text. */
+/** Translates a schema's message: an i18n key, or a reason with a string at `errors.<reason>`. */
 export const getValidationMessage = (message: string = "invalid_input"): string =>
-  Object.hasOwn(en.errors, message) ? t(`errors.${message}`, { defaultValue: message }) : message;
+  t([message, `errors.${message}`], { defaultValue: message });

@@ -13,6 +13,7 @@ import reports from "./reports.json";
 import settings from "./settings.json";
 import suggestions from "./suggestions.json";
 import team from "./team.json";
+import validation from "./validation.json";
 
 export const en = {
   accounts,
@@ -30,4 +31,5 @@ export const en = {
   settings,
   suggestions,
   team,
+  validation,
 };

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { t } from "../../i18n";
+import { DetailScaffold } from "../components/DetailScaffold";
+import { EmptyState } from "../components/EmptyState";
+import { useIsOffline } from "../hooks/useIsOffline";
+
+/** Shown until the session is known. Only a phone with no stored membership waits for the server. */
+export const LaunchScreen = (): ReactElement => {
+  const isOffline = useIsOffline();
+  return (
+    <DetailScaffold contentStyle={styles.content}>
+      {isOffline ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="neutral"
+          title={t("common.offline.title")}
+          message={t("common.offline.launchMessage")}
+        />
+      ) : (
+        <ActivityIndicator aria-label={t("common.loading")} />
+      )}
+    </DetailScaffold>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center" },
+});

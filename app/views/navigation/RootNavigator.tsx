@@ -1,0 +1,43 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import { useMemo, type ReactElement } from "react";
+import { toNavigationTheme, useAppTheme } from "../theme/theme";
+import { LaunchScreen } from "./LaunchScreen";
+import { LINK_CONFIG } from "./linking";
+import { MainTabs } from "./MainTabs";
+import { RootStack } from "./RootStack";
+import { accountRoutes, onboardingRoutes, signedOutRoutes } from "./routes/accountRoutes";
+import { activityRoutes } from "./routes/activityRoutes";
+import { alertRoutes } from "./routes/alertRoutes";
+import { briefingRoutes } from "./routes/briefingRoutes";
+import { reportRoutes } from "./routes/reportRoutes";
+import { suggestionRoutes } from "./routes/suggestionRoutes";
+import { useAppPhase } from "./useAppPhase";
+
+export const RootNavigator = (): ReactElement => {
+  const theme = useAppTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const linking = useMemo(() => ({ prefixes: [createURL("/")], config: LINK_CONFIG }), []);
+  const phase = useAppPhase();
+
+  if (phase === "loading") return <LaunchScreen />;
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        {phase === "signedOut" && signedOutRoutes}
+        {phase === "onboarding" && onboardingRoutes}
+        {phase === "ready" && (
+          <>
+            <RootStack.Screen name="Tabs" component={MainTabs} />
+            {activityRoutes}
+            {briefingRoutes}
+            {alertRoutes}
+            {reportRoutes}
+            {suggestionRoutes}
+            {accountRoutes}
+          </>
+        )}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+};
