@@ -1,0 +1,124 @@
+import { compilePhrases, matchAny, skipWords } from "./patterns";
+import type { SentimentKind } from "./signal";
+
+export type SentimentRule = {
+  kind: SentimentKind;
+  pattern: RegExp;
+  /** The rule does not apply to a sentence that matches this. */
+  exception?: RegExp;
+  /** True when the phrase is a question or request by nature, such as "where do I sign". */
+  isRequest?: boolean;
+};
+
+const AGREEMENT = matchAny(
+  "contracts?|agreements?|order form|msa|sow|paperwork|papers|docusign|renewal|deal|proposal|quote",
+);
+const SERVICE = matchAny(
+  "contracts?|agreements?|subscriptions?|accounts?|services?|licen[cs]es?|plan|renewal|membership",
+  "partnership|relationship|engagement|msa|auto-renew(al)?",
+);
+const PRODUCT = matchAny(
+  "seats?|licen[cs]es?|users?|subscriptions?|plan|tier|package|edition|add-on|module|units",
+  "enterprise|premium|pro|platform|product|solution|software",
+);
+const DECISION = matchAny(
+  "(would|'d) (like|love) to|wants? to|plan(s|ning)? (to|on)|intends? to|(going|ready|looking|happy|keen) to",
+  "(decided|agreed|chosen|voted|approved|cleared) to|(decision|approval|budget|go-ahead|green light|sign-off) (is )?to",
+  "will( be)?|needs? to",
+);
+/** Contractions attach to the subject, where a word boundary cannot precede them. */
+const DECIDES = `${matchAny(DECISION, "(we|i|they|he|she)'ll( be)?", "(we|i|they|he|she)'d (like|love) to", "let's")} (\\p{L}+ly |now |also |go ahead and |move forward and )?`;
+/** A verb without an object: the clause ends, or a time or condition follows. */
+const NO_OBJECT =
+  "(?= ?([.,;:!?)]|$)| (if|unless|at the end|when|before|after|by|in|effective|altogether|entirely|and|because|with you|next (month|quarter|year)))";
+const SIGN = "(counter)?sign(?![- ](in|up|on|off|out|into)(?![\\p{L}]))";
+const END_SERVICE = matchAny(
+  "cancel(l?ing)?|terminat(e|ing)|end(ing)?|discontinu(e|ing)|exit(ing)?|clos(e|ing)|wind(ing)? down|get(ting)? out of",
+);
+
+const NON_COMMERCIAL_DOCUMENT = compilePhrases(
+  "m?ndas?|non-?disclosure|confidentiality agreement|lease|mortgage|offer letter|employment|waiver|petition",
+  "card|timesheets?|visitor|landlord|(new )?office|house|apartment|geheimhaltung\\p{L}*|confidencialidad|confidentialité",
+  "with (another|a different|a competitor|someone else)",
+);
+const OTHER_VENDOR = compilePhrases(
+  "(another|a different|other) (vendor|provider|supplier|solution|tool|platform|direction)|elsewhere|competitor",
+  "lunch|coffee|dinner|tickets?|(buy|purchase) (\\p{L}+ ){0,2}time|in-house",
+);
+const OTHER_CONTRACT = compilePhrases(
+  "(current|existing|old|previous|incumbent|legacy) (vendor|provider|supplier|tool|system|crm)",
+  "(to|with) you(r \\p{L}+)? instead|(switch|move|moving|switching|come) (over )?to you|lease|gym|trial account",
+  "(termination|cancellation) (clause|terms|policy|fee|rights?)|the (right|option|ability) to|cancel (at )?any ?time",
+);
+
+export const SENTIMENT_RULES: SentimentRule[] = [
+  {
+    kind: "ready_to_sign",
+    exception: NON_COMMERCIAL_DOCUMENT,
+    pattern: compilePhrases(
+      `(ready|happy|prepared|good|set|cleared|authori[sz]ed|approved|able|approval|go-ahead|green light) to ((\\p{L}+ ){1,3}and )?${SIGN}`,
+      `${DECIDES}${SIGN}|(we|i) can ${SIGN}|(am|are|is|be) signing (the|it|today|tomorrow|this)`,
+      `ready (for (\\p{L}+ )?(signature|signing|execution)|to execute)`,
+      `(will|can|(we|i|they)'ll) (get|have|return|send( back)?) (it|this|the ${skipWords(2)}${AGREEMENT}) (back )?(counter)?signed`,
+      `(will|(we|i|you|they)'ll) (have|get|return|send) ${skipWords(2)}signed (copy|${AGREEMENT})`,
+      "list[oa]s? para firmar|(vamos a|podemos|queremos) firmar|firmaremos",
+      `bereit,? ${skipWords(5)}zu unter(schreiben|zeichnen)|unterschriftsreif|(werden|können|möchten) ${skipWords(6)}unter(schreiben|zeichnen)`,
+      "prêt(e|s|es)? à signer|(allons|pouvons|souhaitons) signer|signerons",
+    ),
+  },
+  {
+    kind: "ready_to_sign",
+    exception: NON_COMMERCIAL_DOCUMENT,
+    isRequest: true,
+    pattern: compilePhrases(
+      `where (do|can|should) (i|we) ${SIGN}`,
+      `(send|route|issue|resend) ${skipWords(7)}for (e-?|my |our |final )?(signature|signing)`,
+      "send (over |me |us |through )*the docusign",
+    ),
+  },
+  {
+    kind: "intent_to_buy",
+    exception: OTHER_VENDOR,
+    pattern: compilePhrases(
+      `${DECIDES}(buy(ing)?|purchas(e|ing)|subscrib(e|ing) to|plac(e|ing) (an|the|our) order)`,
+      `${DECIDES}(upgrad(e|ing)|mov(e|ing) up)(?= ${skipWords(4)}(to|${PRODUCT})|[.!])`,
+      `${DECIDES}(add(ing)?|order(ing)?|tak(e|ing)|get(ting)?|expand(ing)?|increas(e|ing)) ${skipWords(5)}(seats?|licen[cs]es?|subscriptions?|(\\d+|more|additional) (\\p{L}+ )?users|add-on|module|tier|(annual|enterprise|pro|premium|business) plan)`,
+      `${DECIDES}(go(ing)?( ahead)?|proceed(ing)?|mov(e|ing) (forward|ahead)) with (you|your \\p{L}+|the ${skipWords(3)}(${PRODUCT}|purchase|order|upgrade|rollout|option|quote|proposal)|\\d+ ${PRODUCT})`,
+      `(we|they)('re| are) (buying|purchasing|upgrading to|going (ahead )?with (you|your \\p{L}+|the ${skipWords(2)}${PRODUCT})|adding ${skipWords(3)}(seats|licen[cs]es))`,
+      `(chosen|chose|selected|picked) (you|your ${PRODUCT})|approved (the|our|this) (purchase|upgrade|order)`,
+      `(budget|purchase|funding) ${skipWords(5)}(is|was|has been|got) approved|approved (the )?budget for`,
+      `${DECIDES}(rais|issu|send|cut)\\p{L}* (you |over )?(a|the|our) (po|purchase order)`,
+      "(queremos|decidido|vamos a|gustaría|deseamos) (comprar|adquirir|contratar|ampliar|añadir)",
+      `(möchten|wollen|werden|entschieden,?|beschlossen,?) ${skipWords(8)}(kaufen|bestellen|erwerben|buchen|lizenzieren|upgraden)`,
+      "(souhaitons|voulons|allons|aimerions|décidé) (d')?(acheter|commander|acquérir|souscrire|ajouter \\d+)",
+    ),
+  },
+  {
+    kind: "intent_to_buy",
+    exception: OTHER_VENDOR,
+    isRequest: true,
+    pattern: compilePhrases(
+      `(please|(can|could) you) (go ahead and )?(add ${skipWords(3)}(seats|licen[cs]es)|(upgrade|move) (us|our ${SERVICE}) (up )?to)`,
+      "(please|(can|could) you) (invoice|bill) us for|(put|sign) us (down|up) for \\d+",
+    ),
+  },
+  {
+    kind: "termination_risk",
+    exception: OTHER_CONTRACT,
+    isRequest: true,
+    pattern: compilePhrases(
+      `${END_SERVICE} (our|my|the|this|their|his|her|all) ${skipWords(2)}${SERVICE}(?! (call|meeting|review|demo|discussion|session))`,
+      `(${DECIDES}|(have|forced|choice but|how) to |may |might |consider\\p{L}* |thinking (about|of) |we('re| are) )(cancel(l?ing)?|terminat(e|ing)|churn(ing)?|walk(ing)? away|leaving you)${NO_OBJECT}`,
+      `(not|won't|can't|cannot|never|unlikely|don't|doesn't|no longer) (be |going to |plan(ning)? (to|on) |intend(ing)? to |able to |likely to |want to |to |justify )*(renew(ing)?|extend(ing)? (our|the) ${SERVICE})`,
+      `(not sure|unsure|doubt|don't think|don't see|deciding|questioning|debating|whether) ${skipWords(4)}renew(ing)?`,
+      `non-?renewal|notice (of|to) (termination|cancellation|terminate|cancel)|(termination|cancellation) notice`,
+      `(reconsider|rethink|re-?evaluat)\\p{L}* (our|the|their) (${SERVICE})|renewal is (at risk|in (doubt|jeopardy|question)|off the table)`,
+      `let(ting)? (our|the|their) ${SERVICE} (lapse|expire|run out)|tak(e|ing) (our|their) business elsewhere`,
+      `(switch|mov|migrat)(e|ing)? (away from|off) (you|your \\p{L}+)|stop using (you|your \\p{L}+)`,
+      `(${DECIDES}|(have|forced) to |may |might |consider\\p{L}* )(switch|mov|look)(e|ing)? ((to|for|at) (another|a different|a new|other) (vendor|provider|supplier)s?|vendors|providers)`,
+      `(cancelar|rescindir|dar de baja) (el|la|nuestr[oa]) (contrato|suscripción|servicio|cuenta)|no (vamos a renovar|renovar\\p{L}*)|darnos de baja`,
+      `(vertrag|abonnement|abo) ${skipWords(8)}(kündigen|nicht ${skipWords(1)}verlängern)|kündigen (wir )?${skipWords(3)}(vertrag|abonnement)|hiermit kündigen`,
+      "résili(er|ons|erons)|ne (pas renouveler|renouvel\\p{L}+ pas|\\p{L}+ pas renouveler)",
+    ),
+  },
+];
