@@ -44,11 +44,13 @@ const WEAK_VENDOR_PREFIX = compilePhrases(
   )}(?= $)`,
 );
 const VENDOR_SUFFIX = compilePhrases(
+  "^'s (does|did|is|has|can)",
   `^('s)? (also |just |already |has |have |is |was )?${matchAny(
     "quot(ed|es|ing)|offer(s|ed|ing)|charg(es|ed|ing)|costs?|includes|supports|lacks|integrates|pitched|gave us",
+    "(has|have) (an?|no|better|more|native|built-in|that|this)|can(not|'t)? do|lets (us|you)",
     "came (in|back) (at|with|\\d+|lower|cheaper|under)|does(n't| not)? (this|that|have|support|offer)",
     "(\\p{L}+ |\\d+% )?(cheaper|pricier|more expensive)|(sales )?reps?|account (manager|executive)",
-    "(pric(e|es|ing)|quote|contract|licen[cs]es?|subscription|renewal|seats|users?|instance|crm|platform|boards?)(?! (call|meeting|review))",
+    "(pricing|quote|contract|licen[cs]es?|subscription|renewal|seats|users?|instance|crm|platform|boards?)(?! (call|meeting|review))",
   )}`,
 );
 const SCHEDULING_WORD = compilePhrases(
@@ -114,13 +116,20 @@ const findOccurrences = (text: string, patterns: Map<string, RegExp>): Occurrenc
   return occurrences.filter(({ start }, index) => start >= (occurrences[index - 1]?.end ?? 0));
 };
 
+/** "HubSpot" and "Hub Spot" each match both spellings, and "hub-spot". */
+const toSpacingPattern = (name: string): string =>
+  name
+    .split(/[ -]|(?<=\p{Ll})(?=\p{Lu})/u)
+    .map(escapePattern)
+    .join("[ -]?");
+
 const compileNames = ({ name, aliases }: CompetitorNames): RegExp =>
   compilePhrases(
     ...[name, ...aliases]
       .map((text) => normalizeCharacters(text).trim().replace(/ +/g, " "))
       .filter((text) => text !== "")
       .sort((first, second) => second.length - first.length)
-      .map(escapePattern),
+      .map(toSpacingPattern),
   );
 
 /**

@@ -55,10 +55,9 @@ const isAsserted = (
   if (isTermination) return !HYPOTHETICAL_CANCELLATION.test(prefix);
 
   if (UNCERTAINTY.test(clausePrefix) || OPEN_CONDITION.test(`${prefix} ${suffix}`)) return false;
-  return (
-    rule.isRequest === true ||
-    (!(text.endsWith("?") && !/[,;—–]/.test(suffix)) && !PAST_OR_OTHER_PARTY.test(clausePrefix))
-  );
+  if (rule.isRequest) return true;
+  const isQuestion = text.endsWith("?") && !/[,;—–]/.test(suffix);
+  return !isQuestion && !PAST_OR_OTHER_PARTY.test(clausePrefix);
 };
 
 /** Returns at most one signal of each sentiment kind. Precision comes before recall. */

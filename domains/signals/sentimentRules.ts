@@ -15,7 +15,7 @@ const AGREEMENT = matchAny(
 );
 const SERVICE = matchAny(
   "contracts?|agreements?|subscriptions?|accounts?|services?|licen[cs]es?|plan|renewal|membership",
-  "partnership|relationship|engagement|msa|auto-renew(al)?",
+  "partnership|relationship|engagement|msa|auto[- ]?renew(al)?|workspace|billing",
 );
 const PRODUCT = matchAny(
   "seats?|licen[cs]es?|users?|subscriptions?|plan|tier|package|edition|add-on|module|units",
@@ -33,7 +33,8 @@ const NO_OBJECT =
   "(?= ?([.,;:!?)]|$)| (if|unless|at the end|when|before|after|by|in|effective|altogether|entirely|and|because|with you|next (month|quarter|year)))";
 const SIGN = "(counter)?sign(?![- ](in|up|on|off|out|into)(?![\\p{L}]))";
 const END_SERVICE = matchAny(
-  "cancel(l?ing)?|terminat(e|ing)|end(ing)?|discontinu(e|ing)|exit(ing)?|clos(e|ing)|wind(ing)? down|get(ting)? out of",
+  "cancel(l?ing)?|terminat(e|ing)|end(ing)?|discontinu(e|ing)|exit(ing)?|get(ting)? out of",
+  "(wind|shut)(t?ing)? down",
 );
 
 const NON_COMMERCIAL_DOCUMENT = compilePhrases(
@@ -47,7 +48,7 @@ const OTHER_VENDOR = compilePhrases(
 );
 const OTHER_CONTRACT = compilePhrases(
   "(current|existing|old|previous|incumbent|legacy) (vendor|provider|supplier|tool|system|crm)",
-  "(to|with) you(r \\p{L}+)? instead|(switch|move|moving|switching|come) (over )?to you|lease|gym|trial account",
+  "(to|with) you(r \\p{L}+)? instead|(switch|mov|migrat|com)(e|ing)? (over )?to your?|(contract|subscription|agreement) with (?!you)\\p{L}+|lease|gym|trial account",
   "(termination|cancellation) (clause|terms|policy|fee|rights?)|the (right|option|ability) to|cancel (at )?any ?time",
 );
 
@@ -59,6 +60,10 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `(ready|happy|prepared|good|set|cleared|authori[sz]ed|approved|able|approval|go-ahead|green light) to ((\\p{L}+ ){1,3}and )?${SIGN}`,
       `${DECIDES}${SIGN}|(we|i) can ${SIGN}|(am|are|is|be) signing (the|it|today|tomorrow|this)`,
       `ready (for (\\p{L}+ )?(signature|signing|execution)|to execute)`,
+      "signing (it )?(today|tonight|tomorrow|now|shortly|this \\p{L}+|first thing|on \\p{L}+day)",
+      `${DECIDES}(execut(e|ing)|ink|finali[sz]e) (it|(the|our) ${skipWords(1)}(contract|agreement|order form|msa))`,
+      `${DECIDES}(put|add) (my|our|his|her|their) (name|signature)s? (on|to) (it|the ${AGREEMENT})|pen (is )?(ready|in hand)`,
+      `(contract|agreement|order form|msa) (is|has been) (out |with ${skipWords(3)}|routed |approved )for (e-?)?signature`,
       `(will|can|(we|i|they)'ll) (get|have|return|send( back)?) (it|this|the ${skipWords(2)}${AGREEMENT}) (back )?(counter)?signed`,
       `(will|(we|i|you|they)'ll) (have|get|return|send) ${skipWords(2)}signed (copy|${AGREEMENT})`,
       "list[oa]s? para firmar|(vamos a|podemos|queremos) firmar|firmaremos",
@@ -74,6 +79,8 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `where (do|can|should) (i|we) ${SIGN}`,
       `(send|route|issue|resend) ${skipWords(7)}for (e-?|my |our |final )?(signature|signing)`,
       "send (over |me |us |through )*the docusign",
+      `(send|circulate|prepare|issue|share) ${skipWords(3)}(execution|signature|signable|signing) (copy|version|link|request|packet)`,
+      `(send|issue) ${skipWords(4)}${AGREEMENT} ${skipWords(2)}(to sign|(via|through|in|on) docusign)`,
     ),
   },
   {
@@ -88,6 +95,11 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `(chosen|chose|selected|picked) (you|your ${PRODUCT})|approved (the|our|this) (purchase|upgrade|order)`,
       `(budget|purchase|funding) ${skipWords(5)}(is|was|has been|got) approved|approved (the )?budget for`,
       `${DECIDES}(rais|issu|send|cut)\\p{L}* (you |over )?(a|the|our) (po|purchase order)`,
+      "(finance|procurement|board|cfo|ceo|leadership|management) (has |have |just )?(approved|released|signed off( on)?) (the |our )?(budget|spend|funds|funding)",
+      "(po|purchase order) (is |will be )?(on its way|being raised|coming|to follow|attached|approved)",
+      "you('re| are) our (pick|choice|(chosen|preferred|selected) (vendor|supplier))|you('ve| have) (won|got) (the|our) (deal|business|rfp|bid|evaluation)",
+      `${DECIDES}(roll(ing)? ${skipWords(2)}out (to|across|company)|become (a )?(paying )?customers?|sign (up )?for (the|an?) ${skipWords(2)}(plan|tier|package))`,
+      `(we|i|they)('ll| will)? (also )?(need|want|take) ${skipWords(1)}(\\d+|more|additional|extra|another \\p{L}+|\\p{L}+ more) ${skipWords(1)}(seats|licen[cs]es)`,
       "(queremos|decidido|vamos a|gustaría|deseamos) (comprar|adquirir|contratar|ampliar|añadir)",
       `(möchten|wollen|werden|entschieden,?|beschlossen,?) ${skipWords(8)}(kaufen|bestellen|erwerben|buchen|lizenzieren|upgraden)`,
       "(souhaitons|voulons|allons|aimerions|décidé) (d')?(acheter|commander|acquérir|souscrire|ajouter \\d+)",
@@ -100,6 +112,10 @@ export const SENTIMENT_RULES: SentimentRule[] = [
     pattern: compilePhrases(
       `(please|(can|could) you) (go ahead and )?(add ${skipWords(3)}(seats|licen[cs]es)|(upgrade|move) (us|our ${SERVICE}) (up )?to)`,
       "(please|(can|could) you) (invoice|bill) us for|(put|sign) us (down|up) for \\d+",
+      `(how (do|can) (we|i)|please|${DECIDES}) ?(switch|convert|move|upgrade) ${skipWords(3)}to (a |the )?paid`,
+      `how (do|can) (we|i) (buy|purchase|place (an|the|our) order|add ${skipWords(2)}(seats|licen[cs]es))`,
+      "to (get|have) (an|the|our) order (placed|in|processed)|to place (an|the|our) order",
+      `(who|where) (should|do) ${skipWords(3)}(po|purchase order)|(add|provision) ${skipWords(4)}and (bill|invoice|charge) us`,
     ),
   },
   {
@@ -114,6 +130,13 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `non-?renewal|notice (of|to) (termination|cancellation|terminate|cancel)|(termination|cancellation) notice`,
       `(reconsider|rethink|re-?evaluat)\\p{L}* (our|the|their) (${SERVICE})|renewal is (at risk|in (doubt|jeopardy|question)|off the table)`,
       `let(ting)? (our|the|their) ${SERVICE} (lapse|expire|run out)|tak(e|ing) (our|their) business elsewhere`,
+      `(wind|shut)(t?ing)? (our|the|my|their) ${SERVICE} down|clos(e|ing) (our|my|their) (account|workspace)`,
+      "((turn|switch)(ing)? off|disable|stop|cancel) auto[- ]?renew(al)?|giv(e|ing) (you )?(our |formal |\\d+ days'? )?notice(?! of)",
+      `(won't|not) (be |going to )?sign(ing)? (the|a|our) renewal|(won't|not) (be )?continu(e|ing) (with )?(you|(our|the) ${SERVICE}|past|beyond)`,
+      `(struggl\\p{L}+ to|hard(er)? to|difficult to|can't|cannot|can no longer) justify (keeping|renewing|continuing|staying|another year|(the|a|our) (renewal|subscription))`,
+      "(get out|exit|leave|terminate|cancel) early|replac(e|ing) (you|your (product|platform|tool|software|service))|pull(ing)? the plug|part(ing)? ways",
+      `(be|get|getting|move|moving|migrate|migrating) off (of )?(the|your) (platform|product|service)|our last (month|quarter|year|term) with you`,
+      `(mov|switch|leav|migrat)(e|ing)? ${skipWords(4)}(when|once|after|at the end of) (our|the|their) (current )?(term|contract|subscription)`,
       `(switch|mov|migrat)(e|ing)? (away from|off) (you|your \\p{L}+)|stop using (you|your \\p{L}+)`,
       `(${DECIDES}|(have|forced) to |may |might |consider\\p{L}* )(switch|mov|look)(e|ing)? ((to|for|at) (another|a different|a new|other) (vendor|provider|supplier)s?|vendors|providers)`,
       `(cancelar|rescindir|dar de baja) (el|la|nuestr[oa]) (contrato|suscripción|servicio|cuenta)|no (vamos a renovar|renovar\\p{L}*)|darnos de baja`,
