@@ -10,8 +10,8 @@ import {
 export const OAUTH_PROVIDER_IDS = [...ACCOUNT_PROVIDERS, "salesforce", "slack"] as const;
 export type OAuthProviderId = (typeof OAUTH_PROVIDER_IDS)[number];
 
-/** The app opens `authorizationUrl` and waits until the browser navigates to `redirectUrl`. */
-export type ConsentPage = { authorizationUrl: string; redirectUrl: string };
+/** The app opens `authorizationUrl` and waits until the browser returns to the app. */
+export type ConsentPage = { authorizationUrl: string };
 
 /** Consent ended without a grant. `approvalUrl` is a page for the organization's administrator. */
 export type ConsentRefusal =

@@ -1,11 +1,15 @@
 import type { Feature } from "../core/feature";
 import { accountsFeature } from "./accounts/feature";
+import { connectionsFeature } from "./connections/feature";
+import { singleSignOnFeature } from "./singleSignOn/feature";
 import { workspacesFeature } from "./workspaces/feature";
 
 export const FEATURES: Feature[] = [
   // Accounts and connections
   accountsFeature,
   workspacesFeature,
+  connectionsFeature,
+  singleSignOnFeature,
 
   // Salesforce
 

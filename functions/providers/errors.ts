@@ -23,3 +23,8 @@ export class ProviderThrottledError extends Error {
     this.retryAfterMs = retryAfterMs;
   }
 }
+
+/** The message, event or sync cursor does not exist, or no longer does. */
+export class ResourceNotFoundError extends Error {
+  override name = "ResourceNotFoundError";
+}

@@ -4,6 +4,7 @@ import {
 } from "@ringnote/domains/shared/paths";
 import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
+import { deleteConnections } from "../connections/disconnectAccount";
 
 /** Returns a deleter of the documents in `collection` whose `memberId` is the member's id. */
 const createCollectionDeleter =
@@ -37,6 +38,7 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
 /** What is also deleted when the member is removed or deletes their account. */
 export const MEMBERSHIP_DELETERS: MemberDataDeleter[] = [
   // Mailbox and calendar connections
+  deleteConnections,
 
   createCollectionDeleter("feedback"),
 ];
