@@ -1,4 +1,6 @@
 import type { ServerSettings } from "@ringnote/functions/core/settings";
+import { MICROSOFT_CLIENT } from "./fakes/clientCredentials";
+import { getFakeGoogleSettings } from "./fakes/google/googleSettings";
 import type { ServiceName } from "./network";
 
 /** The production settings with each provider's address replaced by that of its fake. */
@@ -12,8 +14,12 @@ export const createDevSettings = (
 
   salesforce: null,
 
-  google: null,
-  microsoft: null,
+  google: getFakeGoogleSettings(getOrigin("google")),
+  microsoft: {
+    ...MICROSOFT_CLIENT,
+    loginOrigin: getOrigin("microsoft"),
+    graphOrigin: getOrigin("microsoft"),
+  },
 
   slack: null,
 

@@ -2,6 +2,8 @@ import express, { type Router } from "express";
 import { getPort, LOOPBACK_HOST, type ServiceName, type StackAddress } from "../network";
 import { listen } from "../stack/listen";
 import { createConsentReturnPage } from "./consentReturn";
+import { createFakeGoogleServer } from "./google/createFakeGoogleServer";
+import { createFakeMicrosoftServer } from "./microsoft/createFakeMicrosoftServer";
 
 export type FakeServerOptions = { origin: string; getTime: () => number };
 
@@ -9,6 +11,8 @@ type FakeFactory = (options: FakeServerOptions) => { router: Router } | Promise<
 
 const FAKE_FACTORIES = {
   consentReturn: createConsentReturnPage,
+  google: createFakeGoogleServer,
+  microsoft: createFakeMicrosoftServer,
 } satisfies Partial<Record<ServiceName, FakeFactory>>;
 
 type FakeName = keyof typeof FAKE_FACTORIES;

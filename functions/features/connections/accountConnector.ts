@@ -37,7 +37,7 @@ const isOtherAccountConnected = async (
     getCursorCollection(context, member.workspaceId),
     CONNECTION_SERVICES.map((service) => getConnectionId(member.id, service)),
   );
-  return cursors.some((cursor) => cursor.accountKey !== accountKey);
+  return cursors.some((cursor) => cursor.connectedAt !== null && cursor.accountKey !== accountKey);
 };
 
 /** Writing the connection starts its first poll. A reconnection resumes at the stored cursor. */
@@ -63,7 +63,7 @@ const activateConnection = async (
     .set(cursorReference, {
       accountKey,
       connectedAt,
-      cursorJson: previousCursor?.cursorJson ?? "null",
+      cursorJson: previousCursor?.accountKey === accountKey ? previousCursor.cursorJson : "null",
       failureCount: 0,
       retryAt: 0,
     })

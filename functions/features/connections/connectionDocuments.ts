@@ -5,8 +5,8 @@ import type { CredentialKey } from "../credentials/credentialStore";
 export type ConnectionCursor = {
   /** The provider and its account key. A reconnection to the same account keeps the cursor. */
   accountKey: string;
-  /** Equals the connection's. It tells a poll that its event is from an earlier connection. */
-  connectedAt: number;
+  /** The connection's value, or null while disconnected. A poll with another value is stale. */
+  connectedAt: number | null;
   cursorJson: string;
   failureCount: number;
   /** No poll runs before this instant. */

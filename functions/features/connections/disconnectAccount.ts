@@ -4,6 +4,7 @@ import {
   getConnectionId,
   type ConnectionService,
 } from "@ringnote/domains/connections/connection";
+import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getConnectionCollection, readDocuments } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
@@ -17,12 +18,13 @@ export const disconnectAccount = async (
   services: readonly ConnectionService[],
 ): Promise<void> => {
   const connections = getConnectionCollection(context, workspaceId);
-  const batch = context.firestore.batch();
   for (const service of services) {
     const id = getConnectionId(memberId, service);
-    batch.delete(connections.doc(id)).delete(getCursorCollection(context, workspaceId).doc(id));
+    // The cursor stays for a reconnection: it records the meetings that the member deleted.
+    const cursorReference = getCursorCollection(context, workspaceId).doc(id);
+    await tryConditionalWrite(cursorReference.update({ connectedAt: null }));
+    await connections.doc(id).delete();
   }
-  await batch.commit();
 
   const remainingConnections = await readDocuments(connections.where("memberId", "==", memberId));
   if (remainingConnections.length === 0) {
@@ -30,5 +32,10 @@ export const disconnectAccount = async (
   }
 };
 
-export const deleteConnections: MemberDataDeleter = (context, member) =>
-  disconnectAccount(context, member, CONNECTION_SERVICES);
+export const deleteConnections: MemberDataDeleter = async (context, member) => {
+  await disconnectAccount(context, member, CONNECTION_SERVICES);
+  const cursors = getCursorCollection(context, member.workspaceId);
+  for (const service of CONNECTION_SERVICES) {
+    await cursors.doc(getConnectionId(member.id, service)).delete();
+  }
+};

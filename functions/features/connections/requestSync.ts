@@ -20,8 +20,11 @@ const markConnectionsDue = async (
   const dueSnapshots = docs.filter(
     (snapshot) => snapshot.get("syncRequestedAt") <= now - minIntervalMs,
   );
-  await pLimit(WRITE_CONCURRENCY).map(dueSnapshots, ({ ref }) =>
-    tryConditionalWrite(ref.update({ syncRequestedAt: now })),
+  const limit = pLimit(WRITE_CONCURRENCY);
+  await Promise.all(
+    dueSnapshots.map(({ ref }) =>
+      limit(() => tryConditionalWrite(ref.update({ syncRequestedAt: now }))),
+    ),
   );
 };
 

@@ -1,0 +1,48 @@
+import express, { type Router } from "express";
+import { GOOGLE_CLIENT } from "../clientCredentials";
+import { createFakeIdentity, type FakeIdentity } from "../identity/createFakeIdentity";
+import type { IdentityDialect } from "../identity/identityDialect";
+import type { FakeServerOptions } from "../startFakes";
+import { sendGoogleFailure } from "./googleErrors";
+import { GOOGLE_PATHS } from "./googleSettings";
+
+export type FakeGoogleServer = {
+  router: Router;
+  identity: FakeIdentity;
+};
+
+const createDialect = (origin: string): IdentityDialect => ({
+  displayName: "Google",
+  client: GOOGLE_CLIENT,
+  paths: GOOGLE_PATHS,
+  serviceScopes: {
+    mail: "https://www.googleapis.com/auth/gmail.readonly",
+    calendar: "https://www.googleapis.com/auth/calendar.events.readonly",
+  },
+  otherScopes: ["openid", "email", "profile"],
+  rotatesRefreshTokens: false,
+  issuesRefreshToken: (query) =>
+    query.get("access_type") === "offline" && !!query.get("prompt")?.includes("consent"),
+  getClaims: ({ id, email, name, isEmailVerified }) => {
+    const domain = email.replace(/.*@/, "");
+    // A personal account on another company's address has `email_verified` but no `hd`.
+    const hd = isEmailVerified && domain !== "gmail.com" ? domain : undefined;
+    return { iss: origin, sub: id, email, email_verified: true, hd, name };
+  },
+  callbackErrors: {
+    deny: { error: "access_denied" },
+    require_admin_approval: { error: "admin_policy_enforced" },
+  },
+  revokedGrantDescription: "Token has been expired or revoked.",
+  sendApiFailure: sendGoogleFailure,
+});
+
+export const createFakeGoogleServer = ({
+  origin,
+  getTime,
+}: FakeServerOptions): FakeGoogleServer => {
+  const identity = createFakeIdentity(createDialect(origin), getTime);
+  const router = express.Router();
+  router.use(identity.router);
+  return { router, identity };
+};
