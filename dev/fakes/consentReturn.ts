@@ -3,7 +3,6 @@ import { Router } from "express";
 const PAGE = `<!doctype html><title>Returning to Ringnote</title><script>
   if (window.opener) {
     window.opener.postMessage({ consentRedirectUrl: location.href }, "*");
-    window.close();
   } else {
     location.replace("ringnote://oauth" + location.search);
   }

@@ -1,6 +1,6 @@
 import { TZDate } from "@date-fns/tz";
 import type { MeetingResponse, MeetingTime } from "@ringnote/domains/meetings/meeting";
-import { addDaysToDate } from "@ringnote/domains/meetings/meetingTime";
+import { addDaysToDate } from "@ringnote/domains/shared/localTime";
 import { addWeeks } from "date-fns/addWeeks";
 
 export type FakePerson = { email: string; name?: string; isRoom?: boolean };

@@ -1,6 +1,6 @@
 import { TZDate } from "@date-fns/tz";
 import type { MeetingTime } from "@ringnote/domains/meetings/meeting";
-import { addDaysToDate } from "@ringnote/domains/meetings/meetingTime";
+import { addDaysToDate } from "@ringnote/domains/shared/localTime";
 import { formatISO } from "date-fns/formatISO";
 import { getInvitationUid } from "./eventIdentity";
 import {

@@ -1,0 +1,9 @@
+import Big from "big.js";
+
+/** Adds decimal strings of one currency. Null counts as zero. */
+export const sumAmounts = (amounts: (string | null)[]): string =>
+  amounts.reduce((total, amount) => total.plus(amount ?? 0), new Big(0)).toFixed();
+
+/** Orders decimal strings of one currency, smallest first. Null counts as zero. */
+export const compareAmounts = (first: string | null, second: string | null): number =>
+  new Big(first ?? 0).cmp(second ?? 0);

@@ -1,0 +1,39 @@
+import { defineConfig } from "@playwright/test";
+import { getOrigin } from "./dev/network";
+import { findCommand } from "./dev/stack/prerequisites";
+import { TEST_ADDRESS } from "./dev/stack/stackAddress";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+export default defineConfig({
+  globalSetup: "./tests/support/browserSetup.ts",
+  // The fakes run in the worker, on the ports that the Functions emulator calls.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: "list",
+  use: {
+    baseURL: getOrigin(TEST_ADDRESS, "preview"),
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "America/Los_Angeles",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        findCommand(CHROMIUM_COMMANDS, "Install Chromium or set CHROMIUM_PATH."),
+      args: ["--disable-gpu", "--disable-quic"],
+    },
+  },
+  projects: [
+    { name: "browser", testDir: "tests/browser" },
+    {
+      name: "screenshots",
+      testDir: "tests/screenshots",
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+});

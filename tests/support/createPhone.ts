@@ -1,0 +1,77 @@
+import path from "node:path";
+import type { Page } from "@playwright/test";
+import type { FakeDevice } from "@ringnote/dev/device/createFakeDevice";
+import type { PreviewOptions } from "@ringnote/dev/previewApi";
+import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
+import { ROOT_DIRECTORY } from "@ringnote/dev/stack/directories";
+import { expectAccessible } from "./accessibility";
+
+type DeviceControls = Omit<FakeDevice, "adapters">;
+
+type RemoteDevice = {
+  [Name in keyof DeviceControls]: (
+    ...parameters: Parameters<DeviceControls[Name]>
+  ) => Promise<Awaited<ReturnType<DeviceControls[Name]>>>;
+};
+
+/** Long enough for a theme change or a sheet's animation to be painted. */
+const PAINT_DELAY_MS = 350;
+
+/** Forwards each method call to the fake device in the page. */
+const createRemoteDevice = (page: Page) =>
+  new Proxy({} as RemoteDevice, {
+    get:
+      (_target, name: keyof DeviceControls) =>
+      (...parameters: unknown[]) =>
+        page.evaluate(
+          (call) => Reflect.apply(previewControls.device[call.name], undefined, call.parameters),
+          { name, parameters },
+        ),
+  });
+
+/** Drives the app in `page` as one phone. */
+export const createPhone = (page: Page) => {
+  /** Starts the app, or restarts it with its storage kept, at the link `path`. */
+  const launch = async ({
+    path: linkPath = "",
+    ...options
+  }: PreviewOptions & { path?: string } = {}) => {
+    await page.addInitScript((value) => void (globalThis.previewOptions = value), options);
+    await page.goto(`/${linkPath}`);
+    await page.waitForFunction(() => globalThis.previewControls);
+  };
+
+  return {
+    page,
+    device: createRemoteDevice(page),
+    launch,
+    /** Launches the app and signs in without the sign-in screen. */
+    signIn: async (
+      { email }: { email: string },
+      options: PreviewOptions & { path?: string } = {},
+    ) => {
+      await launch(options);
+      await page.evaluate((login) => previewControls.signIn(login.email, login.password), {
+        email,
+        password: TEST_PASSWORD,
+      });
+    },
+    setOnline: (isOnline: boolean) =>
+      page.evaluate((value) => previewControls.setOnline(value), isOnline),
+    advanceTime: (durationMs: number) =>
+      page.evaluate((value) => previewControls.advanceTime(value), durationMs),
+    /** Writes `screenshots/<name>-dark.png` and `screenshots/<name>-light.png`. */
+    capture: async (name: string) => {
+      for (const colorScheme of ["dark", "light"] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(PAINT_DELAY_MS);
+        await page.screenshot({
+          path: path.join(ROOT_DIRECTORY, `screenshots/${name}-${colorScheme}.png`),
+        });
+      }
+      await expectAccessible(page);
+    },
+  };
+};
+
+export type Phone = ReturnType<typeof createPhone>;
