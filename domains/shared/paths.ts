@@ -10,6 +10,7 @@ export type WorkspaceCollection =
   | "interactions"
   | "leases"
   | "opportunities"
+  | "pushes"
   | "settings"
   | "suggestions";
 

@@ -1,4 +1,5 @@
 import type { Feature } from "../core/feature";
+import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
 import { singleSignOnFeature } from "./singleSignOn/feature";
@@ -14,6 +15,7 @@ export const FEATURES: Feature[] = [
   // Salesforce
 
   // Calendar, briefings and push
+  pushFeature,
 
   // Mail and suggestions
 

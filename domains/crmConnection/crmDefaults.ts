@@ -1,0 +1,30 @@
+import { mixed, object } from "yup";
+
+const MAX_FIELD_COUNT = 50;
+const MAX_VALUE_LENGTH = 255;
+const FIELD_NAME_PATTERN = /^[A-Za-z]\w{0,79}$/;
+
+const fieldValuesSchema = mixed<Record<string, string>>()
+  .required()
+  .test("field-values", "${path} must map Salesforce field names to short strings", (values) => {
+    if (typeof values !== "object" || Array.isArray(values)) return false;
+    const entries = Object.entries<unknown>(values);
+    const isValidEntry = ([name, value]: [string, unknown]): boolean =>
+      FIELD_NAME_PATTERN.test(name) &&
+      typeof value === "string" &&
+      value.length <= MAX_VALUE_LENGTH;
+    return entries.length <= MAX_FIELD_COUNT && entries.every(isValidEntry);
+  });
+
+/** `workspaces/{workspaceId}/settings/crmDefaults`: values by field API name for new records. */
+export const crmDefaultsSchema = object({ lead: fieldValuesSchema, contact: fieldValuesSchema });
+
+/** A field that the org requires and that Ringnote's form does not collect. */
+export type RequiredCrmField = {
+  name: string;
+  label: string;
+  /** Salesforce's field type, such as `string`, `picklist`, `double` or `date`. */
+  type: string;
+  /** Empty unless the field is a picklist. */
+  options: { value: string; label: string }[];
+};

@@ -1,0 +1,33 @@
+import type { Workspace } from "../accounts/workspace";
+
+/** The custom field on Task and Event that holds an activity's external key. */
+export const EXTERNAL_ID_FIELD = "Interaction_Id__c";
+
+/** The permission set in salesforce-metadata/ that grants access to `EXTERNAL_ID_FIELD`. */
+export const PERMISSION_SET_NAME = "Ringnote";
+
+/** API requests of the whole org in the last 24 hours. */
+export type ApiUsage = { used: number; limit: number };
+
+export type CrmStatus = {
+  isConnected: boolean;
+  problem: Workspace["crmProblem"];
+  instanceUrl: string | null;
+  /** The Salesforce user whose grant the workspace uses. */
+  connectedUsername: string | null;
+  /** The host of the last connection, the default for a reconnect. */
+  loginHost: string | null;
+  /** Null when Salesforce did not answer. */
+  apiUsage: ApiUsage | null;
+  /** Fields that the connected user cannot write, such as `Task.Interaction_Id__c`. */
+  missingFields: string[];
+};
+
+export type CrmUser = { id: string; name: string; email: string; linkedMemberId: string | null };
+
+export type MemberSyncHealth = {
+  memberId: string;
+  pendingCount: number;
+  failedCount: number;
+  lastCapturedAt: number | null;
+};

@@ -1,0 +1,75 @@
+import { OperationError } from "@ringnote/domains/shared/operation";
+import type { ServerContext } from "../../core/context";
+import { getWorkspaceCollection, readWorkspace } from "../../core/documents";
+import {
+  CredentialRevokedError,
+  ProviderThrottledError,
+  ProviderUnavailableError,
+} from "../../providers/errors";
+import { createSalesforceClient, type SalesforceClient } from "../../providers/salesforce/client";
+import {
+  SalesforceApiDisabledError,
+  SalesforceRefusalError,
+} from "../../providers/salesforce/errors";
+import { toSalesforceSession } from "../../providers/salesforce/salesforceOAuthProvider";
+import { createCredentialCaller } from "../credentials/callWithCredential";
+import { readCredential, type CredentialKey } from "../credentials/credentialStore";
+
+export const getCrmCredentialKey = (workspaceId: string): CredentialKey => ({
+  workspaceId,
+  name: "salesforce",
+});
+
+const markRevoked = async (
+  context: ServerContext,
+  workspaceId: string,
+  rejectedAccessToken: string | null,
+): Promise<void> => {
+  if (!(await readWorkspace(context, workspaceId)).crmConnected) return;
+  const credential = await readCredential(context, getCrmCredentialKey(workspaceId));
+  const isReconnected = credential && credential.tokens.accessToken !== rejectedAccessToken;
+  if (isReconnected) return;
+  await getWorkspaceCollection(context)
+    .doc(workspaceId)
+    .update({ crmConnected: false, crmProblem: "authorization_revoked" });
+};
+
+/**
+ * Returns a client for one run of requests. A revoked grant (`CredentialRevokedError`, also thrown
+ * when the workspace is not connected) and disabled API access are recorded on the workspace.
+ */
+export const getSalesforceClient = (
+  context: ServerContext,
+  workspaceId: string,
+): SalesforceClient => {
+  const callWithCredential = createCredentialCaller(context, getCrmCredentialKey(workspaceId));
+  return createSalesforceClient(async (send) => {
+    let lastAccessToken: string | null = null;
+    try {
+      return await callWithCredential((credential) => {
+        lastAccessToken = credential.accessToken;
+        return send(toSalesforceSession(credential));
+      });
+    } catch (error) {
+      if (error instanceof CredentialRevokedError) {
+        await markRevoked(context, workspaceId, lastAccessToken);
+      } else if (error instanceof SalesforceApiDisabledError) {
+        const reference = getWorkspaceCollection(context).doc(workspaceId);
+        await reference.update({ crmProblem: "api_disabled" });
+      }
+      throw error;
+    }
+  });
+};
+
+/** Rethrows a Salesforce failure as the `OperationError` that the app explains to the member. */
+export const throwCrmOperationError = (error: unknown): never => {
+  if (error instanceof CredentialRevokedError) throw new OperationError("crm_disconnected");
+  if (error instanceof ProviderThrottledError) throw new OperationError("crm_limit_reached");
+  if (error instanceof ProviderUnavailableError) throw new OperationError("crm_unavailable");
+  if (error instanceof SalesforceApiDisabledError) throw new OperationError("crm_api_disabled");
+  if (error instanceof SalesforceRefusalError) {
+    throw new OperationError("crm_refused", { message: error.message });
+  }
+  throw error;
+};

@@ -1,0 +1,4 @@
+import type { Feature } from "../../core/feature";
+import { processDueReceipts } from "./sendPush";
+
+export const pushFeature: Feature = { jobs: [{ name: "retryPushes", run: processDueReceipts }] };

@@ -1,0 +1,45 @@
+import type { NotificationKind } from "@ringnote/domains/accounts/member";
+import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
+import type { CollectionReference } from "firebase-admin/firestore";
+import type { ServerContext } from "../../core/context";
+import { defineWorkspaceCollection } from "../../core/documents";
+
+export type PushMessage = {
+  kind: NotificationKind;
+  /** A member receives one push per `key`, however often `sendPush` is called with it. */
+  key: string;
+  title: string;
+  body: string;
+  /** The link path of the screen that a tap opens, such as `alerts/<id>`. */
+  path: string;
+};
+
+/** `workspaces/{workspaceId}/pushes/{id}`: the record that a key was sent. No client reads it. */
+export type PushReceipt = {
+  id: string;
+  workspaceId: string;
+  memberId: string;
+  createdAt: number;
+  /** Set while a provider has refused the message for `deviceIds`. */
+  retry: { message: PushMessage; deviceIds: string[] } | null;
+  /** When the schedule next reads the receipt: to retry it, or else to delete it. */
+  dueAt: number;
+};
+
+export type Device = {
+  platform: "android" | "ios";
+  token: string;
+  /** The APNs environment of an iOS build. */
+  environment: string;
+  updatedAt: number;
+};
+
+export const getPushCollection = defineWorkspaceCollection<PushReceipt>("pushes");
+
+export const getDeviceCollection = (
+  context: ServerContext,
+  memberId: string,
+): CollectionReference<Device> =>
+  context.firestore.collection(
+    getMemberCollectionPath(memberId, "devices"),
+  ) as CollectionReference<Device>;
