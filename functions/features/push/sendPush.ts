@@ -67,7 +67,9 @@ const processReceipt = async (
 
 /** Retries the pushes that a provider refused, and deletes expired receipts. */
 export const processDueReceipts = async (context: ServerContext): Promise<void> => {
-  const { docs } = await (context.firestore.collectionGroup("pushes") as Query<PushReceipt>)
+  const { docs } = await (
+    context.firestore.collectionGroup("pushes") as unknown as Query<PushReceipt>
+  )
     .where("dueAt", "<=", context.getTime())
     .limit(MAX_RECEIPTS_PER_RUN)
     .get();
