@@ -124,7 +124,7 @@ service cloud.firestore {
           return [
             'direction', 'startedAt', 'durationSec', 'summary', 'outcome', 'followUpDate',
             'chosenRecordId', 'chosenOpportunityId', 'syncState', 'syncDeferredUntil',
-            'isHeldForSummary', 'revision', 'nextAttemptAt', 'updatedAt'
+            'isHeldForSummary', 'isDeleted', 'revision', 'nextAttemptAt', 'updatedAt'
           ];
         }
 
@@ -153,6 +153,7 @@ service cloud.firestore {
             && data.syncState in ['pending', 'ignored']
             && isNullOrInt(data.syncDeferredUntil)
             && data.isHeldForSummary is bool
+            && data.isDeleted is bool
             && data.revision is int
             && data.nextAttemptAt == 0
             && data.updatedAt is int;

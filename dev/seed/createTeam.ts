@@ -1,19 +1,24 @@
+import { DEFAULT_WORKSPACE_FORM } from "@ringnote/domains/accounts/forms";
 import type { Member, Role } from "@ringnote/domains/accounts/member";
 import type { Workspace } from "@ringnote/domains/accounts/workspace";
-import { DEFAULT_CAPTURE_RULE, type CaptureRule } from "@ringnote/domains/capture/captureRule";
+import type { CaptureRule } from "@ringnote/domains/capture/captureRule";
 import {
   getCaptureRuleReference,
   getMemberCollection,
   getWorkspaceCollection,
 } from "@ringnote/functions/core/documents";
+import { createWorkspace } from "@ringnote/functions/features/workspaces/createWorkspace";
+import { buildMember, type Applicant } from "@ringnote/functions/features/workspaces/newMember";
 import type { DevServer } from "../stack/devServer";
 
 export const TEST_PASSWORD = "ringnote-demo";
+const DEFAULT_TIMEZONE = "America/Los_Angeles";
 
 export type Team = {
   workspaceId: string;
   /** The domain of the members' email addresses. */
   domain: string;
+  inviteCode: string;
   admin: Member;
   manager: Member;
   rep: Member;
@@ -29,34 +34,33 @@ export type TeamOptions = {
   captureRule?: Partial<CaptureRule>;
 };
 
+type ApplicantOptions = { email: string; displayName: string; timezone?: string };
+
 type MemberOptions = Pick<Member, "workspaceId" | "displayName" | "email" | "role"> &
   Partial<Member>;
 
-/** Creates a verified account with `TEST_PASSWORD` and its Member document. */
-export const createMember = async (
+// Off, so that a push is delivered at whatever hour the code runs.
+const MEMBER_OVERRIDES = { quietHoursEnabled: false };
+
+/** Creates a verified account with `TEST_PASSWORD` that belongs to no workspace. */
+export const createApplicant = async (
   { context }: DevServer,
-  fields: MemberOptions,
-): Promise<Member> => {
-  const { email, displayName } = fields;
+  { email, displayName, timezone = DEFAULT_TIMEZONE }: ApplicantOptions,
+): Promise<Applicant> => {
   const user = await context.auth.createUser({
     email,
     displayName,
     emailVerified: true,
     password: TEST_PASSWORD,
   });
-  const member: Member = {
-    id: user.uid,
-    crmUserId: null,
-    chatUserId: null,
-    joinedAt: context.getTime(),
-    captureAfter: 0,
-    timezone: "America/Los_Angeles",
-    region: "US",
-    mutedNotifications: [],
-    // Off, so that a push is delivered at whatever hour the code runs.
-    quietHoursEnabled: false,
-    ...fields,
-  };
+  return { id: user.uid, email, displayName, timezone, region: "US" };
+};
+
+/** Creates a verified account with `TEST_PASSWORD` and its Member document. */
+export const createMember = async (server: DevServer, fields: MemberOptions): Promise<Member> => {
+  const { context } = server;
+  const applicant = await createApplicant(server, fields);
+  const member = buildMember({ ...applicant, ...MEMBER_OVERRIDES, ...fields }, context.getTime());
   await getMemberCollection(context).doc(member.id).set(member);
   return member;
 };
@@ -64,41 +68,36 @@ export const createMember = async (
 /** Creates the Fernhill workspace with five members and no connection. */
 export const createTeam = async (server: DevServer, options: TeamOptions = {}): Promise<Team> => {
   const { context } = server;
-  const { domain = "fernhill.example", timezone = "America/Los_Angeles" } = options;
-  const reference = getWorkspaceCollection(context).doc();
-  const workspaceId = reference.id;
+  const { domain = "fernhill.example", timezone = DEFAULT_TIMEZONE } = options;
+  const describePerson = (displayName: string): ApplicantOptions => ({
+    displayName,
+    email: `${displayName.split(" ")[0]?.toLowerCase()}@${domain}`,
+    timezone,
+  });
 
-  const addMember = (displayName: string, role: Role): Promise<Member> => {
-    const email = `${displayName.split(" ")[0]?.toLowerCase()}@${domain}`;
-    return createMember(server, { workspaceId, displayName, email, role, timezone });
-  };
+  const founder = await createApplicant(server, describePerson("Dana Whitfield"));
+  const created = await createWorkspace(context, founder, {
+    ...DEFAULT_WORKSPACE_FORM,
+    name: "Fernhill",
+  });
+  const workspaceId = created.workspace.id;
+  const admin = { ...created.admin, ...MEMBER_OVERRIDES };
 
-  const [admin, manager, rep, secondRep, thirdRep] = await Promise.all([
-    addMember("Dana Whitfield", "admin"),
+  const addMember = (displayName: string, role: Role): Promise<Member> =>
+    createMember(server, { ...describePerson(displayName), workspaceId, role });
+
+  const [manager, rep, secondRep, thirdRep] = await Promise.all([
     addMember("Marcus Bell", "manager"),
     addMember("Sam Rivera", "rep"),
     addMember("Ingrid Sollis", "rep"),
     addMember("Kofi Mensah", "rep"),
-    reference.set({
-      id: workspaceId,
-      name: "Fernhill",
-      region: "US",
-      crmInstanceUrl: null,
-      crmConnected: false,
-      crmProblem: null,
-      crmIndexChangedAt: null,
-      chatConnected: false,
-      reviewBeforeCreate: true,
-      importHistory: true,
-      createdAt: context.getTime(),
-      ...options.workspace,
-    }),
-    getCaptureRuleReference(context, workspaceId).set({
-      ...DEFAULT_CAPTURE_RULE,
-      internalDomains: [domain],
-      ...options.captureRule,
-    }),
+    getMemberCollection(context).doc(admin.id).set(admin),
+    getWorkspaceCollection(context)
+      .doc(workspaceId)
+      .set({ ...options.workspace }, { merge: true }),
+    getCaptureRuleReference(context, workspaceId).set({ ...options.captureRule }, { merge: true }),
   ]);
   const members = [admin, manager, rep, secondRep, thirdRep];
-  return { workspaceId, domain, admin, manager, rep, secondRep, thirdRep, members };
+  const { inviteCode } = created;
+  return { workspaceId, domain, inviteCode, admin, manager, rep, secondRep, thirdRep, members };
 };

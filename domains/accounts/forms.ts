@@ -1,8 +1,9 @@
 import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
 import { boolean, mixed, object, string, type InferType } from "yup";
+import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
-// Each validation message is the key of a user-facing string.
+// Each validation message is a reason that has a string at `errors.<reason>`.
 
 export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
@@ -23,14 +24,14 @@ const isValidTimezone = (timezone: string): boolean => {
 const emailSchema = string()
   .trim()
   .lowercase()
-  .required("errors.email_required")
-  .max(MAX_EMAIL_LENGTH, "errors.email_invalid")
-  .email("errors.email_invalid");
+  .required("email_required")
+  .max(MAX_EMAIL_LENGTH, "email_invalid")
+  .email("email_invalid");
 
 const displayNameSchema = string()
   .trim()
-  .required("errors.display_name_required")
-  .max(MAX_NAME_LENGTH, "errors.name_too_long");
+  .required("display_name_required")
+  .max(MAX_NAME_LENGTH, "name_too_long");
 
 const regionSchema = mixed<CountryCode>(
   (value): value is CountryCode => typeof value === "string" && isSupportedCountry(value),
@@ -38,7 +39,7 @@ const regionSchema = mixed<CountryCode>(
 
 export const signInFormSchema = object({
   email: emailSchema,
-  password: string().required("errors.password_required"),
+  password: string().required("password_required"),
 });
 export type SignInForm = InferType<typeof signInFormSchema>;
 
@@ -46,9 +47,9 @@ export const createAccountFormSchema = object({
   displayName: displayNameSchema,
   email: emailSchema,
   password: string()
-    .required("errors.password_too_short")
-    .min(MIN_PASSWORD_LENGTH, "errors.password_too_short")
-    .max(MAX_PASSWORD_LENGTH, "errors.password_too_long"),
+    .required("password_too_short")
+    .min(MIN_PASSWORD_LENGTH, "password_too_short")
+    .max(MAX_PASSWORD_LENGTH, "password_too_long"),
 });
 export type CreateAccountForm = InferType<typeof createAccountFormSchema>;
 
@@ -60,16 +61,13 @@ export const profileSchema = object({
   timezone: string()
     .required()
     .max(MAX_TIMEZONE_LENGTH)
-    .test("timezone", "errors.invalid_input", isValidTimezone),
+    .test("timezone", "invalid_input", isValidTimezone),
   region: regionSchema,
 });
 export type Profile = InferType<typeof profileSchema>;
 
 export const workspaceSettingsSchema = object({
-  name: string()
-    .trim()
-    .required("errors.workspace_name_required")
-    .max(MAX_NAME_LENGTH, "errors.name_too_long"),
+  name: string().trim().required("workspace_name_required").max(MAX_NAME_LENGTH, "name_too_long"),
   reviewBeforeCreate: boolean().required(),
   importHistory: boolean().required(),
 });
@@ -83,13 +81,23 @@ export const newWorkspaceFormSchema = workspaceSettingsSchema.shape({
 });
 export type NewWorkspaceForm = InferType<typeof newWorkspaceFormSchema>;
 
+export const DEFAULT_WORKSPACE_FORM: NewWorkspaceForm = {
+  name: "",
+  logCalls: DEFAULT_CAPTURE_RULE.logCalls,
+  logTexts: DEFAULT_CAPTURE_RULE.logTexts,
+  logEmails: DEFAULT_CAPTURE_RULE.logEmails,
+  logMeetings: DEFAULT_CAPTURE_RULE.logMeetings,
+  importHistory: true,
+  reviewBeforeCreate: true,
+};
+
 export const joinWorkspaceFormSchema = object({
   code: string()
-    .required("errors.invite_code_required")
-    .max(MAX_INVITE_TEXT_LENGTH, "errors.invite_code_malformed")
+    .required("invite_code_required")
+    .max(MAX_INVITE_TEXT_LENGTH, "invite_code_malformed")
     .test(
       "length",
-      "errors.invite_code_malformed",
+      "invite_code_malformed",
       (text) => !text || normalizeInviteCode(text).length === INVITE_CODE_LENGTH,
     ),
 });

@@ -3,7 +3,9 @@ export const INVITE_CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 export const INVITE_CODE_LENGTH = 8;
 
 const INVITE_LINK_PREFIX = "ringnote://join/";
-const INVITE_LINK_PATTERN = /join\/([a-z0-9-]+)/i;
+const INVITE_LINK_PATTERN = /\bjoin\/([a-z0-9-]+)/i;
+
+export const isInviteLink = (link: string): boolean => INVITE_LINK_PATTERN.test(link);
 
 /** Returns the stored form of a typed code, or of the code in a pasted invite link. */
 export const normalizeInviteCode = (text: string): string => {

@@ -23,6 +23,8 @@ export type RootStackParamList = {
 
   // Accounts
   SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: { email: string };
   Onboarding: undefined;
   Team: undefined;
   Settings: undefined;

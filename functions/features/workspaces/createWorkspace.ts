@@ -2,6 +2,7 @@ import type { NewWorkspaceForm } from "@ringnote/domains/accounts/forms";
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { Workspace } from "@ringnote/domains/accounts/workspace";
 import { DEFAULT_CAPTURE_RULE } from "@ringnote/domains/capture/captureRule";
+import { getEmailDomain, isFreeMailAddress } from "@ringnote/domains/email/address";
 import type { ServerContext } from "../../core/context";
 import {
   getCaptureRuleReference,
@@ -47,7 +48,7 @@ export const createWorkspace = (
       logTexts: form.logTexts,
       logEmails: form.logEmails,
       logMeetings: form.logMeetings,
-      internalDomains: [admin.email.slice(admin.email.lastIndexOf("@") + 1)],
+      internalDomains: isFreeMailAddress(admin.email) ? [] : [getEmailDomain(admin.email)],
     });
     return { workspace, admin, inviteCode: addInviteCode(context, transaction, workspace.id) };
   });

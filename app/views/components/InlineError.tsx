@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { AppText } from "./AppText";
+
+/** The error of a form or an action as a whole. A field shows its own. */
+export const InlineError = ({
+  message,
+}: {
+  message: string | null | undefined;
+}): ReactElement | null =>
+  message ? (
+    <AppText variant="secondary" color="error" role="alert" aria-live="polite">
+      {message}
+    </AppText>
+  ) : null;

@@ -1,0 +1,66 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { signInFormSchema } from "@ringnote/domains/accounts/forms";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { signInWithPassword } from "../../../accounts/authentication";
+import { t } from "../../../i18n";
+import { Button } from "../../components/Button";
+import { TextButton } from "../../components/TextButton";
+import { useAuthMutation } from "../../hooks/useAuthMutation";
+import type { RootScreenProps } from "../../navigation/types";
+import { AlternativeAction } from "./AlternativeAction";
+import { AuthScaffold } from "./AuthScaffold";
+import { EmailField, PasswordField } from "./CredentialFields";
+import { getSignInErrorMessage } from "./getSignInErrorMessage";
+
+export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactElement => {
+  const signIn = useAuthMutation(signInWithPassword);
+  const { control, handleSubmit, getValues, setFocus, setError } = useForm({
+    resolver: yupResolver(signInFormSchema),
+    defaultValues: { email: "", password: "" },
+  });
+
+  const submitForm = handleSubmit((form) =>
+    signIn.mutate(form, {
+      onError: (error) => setError("password", { message: getSignInErrorMessage(error) }),
+    }),
+  );
+
+  return (
+    <AuthScaffold
+      icon="phone-log"
+      title={t("accounts.signIn.title")}
+      subtitle={t("accounts.signIn.subtitle")}
+    >
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        autoComplete="current-password"
+        onSubmitEditing={() => submitForm()}
+        labelAction={
+          <TextButton
+            label={t("accounts.signIn.forgotPassword")}
+            onPress={() => navigation.navigate("ResetPassword", { email: getValues("email") })}
+          />
+        }
+      />
+      <Button
+        label={t("accounts.signIn.submit")}
+        isLoading={signIn.isPending}
+        onPress={submitForm}
+      />
+      <AlternativeAction
+        question={t("accounts.signIn.newHere")}
+        label={t("accounts.signIn.createAccount")}
+        onPress={() => navigation.navigate("CreateAccount")}
+      />
+    </AuthScaffold>
+  );
+};
