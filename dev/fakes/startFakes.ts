@@ -1,13 +1,18 @@
 import express, { type Router } from "express";
 import { getPort, LOOPBACK_HOST, type ServiceName, type StackAddress } from "../network";
 import { listen } from "../stack/listen";
+import { createFakeCalendar, type FakeCalendar } from "./calendar/createFakeCalendar";
 import { createConsentReturnPage } from "./consentReturn";
 import { createFakeGoogleServer } from "./google/createFakeGoogleServer";
 import { createFakeMicrosoftServer } from "./microsoft/createFakeMicrosoftServer";
 
 export type FakeServerOptions = { origin: string; getTime: () => number };
 
-type FakeFactory = (options: FakeServerOptions) => { router: Router } | Promise<{ router: Router }>;
+/** Google and Microsoft share `calendar`, so that one meeting can have guests at both. */
+type FakeFactory = (
+  options: FakeServerOptions,
+  calendar: FakeCalendar,
+) => { router: Router } | Promise<{ router: Router }>;
 
 const FAKE_FACTORIES = {
   consentReturn: createConsentReturnPage,
@@ -39,6 +44,7 @@ export const startFakes = async ({
   getTime,
   latencyMs = 0,
 }: Options): Promise<FakeServers> => {
+  const calendar = createFakeCalendar();
   const started = await Promise.all(
     (Object.entries(FAKE_FACTORIES) as [FakeName, FakeFactory][]).map(
       async ([name, createFake]) => {
@@ -46,7 +52,7 @@ export const startFakes = async ({
           address?.host ?? LOOPBACK_HOST,
           address ? getPort(address, name) : 0,
         );
-        const fake = await createFake({ origin: server.origin, getTime });
+        const fake = await createFake({ origin: server.origin, getTime }, calendar);
         const app = express();
         if (latencyMs > 0) app.use((_request, _response, next) => setTimeout(next, latencyMs));
         server.setHandler(app.use(fake.router));

@@ -9,6 +9,7 @@ export type WorkspaceCollection =
   | "feedback"
   | "interactions"
   | "leases"
+  | "meetingReminders"
   | "opportunities"
   | "pushes"
   | "settings"

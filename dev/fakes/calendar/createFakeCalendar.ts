@@ -18,10 +18,12 @@ export type NewFakeMeeting = Pick<FakeEvent, "organizer" | "title" | "time"> &
 /** Selects a whole meeting or series, or with `occurrenceIndex` one occurrence, counted from 0. */
 export type FakeMeetingSelector = { meetingId: string; occurrenceIndex?: number };
 
-/** `omitEvents` answers a list request with success and no events, as a lagging replica would. */
-export type FakeCalendarFault = "unavailable" | "throttled" | "omitEvents";
-
-type FaultOptions = { skippedRequestCount?: number; requestCount?: number };
+type ListBehavior = {
+  /** Both services may return fewer events a page than the client asks for. */
+  maxPageSize: number;
+  /** The list succeeds without any event, while each event is still served by its id. */
+  omitsEvents: boolean;
+};
 
 export type FakeCalendar = {
   createMeeting: (meeting: NewFakeMeeting) => FakeMeetingSelector;
@@ -32,18 +34,12 @@ export type FakeCalendar = {
   setVisibility: (selector: FakeMeetingSelector, email: string, value: FakeVisibility) => void;
   /** The events that `email` is invited to, cancelled ones included, ordered by start. */
   listEvents: (email: string, range?: TimeRange) => FakeEvent[];
-  /** Both services may return fewer events a page than the client asks for. */
-  setMaxPageSize: (email: string, pageSize: number) => void;
-  getMaxPageSize: (email: string) => number;
-  /** Applies `fault` to the next requests for the calendar of `email`. */
-  injectFault: (email: string, fault: FakeCalendarFault, options?: FaultOptions) => void;
-  clearFaults: (email: string) => void;
-  /** Records a request and returns the fault that applies to it. */
-  recordRequest: (email: string, method: string) => FakeCalendarFault | null;
-  getRequestMethods: (email: string) => string[];
+  /** Returns how the services answer list requests for `email`. A test changes its fields. */
+  getListBehavior: (email: string) => ListBehavior;
+  /** Counts a request that would change a calendar. The services refuse each one. */
+  recordWriteRequest: () => void;
+  getWriteRequestCount: () => number;
 };
-
-type Account = { maxPageSize: number; faults: (FakeCalendarFault | null)[]; methods: string[] };
 
 const ALL_TIME: TimeRange = { startAt: -Infinity, endAt: Infinity };
 
@@ -74,13 +70,8 @@ const createEvents = (meetingId: string, meeting: NewFakeMeeting): FakeEvent[] =
 /** The calendars of every fake account. The Google and the Microsoft fake both serve them. */
 export const createFakeCalendar = (): FakeCalendar => {
   const eventsByMeetingId = new Map<string, FakeEvent[]>();
-  const accounts = new Map<string, Account>();
-
-  const getAccount = (email: string): Account => {
-    const account = accounts.get(email) ?? { maxPageSize: 100, faults: [], methods: [] };
-    accounts.set(email, account);
-    return account;
-  };
+  const listBehaviors = new Map<string, ListBehavior>();
+  let writeRequestCount = 0;
 
   const selectEvents = ({ meetingId, occurrenceIndex }: FakeMeetingSelector): FakeEvent[] => {
     const events = (eventsByMeetingId.get(meetingId) ?? []).filter(
@@ -125,24 +116,14 @@ export const createFakeCalendar = (): FakeCalendar => {
         .filter(({ startAt, endAt }) => endAt > range.startAt && startAt < range.endAt)
         .sort((first, second) => first.startAt - second.startAt)
         .map(({ event }) => event),
-    setMaxPageSize: (email, pageSize) => {
-      getAccount(email).maxPageSize = pageSize;
+    getListBehavior: (email) => {
+      const behavior = listBehaviors.get(email) ?? { maxPageSize: 100, omitsEvents: false };
+      listBehaviors.set(email, behavior);
+      return behavior;
     },
-    getMaxPageSize: (email) => getAccount(email).maxPageSize,
-    injectFault: (email, fault, { skippedRequestCount = 0, requestCount = 1 } = {}) => {
-      getAccount(email).faults = [
-        ...Array<null>(skippedRequestCount).fill(null),
-        ...Array<FakeCalendarFault>(requestCount).fill(fault),
-      ];
+    recordWriteRequest: () => {
+      writeRequestCount += 1;
     },
-    clearFaults: (email) => {
-      getAccount(email).faults = [];
-    },
-    recordRequest: (email, method) => {
-      const account = getAccount(email);
-      account.methods.push(method);
-      return account.faults.shift() ?? null;
-    },
-    getRequestMethods: (email) => [...getAccount(email).methods],
+    getWriteRequestCount: () => writeRequestCount,
   };
 };

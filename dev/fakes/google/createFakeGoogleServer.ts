@@ -1,4 +1,6 @@
 import express, { type Router } from "express";
+import type { FakeCalendar } from "../calendar/createFakeCalendar";
+import { createGoogleCalendarRouter } from "../calendar/createGoogleCalendarRouter";
 import { GOOGLE_CLIENT } from "../clientCredentials";
 import { createFakeIdentity, type FakeIdentity } from "../identity/createFakeIdentity";
 import type { IdentityDialect } from "../identity/identityDialect";
@@ -9,6 +11,7 @@ import { GOOGLE_PATHS } from "./googleSettings";
 export type FakeGoogleServer = {
   router: Router;
   identity: FakeIdentity;
+  calendar: FakeCalendar;
 };
 
 const createDialect = (origin: string): IdentityDialect => ({
@@ -37,12 +40,17 @@ const createDialect = (origin: string): IdentityDialect => ({
   sendApiFailure: sendGoogleFailure,
 });
 
-export const createFakeGoogleServer = ({
-  origin,
-  getTime,
-}: FakeServerOptions): FakeGoogleServer => {
+export const createFakeGoogleServer = (
+  { origin, getTime }: FakeServerOptions,
+  calendar: FakeCalendar,
+): FakeGoogleServer => {
   const identity = createFakeIdentity(createDialect(origin), getTime);
   const router = express.Router();
   router.use(identity.router);
-  return { router, identity };
+  router.use(
+    "/calendar/v3",
+    identity.requireAccess("calendar"),
+    createGoogleCalendarRouter(calendar),
+  );
+  return { router, identity, calendar };
 };

@@ -1,4 +1,6 @@
 import express, { type Router } from "express";
+import type { FakeCalendar } from "../calendar/createFakeCalendar";
+import { createGraphCalendarRouter } from "../calendar/createGraphCalendarRouter";
 import { MICROSOFT_CLIENT } from "../clientCredentials";
 import { createFakeIdentity, getQuery, type FakeIdentity } from "../identity/createFakeIdentity";
 import type { IdentityDialect } from "../identity/identityDialect";
@@ -9,6 +11,7 @@ import { createConcurrencyLimit } from "./limitConcurrency";
 export type FakeMicrosoftServer = {
   router: Router;
   identity: FakeIdentity;
+  calendar: FakeCalendar;
 };
 
 const createDialect = (origin: string): IdentityDialect => ({
@@ -48,10 +51,10 @@ const createDialect = (origin: string): IdentityDialect => ({
   sendApiFailure: sendGraphFailure,
 });
 
-export const createFakeMicrosoftServer = ({
-  origin,
-  getTime,
-}: FakeServerOptions): FakeMicrosoftServer => {
+export const createFakeMicrosoftServer = (
+  { origin, getTime }: FakeServerOptions,
+  calendar: FakeCalendar,
+): FakeMicrosoftServer => {
   const identity = createFakeIdentity(createDialect(origin), getTime);
   const limitConcurrency = createConcurrencyLimit();
   const router = express.Router();
@@ -72,5 +75,6 @@ export const createFakeMicrosoftServer = ({
     limitConcurrency,
   );
 
-  return { router, identity };
+  router.use("/v1.0/me", createGraphCalendarRouter(calendar, origin));
+  return { router, identity, calendar };
 };

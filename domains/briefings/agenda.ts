@@ -1,0 +1,54 @@
+import type { Alert } from "../alerts/alert";
+import { getMeetingEnd } from "../meetings/meetingTime";
+import { DAY_MS } from "../shared/durations";
+import { addDaysToDate, getLocalDate } from "../shared/localTime";
+import type { AgendaMeeting } from "./brief";
+
+/** An alert describes the customer's position for this long. */
+export const RECENT_ALERT_AGE_MS = 30 * DAY_MS;
+
+/** When several alerts concern one meeting, the first of these kinds is shown. */
+const BADGE_KINDS = [
+  "termination_risk",
+  "ready_to_sign",
+  "opportunity_at_risk",
+  "intent_to_buy",
+  "competitor_mention",
+] as const satisfies Alert["kind"][];
+
+const MAX_MARKED_DAY_COUNT = 31;
+
+/** Returns the meetings that are running or start within 24 hours, by start. */
+export const selectNextMeetings = (meetings: AgendaMeeting[], now: number): AgendaMeeting[] =>
+  meetings.filter((meeting) => getMeetingEnd(meeting) > now && meeting.startedAt < now + DAY_MS);
+
+/** An all-day meeting leads only when no meeting has a time, since it would lead all day. */
+export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | undefined =>
+  meetings.find(({ allDay }) => !allDay) ?? meetings[0];
+
+/** Returns each `yyyy-MM-dd` date that `meeting` touches in `timezone`. */
+export const getMeetingDates = (meeting: AgendaMeeting, timezone: string): string[] => {
+  const lastInstant = Math.max(meeting.startedAt, getMeetingEnd(meeting) - 1);
+  const firstDate = meeting.allDay?.firstDate ?? getLocalDate(meeting.startedAt, timezone);
+  const lastDate = meeting.allDay?.lastDate ?? getLocalDate(lastInstant, timezone);
+  const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+  return Array.from({ length: Math.min(dayCount, MAX_MARKED_DAY_COUNT) }, (_, index) =>
+    addDaysToDate(firstDate, index),
+  );
+};
+
+/** An acknowledged alert still describes the customer; a wrong or resolved one does not. */
+export const isBriefAlert = (alert: Alert, now: number): boolean =>
+  alert.state !== "wrong" &&
+  alert.state !== "resolved" &&
+  (alert.kind === "opportunity_at_risk" || alert.createdAt > now - RECENT_ALERT_AGE_MS);
+
+export const selectBadgeKind = (alerts: Alert[]): Alert["kind"] | null =>
+  BADGE_KINDS.find((kind) => alerts.some((alert) => alert.kind === kind)) ?? null;
+
+export const selectMeetingAlerts = (meeting: AgendaMeeting, alerts: Alert[]): Alert[] =>
+  alerts.filter(
+    ({ recordId, opportunityId }) =>
+      (recordId !== null && meeting.recordIds.includes(recordId)) ||
+      (opportunityId !== null && opportunityId === meeting.opportunityId),
+  );

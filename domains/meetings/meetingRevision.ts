@@ -1,0 +1,73 @@
+import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
+import type { MeetingClassification } from "./classifyMeeting";
+import { getMeetingEnd } from "./meetingTime";
+
+/** False only when Salesforce neither has nor is about to receive an Event for `interaction`. */
+export const involvesCrm = (interaction: Interaction): boolean =>
+  interaction.matchState !== "unmatched" ||
+  interaction.crmActivityId !== null ||
+  interaction.chosenRecordId !== null;
+
+const requestCrmSync = (interaction: Interaction): Interaction => ({
+  ...interaction,
+  syncState: "pending",
+  attempts: 0,
+  lastError: null,
+  nextAttemptAt: DUE_IMMEDIATELY,
+});
+
+/** Applies the calendar's `changes`. The member's summary, choices and Ignore stay as they are. */
+export const reviseMeeting = (
+  stored: Interaction,
+  changes: Partial<Interaction>,
+  now: number,
+): Interaction => {
+  const revised = { ...stored, ...changes, revision: stored.revision + 1, updatedAt: now };
+  if (stored.syncState === "ignored") return revised;
+
+  const teamVisible = revised.matchState === "matched" && revised.meeting?.status === "confirmed";
+  return involvesCrm(stored) || involvesCrm(revised)
+    ? requestCrmSync({ ...revised, teamVisible })
+    : revised;
+};
+
+/** Erases the content at once, since the CRM sync waits while Salesforce is disconnected. */
+const withdrawMeeting = (stored: Interaction, now: number): Interaction | null => {
+  if (!stored.meeting || !involvesCrm(stored)) return null;
+  if (stored.meeting.status === "withdrawn") return stored;
+  return requestCrmSync({
+    ...stored,
+    subject: null,
+    summary: null,
+    counterpartEmail: null,
+    counterpartName: null,
+    participants: [],
+    meeting: { ...stored.meeting, status: "withdrawn", location: null, joinUrl: null },
+    teamVisible: false,
+    isHeldForSummary: false,
+    syncDeferredUntil: null,
+    revision: stored.revision + 1,
+    updatedAt: now,
+  });
+};
+
+const cancelMeeting = (stored: Interaction, now: number): Interaction | null => {
+  if (stored.meeting?.status !== "confirmed") return stored;
+  if (!involvesCrm(stored) && !stored.summary) return null;
+  return reviseMeeting(stored, { meeting: { ...stored.meeting, status: "cancelled" } }, now);
+};
+
+/**
+ * Returns what becomes of a stored meeting that the member no longer attends: `stored` itself when
+ * nothing changes, or null when it can be deleted without the CRM sync.
+ */
+export const removeMeeting = (
+  stored: Interaction,
+  reason: Exclude<MeetingClassification["type"], "attended">,
+  now: number,
+): Interaction | null => {
+  if (reason === "private") return withdrawMeeting(stored, now);
+  // A new exclusion or internal domain does not rewrite the history that Salesforce already has.
+  if (reason === "internal" && getMeetingEnd(stored) <= now && involvesCrm(stored)) return stored;
+  return cancelMeeting(stored, now);
+};

@@ -1,0 +1,21 @@
+import type { Meeting } from "@ringnote/domains/meetings/meeting";
+import type { TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import { ResourceNotFoundError } from "./errors";
+
+/** Read-only access to one account's primary calendar. */
+export type CalendarClient = {
+  /** Returns every occurrence that overlaps `range`, or throws: never a part of them. */
+  listMeetings: (range: TimeRange) => Promise<Meeting[]>;
+  /** Returns null only when the provider confirms that the event is deleted or cancelled. */
+  getMeeting: (eventId: string) => Promise<Meeting | null>;
+};
+
+/** Runs one request with a valid access token. */
+export type TokenCaller = <Result>(
+  request: (credential: { accessToken: string }) => Promise<Result>,
+) => Promise<Result>;
+
+export const ignoreNotFound = (error: unknown): null => {
+  if (error instanceof ResourceNotFoundError) return null;
+  throw error;
+};
