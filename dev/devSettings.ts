@@ -1,5 +1,5 @@
 import type { ServerSettings } from "@ringnote/functions/core/settings";
-import { MICROSOFT_CLIENT } from "./fakes/clientCredentials";
+import { MICROSOFT_CLIENT, SALESFORCE_CLIENT } from "./fakes/clientCredentials";
 import { getFakeGoogleSettings } from "./fakes/google/googleSettings";
 import type { ServiceName } from "./network";
 
@@ -12,7 +12,7 @@ export const createDevSettings = (
   appRedirectUrl: `${getOrigin("consentReturn")}/oauth`,
   tokenEncryptionKey: Buffer.alloc(32, "dev").toString("base64"),
 
-  salesforce: null,
+  salesforce: { ...SALESFORCE_CLIENT, getLoginOrigin: () => getOrigin("salesforce") },
 
   google: getFakeGoogleSettings(getOrigin("google")),
   microsoft: {

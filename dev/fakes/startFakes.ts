@@ -5,6 +5,7 @@ import { createFakeCalendar, type FakeCalendar } from "./calendar/createFakeCale
 import { createConsentReturnPage } from "./consentReturn";
 import { createFakeGoogleServer } from "./google/createFakeGoogleServer";
 import { createFakeMicrosoftServer } from "./microsoft/createFakeMicrosoftServer";
+import { createFakeSalesforceServer } from "./salesforce/createFakeSalesforceServer";
 
 export type FakeServerOptions = { origin: string; getTime: () => number };
 
@@ -16,6 +17,7 @@ type FakeFactory = (
 
 const FAKE_FACTORIES = {
   consentReturn: createConsentReturnPage,
+  salesforce: createFakeSalesforceServer,
   google: createFakeGoogleServer,
   microsoft: createFakeMicrosoftServer,
 } satisfies Partial<Record<ServiceName, FakeFactory>>;

@@ -1,10 +1,12 @@
 import type { ControlPanelFactory } from "../panel";
 import { createPhonePanel } from "./phonePanel";
+import { createSalesforcePanel } from "./salesforcePanel";
 
 export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createPhonePanel,
 
   // Salesforce
+  createSalesforcePanel,
 
   // Mail
 
