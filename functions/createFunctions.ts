@@ -1,5 +1,6 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import { groupBy } from "es-toolkit";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import { HttpsError, onCall, onRequest, type CallableRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
@@ -18,13 +19,8 @@ const CALLABLE_TIMEOUT_SECONDS = 300;
 
 const groupByFunctionName = <Item extends { functionName: string }>(
   items: Item[],
-): [string, [Item, ...Item[]]][] => {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    groups.set(item.functionName, [item, ...(groups.get(item.functionName) ?? [])]);
-  }
-  return [...groups];
-};
+): [string, [Item, ...Item[]]][] =>
+  Object.entries(groupBy(items, (item) => item.functionName) as Record<string, [Item, ...Item[]]>);
 
 const executeOperation = async (
   context: ServerContext,

@@ -8,10 +8,15 @@ export type WorkspaceCollection =
   | "crmRecords"
   | "feedback"
   | "interactions"
+  | "leadLists"
   | "leases"
+  | "ledgerChanges"
+  | "ledgers"
   | "meetingReminders"
   | "opportunities"
+  | "pipelineDays"
   | "pushes"
+  | "reportState"
   | "settings"
   | "suggestions";
 

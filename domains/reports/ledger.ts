@@ -1,0 +1,51 @@
+import type { Interaction } from "../interactions/interaction";
+import { getActivityKey } from "../interactions/interactionId";
+import { getMeetingEnd } from "../meetings/meetingTime";
+
+/** Who an interaction was with. Many entries share one. */
+export type Party = {
+  /** Every matched record, the counterpart first. */
+  recordIds: string[];
+  name: string;
+  company: string | null;
+  accountId: string | null;
+  opportunityId: string | null;
+};
+
+/** All that reports need of one interaction. It holds no message text. */
+export type LedgerEntry = Pick<
+  Interaction,
+  "id" | "memberId" | "kind" | "direction" | "startedAt"
+> & {
+  /** Equal for all members on one email or meeting. */
+  activityKey: string;
+  /** A meeting counts from its end, and everything else from its start. */
+  countsFrom: number;
+  party: Party;
+};
+
+/** Returns null for an interaction that never counts: ignored, unmatched or cancelled. */
+export const toLedgerEntry = (interaction: Interaction): LedgerEntry | null => {
+  const { id, memberId, kind, direction, startedAt } = interaction;
+  if (!interaction.teamVisible || interaction.syncState === "ignored") return null;
+  return {
+    id,
+    memberId,
+    kind,
+    direction,
+    startedAt,
+    activityKey: getActivityKey(interaction),
+    countsFrom: kind === "meeting" ? getMeetingEnd(interaction) : startedAt,
+    party: {
+      recordIds: interaction.recordIds,
+      name: interaction.matchedRecordName ?? "",
+      company: interaction.matchedCompany,
+      accountId: interaction.accountId,
+      opportunityId: interaction.opportunityId,
+    },
+  };
+};
+
+/** Returns the `yyyy-MM` month in UTC, so that a change of time zone moves no entry. */
+export const getLedgerMonth = (instant: number): string =>
+  new Date(instant).toISOString().slice(0, 7);
