@@ -11,6 +11,8 @@ export const participantSchema = object({
 export type Participant = InferType<typeof participantSchema>;
 
 export const emailDetailsSchema = object({
+  /** The id in the member's own mailbox, by which the text is fetched after a later match. */
+  providerMessageId: string().required(),
   threadId: string().required(),
   /** The sender's new text, without quoted history. Null while the email is unmatched. */
   text: nullableTextSchema,

@@ -28,3 +28,9 @@ export class ProviderThrottledError extends Error {
 export class ResourceNotFoundError extends Error {
   override name = "ResourceNotFoundError";
 }
+
+/** A `catch` handler that turns `ResourceNotFoundError` into null. */
+export const catchNotFound = (error: unknown): null => {
+  if (error instanceof ResourceNotFoundError) return null;
+  throw error;
+};

@@ -4,13 +4,16 @@ import { createGoogleCalendarRouter } from "../calendar/createGoogleCalendarRout
 import { GOOGLE_CLIENT } from "../clientCredentials";
 import { createFakeIdentity, type FakeIdentity } from "../identity/createFakeIdentity";
 import type { IdentityDialect } from "../identity/identityDialect";
+import { createFakeMailboxes, type FakeMailboxes } from "../mail/createFakeMailboxes";
 import type { FakeServerOptions } from "../startFakes";
+import { createGmailRouter } from "./createGmailRouter";
 import { sendGoogleFailure } from "./googleErrors";
 import { GOOGLE_PATHS } from "./googleSettings";
 
 export type FakeGoogleServer = {
   router: Router;
   identity: FakeIdentity;
+  mail: FakeMailboxes;
   calendar: FakeCalendar;
 };
 
@@ -45,6 +48,7 @@ export const createFakeGoogleServer = (
   calendar: FakeCalendar,
 ): FakeGoogleServer => {
   const identity = createFakeIdentity(createDialect(origin), getTime);
+  const mail = createFakeMailboxes(getTime);
   const router = express.Router();
   router.use(identity.router);
   router.use(
@@ -52,5 +56,10 @@ export const createFakeGoogleServer = (
     identity.requireAccess("calendar"),
     createGoogleCalendarRouter(calendar),
   );
-  return { router, identity, calendar };
+  router.use(
+    "/gmail/v1/users/me",
+    identity.requireAccess("mail"),
+    createGmailRouter(mail, getTime),
+  );
+  return { router, identity, mail, calendar };
 };

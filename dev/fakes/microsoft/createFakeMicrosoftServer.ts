@@ -4,13 +4,16 @@ import { createGraphCalendarRouter } from "../calendar/createGraphCalendarRouter
 import { MICROSOFT_CLIENT } from "../clientCredentials";
 import { createFakeIdentity, getQuery, type FakeIdentity } from "../identity/createFakeIdentity";
 import type { IdentityDialect } from "../identity/identityDialect";
+import { createFakeMailboxes, type FakeMailboxes } from "../mail/createFakeMailboxes";
 import type { FakeServerOptions } from "../startFakes";
+import { createGraphMailRouter } from "./createGraphMailRouter";
 import { sendGraphFailure } from "./graphErrors";
 import { createConcurrencyLimit } from "./limitConcurrency";
 
 export type FakeMicrosoftServer = {
   router: Router;
   identity: FakeIdentity;
+  mail: FakeMailboxes;
   calendar: FakeCalendar;
 };
 
@@ -57,6 +60,7 @@ export const createFakeMicrosoftServer = (
 ): FakeMicrosoftServer => {
   const identity = createFakeIdentity(createDialect(origin), getTime);
   const limitConcurrency = createConcurrencyLimit();
+  const mail = createFakeMailboxes(getTime);
   const router = express.Router();
   router.use(identity.router);
 
@@ -76,5 +80,6 @@ export const createFakeMicrosoftServer = (
   );
 
   router.use("/v1.0/me", createGraphCalendarRouter(calendar, origin));
-  return { router, identity, calendar };
+  router.use("/v1.0/me", createGraphMailRouter(mail, origin));
+  return { router, identity, mail, calendar };
 };

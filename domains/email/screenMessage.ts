@@ -1,0 +1,81 @@
+import type { Exclusion } from "../capture/exclusion";
+import {
+  getEmailDomain,
+  isAutomatedAddress,
+  isExcludedAddress,
+  isFreeMailAddress,
+  isInternalAddress,
+} from "./address";
+import type { MailAddress, MailMessage } from "./mailMessage";
+
+const MAX_PARTICIPANT_COUNT = 50;
+
+const AUTOMATED_HEADER_NAMES = ["list-unsubscribe", "list-id", "x-autoreply", "x-autorespond"];
+const AUTOMATED_PRECEDENCE = /^(bulk|list|junk|auto_reply)/i;
+const DELIVERY_REPORT_TYPE = /^multipart\/report/i;
+/** Exchange exposes no headers for mail that it generated within the organization. */
+const AUTOMATIC_REPLY_SUBJECT = /^(automatic reply|auto[- ]?reply|out of (the )?office):/i;
+
+export type ScreeningRules = {
+  /** The member's sign-in address and the mailbox's address. */
+  ownAddresses: string[];
+  internalDomains: string[];
+  exclusions: Exclusion[];
+  /** Nothing that was received before this instant is captured. */
+  earliestAt: number;
+};
+
+export type ScreenedMessage = {
+  message: MailMessage;
+  direction: "inbound" | "outbound";
+  /** The external people, the sender first. Never empty. */
+  participants: MailAddress[];
+};
+
+/** True for bulk mail, automatic replies (RFC 3834) and delivery reports. */
+const isAutomatedMessage = ({ headers, subject, from }: MailMessage): boolean =>
+  AUTOMATED_HEADER_NAMES.some((name) => name in headers) ||
+  !/^no\b/i.test(headers["auto-submitted"] ?? "no") ||
+  AUTOMATED_PRECEDENCE.test(headers.precedence ?? "") ||
+  DELIVERY_REPORT_TYPE.test(headers["content-type"] ?? "") ||
+  AUTOMATIC_REPLY_SUBJECT.test(subject) ||
+  (from !== null && isAutomatedAddress(from.email));
+
+const isTeamAddress = (address: string, rules: ScreeningRules): boolean => {
+  const ownDomains = rules.ownAddresses
+    .filter((own) => !isFreeMailAddress(own))
+    .map(getEmailDomain);
+  return (
+    rules.ownAddresses.includes(address) ||
+    isInternalAddress(address, [...rules.internalDomains, ...ownDomains])
+  );
+};
+
+const removeDuplicates = (addresses: MailAddress[]): MailAddress[] => {
+  const addressesByEmail = new Map<string, MailAddress>();
+  for (const address of addresses) {
+    if (!addressesByEmail.has(address.email)) addressesByEmail.set(address.email, address);
+  }
+  return [...addressesByEmail.values()];
+};
+
+/** Returns the direction and external people of `message`, or null when it is not captured. */
+export const screenMessage = (
+  message: MailMessage,
+  rules: ScreeningRules,
+): ScreenedMessage | null => {
+  const { from, location, recipients } = message;
+  if (!from || location === "excluded" || message.receivedAt < rules.earliestAt) return null;
+  if (message.isCalendarMessage || isAutomatedMessage(message)) return null;
+
+  // A colleague's mail to a customer is outbound in every mailbox, so it is never read as theirs.
+  const isOutbound = location === "sent" || isTeamAddress(from.email, rules);
+  if (!isOutbound && isExcludedAddress(from.email, rules.exclusions)) return null;
+
+  const participants = removeDuplicates(isOutbound ? recipients : [from, ...recipients])
+    .filter(({ email }) => !isTeamAddress(email, rules) && !isAutomatedAddress(email))
+    .filter(({ email }) => !isExcludedAddress(email, rules.exclusions))
+    .slice(0, MAX_PARTICIPANT_COUNT);
+  if (participants.length === 0) return null;
+  return { message, direction: isOutbound ? "outbound" : "inbound", participants };
+};
