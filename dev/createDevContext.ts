@@ -3,6 +3,7 @@ import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { createDevSettings } from "./devSettings";
+import { createFakeMessaging } from "./fakes/push/createFakeMessaging";
 import { getPort, type ServiceName, type StackAddress } from "./network";
 
 type Options = {
@@ -29,7 +30,7 @@ export const createDevContext = (options: Options): ServerContext => {
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
-    messaging: { send: () => Promise.reject(new Error("No FCM fake is configured")) },
+    messaging: createFakeMessaging(getOrigin("fcm")),
     settings: createDevSettings(getOrigin, functionsBaseUrl),
     logger,
     getTime,

@@ -1,6 +1,7 @@
 import type { ServerSettings } from "@ringnote/functions/core/settings";
 import { MICROSOFT_CLIENT, SALESFORCE_CLIENT } from "./fakes/clientCredentials";
 import { getFakeGoogleSettings } from "./fakes/google/googleSettings";
+import { getFakeApnsSettings } from "./fakes/push/apnsSettings";
 import type { ServiceName } from "./network";
 
 /** The production settings with each provider's address replaced by that of its fake. */
@@ -25,5 +26,5 @@ export const createDevSettings = (
 
   languageModel: null,
 
-  apns: null,
+  apns: getFakeApnsSettings(getOrigin("apns")),
 });

@@ -5,6 +5,9 @@ import { createFakeCalendar, type FakeCalendar } from "./calendar/createFakeCale
 import { createConsentReturnPage } from "./consentReturn";
 import { createFakeGoogleServer } from "./google/createFakeGoogleServer";
 import { createFakeMicrosoftServer } from "./microsoft/createFakeMicrosoftServer";
+import { createFakeFcmServer } from "./push/createFakeFcmServer";
+import type { PushControls } from "./push/createPushInbox";
+import { startFakeApnsServer } from "./push/startFakeApnsServer";
 import { createFakeSalesforceServer } from "./salesforce/createFakeSalesforceServer";
 
 export type FakeServerOptions = { origin: string; getTime: () => number };
@@ -20,11 +23,14 @@ const FAKE_FACTORIES = {
   salesforce: createFakeSalesforceServer,
   google: createFakeGoogleServer,
   microsoft: createFakeMicrosoftServer,
+  fcm: createFakeFcmServer,
 } satisfies Partial<Record<ServiceName, FakeFactory>>;
 
 type FakeName = keyof typeof FAKE_FACTORIES;
 
-export type Fakes = { [Name in FakeName]: Awaited<ReturnType<(typeof FAKE_FACTORIES)[Name]>> };
+export type Fakes = { [Name in FakeName]: Awaited<ReturnType<(typeof FAKE_FACTORIES)[Name]>> } & {
+  apns: PushControls;
+};
 
 export type FakeServers = {
   fakes: Fakes;
@@ -47,7 +53,7 @@ export const startFakes = async ({
   latencyMs = 0,
 }: Options): Promise<FakeServers> => {
   const calendar = createFakeCalendar();
-  const started = await Promise.all(
+  const routed = await Promise.all(
     (Object.entries(FAKE_FACTORIES) as [FakeName, FakeFactory][]).map(
       async ([name, createFake]) => {
         const server = await listen(
@@ -62,6 +68,14 @@ export const startFakes = async ({
       },
     ),
   );
+
+  const { controls, ...apnsServer } = await startFakeApnsServer({
+    host: address?.host ?? LOOPBACK_HOST,
+    port: address ? getPort(address, "apns") : 0,
+    getTime,
+    latencyMs,
+  });
+  const started = [...routed, { name: "apns", fake: controls, server: apnsServer }];
 
   return {
     fakes: Object.fromEntries(started.map(({ name, fake }) => [name, fake])) as Fakes,

@@ -1,4 +1,5 @@
 import type { DevServer } from "../stack/devServer";
+import { connectSalesforce } from "./connectSalesforce";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
 
 /** Creates the workspace that `npm run dev` opens with. */
@@ -6,6 +7,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   const team = await createTeam(server, { ...options, captureRule: { logTexts: true } });
 
   // Salesforce
+  await connectSalesforce(server, team);
 
   // Competitors
 

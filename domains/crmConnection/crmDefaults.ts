@@ -1,4 +1,5 @@
 import { mixed, object } from "yup";
+import { dateSchema } from "../shared/fields";
 
 const MAX_FIELD_COUNT = 50;
 const MAX_VALUE_LENGTH = 255;
@@ -27,4 +28,12 @@ export type RequiredCrmField = {
   type: string;
   /** Empty unless the field is a picklist. */
   options: { value: string; label: string }[];
+};
+
+const NUMBER_TYPES = ["int", "double", "currency", "percent"];
+
+export const isValidFieldValue = ({ type, options }: RequiredCrmField, value: string): boolean => {
+  if (options.length > 0) return options.some((option) => option.value === value);
+  if (NUMBER_TYPES.includes(type)) return /^-?\d+(\.\d+)?$/.test(value);
+  return type !== "date" || dateSchema.isValidSync(value);
 };

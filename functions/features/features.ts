@@ -2,6 +2,7 @@ import type { Feature } from "../core/feature";
 import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
+import { crmConnectionFeature } from "./crmConnection/feature";
 import { singleSignOnFeature } from "./singleSignOn/feature";
 import { workspacesFeature } from "./workspaces/feature";
 
@@ -13,6 +14,7 @@ export const FEATURES: Feature[] = [
   singleSignOnFeature,
 
   // Salesforce
+  crmConnectionFeature,
 
   // Calendar, briefings and push
   pushFeature,

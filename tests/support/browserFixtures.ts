@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { test as baseTest, expect, type Page } from "@playwright/test";
+import { connectSalesforce, type Crm } from "@ringnote/dev/seed/connectSalesforce";
 import { createTeam, type Team } from "@ringnote/dev/seed/createTeam";
 import { startDevServer, type DevServer } from "@ringnote/dev/stack/devServer";
 import { runSchedule } from "@ringnote/dev/stack/runSchedule";
@@ -19,6 +20,8 @@ type TestFixtures = {
   /** An email domain that no other test uses. */
   domain: string;
   team: Team;
+  /** A Salesforce org with the demo's customers, connected to `team`. */
+  crm: Crm;
   phone: Phone;
   /** Opens another phone with its own storage. */
   createPhone: () => Promise<Phone>;
@@ -52,6 +55,7 @@ export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
   domain: ({ browserName: _browserName }, use) =>
     use(`fernhill-${randomUUID().slice(0, 6)}.example`),
   team: async ({ server, domain }, use) => use(await createTeam(server, { domain })),
+  crm: async ({ server, team }, use) => use(await connectSalesforce(server, team)),
   phone: async ({ page, server: _server }, use) => {
     const errors: string[] = [];
     collectErrors(page, errors);

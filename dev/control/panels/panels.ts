@@ -1,5 +1,6 @@
 import type { ControlPanelFactory } from "../panel";
 import { createPhonePanel } from "./phonePanel";
+import { createPushPanel } from "./pushPanel";
 import { createSalesforcePanel } from "./salesforcePanel";
 
 export const PANEL_FACTORIES: ControlPanelFactory[] = [
@@ -13,4 +14,5 @@ export const PANEL_FACTORIES: ControlPanelFactory[] = [
   // Calendar
 
   // Push and chat
+  createPushPanel,
 ];

@@ -27,6 +27,7 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   // Salesforce
 
   // Calendar, briefings and push
+  createCollectionDeleter("pushes"),
 
   // Mail and suggestions
 

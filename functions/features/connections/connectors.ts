@@ -1,8 +1,10 @@
 import type { OAuthProviderId } from "@ringnote/domains/connections/operations";
+import { salesforceConnector } from "../crmConnection/salesforceConnector";
 import { createAccountConnector } from "./accountConnector";
 import type { Connector } from "./connector";
 
 export const CONNECTORS: Partial<Record<OAuthProviderId, Connector>> = {
   google: createAccountConnector("google"),
   microsoft: createAccountConnector("microsoft"),
+  salesforce: salesforceConnector,
 };

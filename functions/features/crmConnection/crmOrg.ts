@@ -1,4 +1,5 @@
-import type { DocumentReference } from "firebase-admin/firestore";
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import type { ActivitySchema } from "../../providers/salesforce/orgSchema";
 
@@ -10,18 +11,20 @@ export type CrmOrg = {
   orgId: string;
   loginHost: string;
   connectedUsername: string;
-  /** Null until a describe has succeeded. */
-  schema: ActivitySchema | null;
+  schema: ActivitySchema;
   /** Members whose link an admin removed. They are not linked by email again. */
   unlinkedMemberIds: string[];
   /** When the schedule next describes the org. Null while disconnected. */
   nextCheckAt: number | null;
 };
 
-export const CRM_ORG_COLLECTION = "crmOrgs";
+export const getCrmOrgCollection = (context: ServerContext): CollectionReference<CrmOrg> =>
+  context.firestore.collection("crmOrgs") as CollectionReference<CrmOrg>;
 
 export const getCrmOrgReference = (
   context: ServerContext,
   workspaceId: string,
-): DocumentReference<CrmOrg> =>
-  context.firestore.collection(CRM_ORG_COLLECTION).doc(workspaceId) as DocumentReference<CrmOrg>;
+): DocumentReference<CrmOrg> => getCrmOrgCollection(context).doc(workspaceId);
+
+/** How often an org with a problem is described, to notice that an admin has fixed it. */
+export const PROBLEM_CHECK_INTERVAL_MS = 5 * MINUTE_MS;

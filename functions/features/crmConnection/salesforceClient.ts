@@ -14,6 +14,7 @@ import {
 import { toSalesforceSession } from "../../providers/salesforce/salesforceOAuthProvider";
 import { createCredentialCaller } from "../credentials/callWithCredential";
 import { readCredential, type CredentialKey } from "../credentials/credentialStore";
+import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS } from "./crmOrg";
 
 export const getCrmCredentialKey = (workspaceId: string): CredentialKey => ({
   workspaceId,
@@ -32,6 +33,13 @@ const markRevoked = async (
   await getWorkspaceCollection(context)
     .doc(workspaceId)
     .update({ crmConnected: false, crmProblem: "authorization_revoked" });
+};
+
+const markApiDisabled = async (context: ServerContext, workspaceId: string): Promise<void> => {
+  if ((await readWorkspace(context, workspaceId)).crmProblem === "api_disabled") return;
+  const nextCheckAt = context.getTime() + PROBLEM_CHECK_INTERVAL_MS;
+  await getCrmOrgReference(context, workspaceId).update({ nextCheckAt });
+  await getWorkspaceCollection(context).doc(workspaceId).update({ crmProblem: "api_disabled" });
 };
 
 /**
@@ -54,8 +62,7 @@ export const getSalesforceClient = (
       if (error instanceof CredentialRevokedError) {
         await markRevoked(context, workspaceId, lastAccessToken);
       } else if (error instanceof SalesforceApiDisabledError) {
-        const reference = getWorkspaceCollection(context).doc(workspaceId);
-        await reference.update({ crmProblem: "api_disabled" });
+        await markApiDisabled(context, workspaceId);
       }
       throw error;
     }

@@ -30,7 +30,7 @@ export type Device = {
   platform: "android" | "ios";
   token: string;
   /** The APNs environment of an iOS build. */
-  environment: string;
+  environment: "development" | "production";
   updatedAt: number;
 };
 

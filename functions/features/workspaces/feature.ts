@@ -11,6 +11,7 @@ import {
 import { getCaptureRuleReference, getWorkspaceCollection } from "../../core/documents";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
+import { linkMemberToCrmUser } from "../crmConnection/linkMembers";
 import { createWorkspace } from "./createWorkspace";
 import { readInviteCode, replaceInviteCode } from "./inviteCodes";
 import { joinWorkspace } from "./joinWorkspace";
@@ -25,8 +26,9 @@ export const workspacesFeature: Feature = {
     }),
 
     implementOperation(joinWorkspaceOperation, async (context, user, input) => {
-      const { workspaceId } = await joinWorkspace(context, toApplicant(user, input), input.code);
-      return { workspaceId };
+      const member = await joinWorkspace(context, toApplicant(user, input), input.code);
+      await linkMemberToCrmUser(context, member);
+      return { workspaceId: member.workspaceId };
     }),
 
     implementOperation(getInviteCodeOperation, async (context, { workspaceId }) => ({

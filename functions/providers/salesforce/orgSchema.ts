@@ -15,6 +15,13 @@ export type ActivitySchema = {
   closedTaskStatus: string;
 };
 
+/** Stands for an org that has not been described: nothing is writable. */
+export const UNDESCRIBED_SCHEMA: ActivitySchema = {
+  fields: { Task: {}, Event: {} },
+  openTaskStatus: "Not Started",
+  closedTaskStatus: "Completed",
+};
+
 type TaskStatusRow = { ApiName: string; IsClosed: boolean };
 
 /** Fields that Ringnote fills in itself when it creates a Lead or a Contact. */

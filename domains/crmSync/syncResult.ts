@@ -1,0 +1,105 @@
+import type { Member } from "../accounts/member";
+import type { Workspace } from "../accounts/workspace";
+import { getNextAttemptAt } from "../interactions/backoff";
+import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
+import { DAY_MS, MINUTE_MS } from "../shared/durations";
+import {
+  getPendingReason,
+  getWorkspacePendingReason,
+  isDiscarded,
+  isFromPhone,
+  type PendingReason,
+} from "./syncRules";
+
+/** The fields to store on an interaction after a sync attempt, or its deletion. */
+export type SyncResult = Partial<Interaction> | "delete";
+
+const MAX_DEFERRAL_MS = 30 * MINUTE_MS;
+
+/** The phone takes an unmatched call or text back. One that it leaves is deleted after this. */
+const UNMATCHED_RETENTION_MS = DAY_MS;
+
+const WAITING = {
+  syncState: "pending",
+  pendingReason: null,
+  nextAttemptAt: null,
+} as const satisfies SyncResult;
+
+export const getPendingResult = (pendingReason: PendingReason): SyncResult => ({
+  ...WAITING,
+  pendingReason,
+});
+
+/** An edit or a manual retry sets `pending`, which starts the backoff again. */
+export const getFailureResult = (
+  interaction: Interaction,
+  failure: { lastError: string; isRetryable: boolean },
+  now: number,
+): SyncResult => {
+  const attempts = interaction.syncState === "failed" ? interaction.attempts + 1 : 1;
+  return {
+    syncState: "failed",
+    pendingReason: null,
+    attempts,
+    lastError: failure.lastError,
+    nextAttemptAt: failure.isRetryable ? getNextAttemptAt(attempts, now) : null,
+  };
+};
+
+export const getSuccessResult = (interaction: Interaction, now: number): SyncResult => {
+  if (isDiscarded(interaction)) return "delete";
+  const cleared = { ...WAITING, attempts: 0, lastError: null };
+  return interaction.matchState === "matched"
+    ? { ...cleared, syncState: "synced", syncedAt: now }
+    : { ...cleared, crmActivityId: null, syncedAt: null };
+};
+
+const isLeftForPhone = (interaction: Interaction): boolean =>
+  interaction.matchState === "unmatched" &&
+  isFromPhone(interaction) &&
+  interaction.crmActivityId === null;
+
+/** True for a due interaction that the server must not keep. `stored` is the unchanged document. */
+export const isExpired = (stored: Interaction, member: Member | null): boolean =>
+  stored.startedAt < (member?.captureAfter ?? 0) ||
+  (isLeftForPhone(stored) && stored.nextAttemptAt !== DUE_IMMEDIATELY);
+
+const getUnmatchedResult = (interaction: Interaction, now: number): SyncResult =>
+  isLeftForPhone(interaction)
+    ? { ...WAITING, nextAttemptAt: now + UNMATCHED_RETENTION_MS }
+    : WAITING;
+
+/** The bound is stored, because `syncDeferredUntil` comes from a phone whose clock can be wrong. */
+const getSummaryWaitResult = (interaction: Interaction, now: number): SyncResult | null => {
+  if (!isFromPhone(interaction) || interaction.crmActivityId) return null;
+  if (interaction.isHeldForSummary) return WAITING;
+  if (interaction.syncDeferredUntil === null || interaction.syncDeferredUntil <= now) return null;
+  const syncDeferredUntil = Math.min(interaction.syncDeferredUntil, now + MAX_DEFERRAL_MS);
+  return { ...WAITING, syncDeferredUntil, nextAttemptAt: syncDeferredUntil };
+};
+
+/** Returns the result of a due `interaction` that the CRM must not receive now, otherwise null. */
+export const getResultWithoutWrite = (
+  interaction: Interaction,
+  member: Member | null,
+  workspace: Workspace,
+  now: number,
+): SyncResult | null => {
+  // Making a meeting private also withdraws what was logged before the member ignored it.
+  if (interaction.syncState === "ignored" && interaction.meeting?.status !== "withdrawn") {
+    return { pendingReason: null, nextAttemptAt: null };
+  }
+
+  const isUnmatched = interaction.matchState === "unmatched";
+  if (isUnmatched && interaction.kind !== "meeting") return getUnmatchedResult(interaction, now);
+
+  const waitResult = getSummaryWaitResult(interaction, now);
+  if (waitResult) return waitResult;
+
+  // A removal needs no owner, so it does not wait for the member's Salesforce user.
+  const pendingReason =
+    isUnmatched || isDiscarded(interaction)
+      ? getWorkspacePendingReason(workspace)
+      : getPendingReason(workspace, member);
+  return pendingReason ? getPendingResult(pendingReason) : null;
+};

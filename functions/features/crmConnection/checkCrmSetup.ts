@@ -1,0 +1,71 @@
+import type { Workspace } from "@ringnote/domains/accounts/workspace";
+import { HOUR_MS } from "@ringnote/domains/shared/durations";
+import { tryConditionalWrite } from "../../core/conditionalWrite";
+import type { ServerContext } from "../../core/context";
+import { describeError } from "../../core/describeError";
+import { getWorkspaceCollection, readDocument, readMembers } from "../../core/documents";
+import {
+  describeActivitySchema,
+  listMissingFields,
+  type ActivitySchema,
+} from "../../providers/salesforce/orgSchema";
+import { releasePendingInteractions } from "../crmSync/releaseInteractions";
+import { getCrmOrgCollection, getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS } from "./crmOrg";
+import { linkMembersByEmail } from "./linkMembers";
+import { getSalesforceClient } from "./salesforceClient";
+
+const HEALTHY_CHECK_INTERVAL_MS = HOUR_MS;
+const MAX_CHECKS_PER_RUN = 50;
+
+/** Leaves a workspace alone that was disconnected while the org was being described. */
+const storeProblem = (
+  context: ServerContext,
+  workspaceId: string,
+  crmProblem: Workspace["crmProblem"],
+): Promise<void> =>
+  context.firestore.runTransaction(async (transaction) => {
+    const reference = getWorkspaceCollection(context).doc(workspaceId);
+    const workspace = (await transaction.get(reference)).data();
+    if (workspace?.crmConnected && workspace.crmProblem !== crmProblem) {
+      transaction.update(reference, { crmProblem });
+    }
+  });
+
+export const getSchemaProblem = (schema: ActivitySchema): Workspace["crmProblem"] =>
+  listMissingFields(schema).length > 0 ? "external_id_missing" : null;
+
+/** Links members by email and releases the interactions that no longer have to wait. */
+export const resumeLogging = async (context: ServerContext, workspaceId: string): Promise<void> => {
+  await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
+  await releasePendingInteractions(context, workspaceId);
+};
+
+/** Describes the org again and records whether activities can be logged to it. */
+export const checkCrmSetup = async (context: ServerContext, workspaceId: string): Promise<void> => {
+  const schema = await describeActivitySchema(getSalesforceClient(context, workspaceId));
+  const problem = getSchemaProblem(schema);
+  const intervalMs = problem ? PROBLEM_CHECK_INTERVAL_MS : HEALTHY_CHECK_INTERVAL_MS;
+  const nextCheckAt = context.getTime() + intervalMs;
+  await getCrmOrgReference(context, workspaceId).update({ schema, nextCheckAt });
+  await storeProblem(context, workspaceId, problem);
+  await resumeLogging(context, workspaceId);
+};
+
+export const checkDueOrgs = async (context: ServerContext): Promise<void> => {
+  const now = context.getTime();
+  const { docs } = await getCrmOrgCollection(context)
+    .where("nextCheckAt", "<=", now)
+    .limit(MAX_CHECKS_PER_RUN)
+    .get();
+  await Promise.all(
+    docs.map(async ({ id: workspaceId, ref, updateTime }) => {
+      const workspace = await readDocument(getWorkspaceCollection(context).doc(workspaceId));
+      const nextCheckAt = workspace?.crmConnected ? now + PROBLEM_CHECK_INTERVAL_MS : null;
+      const claim = ref.update({ nextCheckAt }, { lastUpdateTime: updateTime });
+      if (!(await tryConditionalWrite(claim)) || nextCheckAt === null) return;
+      await checkCrmSetup(context, workspaceId).catch((error: unknown) =>
+        context.logger.warn("CRM setup check failed", { workspaceId, ...describeError(error) }),
+      );
+    }),
+  );
+};

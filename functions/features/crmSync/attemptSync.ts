@@ -1,0 +1,88 @@
+import {
+  getFailureResult,
+  getPendingResult,
+  getResultWithoutWrite,
+  getSuccessResult,
+  type SyncResult,
+} from "@ringnote/domains/crmSync/syncResult";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { truncateText } from "@ringnote/domains/shared/truncateText";
+import type { ServerContext } from "../../core/context";
+import { describeError } from "../../core/describeError";
+import {
+  CredentialRevokedError,
+  ProviderThrottledError,
+  ProviderUnavailableError,
+} from "../../providers/errors";
+import {
+  SalesforceApiDisabledError,
+  SalesforceRefusalError,
+} from "../../providers/salesforce/errors";
+import { findMember, type SyncRun } from "./syncRun";
+import { writeInteractions, type WriteOutcome } from "./writeInteractions";
+
+const MAX_ERROR_LENGTH = 500;
+
+export type Candidate = {
+  /** The document with `matchFields` applied. */
+  interaction: Interaction;
+  /** The match fields that this run changed. */
+  matchFields: Partial<Interaction>;
+  /** False when the interaction needs a match that could not run. */
+  isResolved: boolean;
+};
+
+export type Attempt = Candidate & WriteOutcome & { result: SyncResult };
+
+export const getErrorResult = (
+  context: ServerContext,
+  interaction: Interaction,
+  error: unknown,
+): SyncResult => {
+  if (error instanceof CredentialRevokedError) return getPendingResult("crm_disconnected");
+  if (error instanceof SalesforceApiDisabledError) return getPendingResult("crm_setup_incomplete");
+
+  context.logger.warn("CRM sync failed", {
+    interactionId: interaction.id,
+    ...describeError(error),
+  });
+  const isRetryable = !(error instanceof SalesforceRefusalError);
+  const transientError =
+    error instanceof ProviderThrottledError ? "crm_limit_reached" : "crm_unavailable";
+  const lastError = isRetryable ? transientError : truncateText(error.message, MAX_ERROR_LENGTH);
+  return getFailureResult(interaction, { lastError, isRetryable }, context.getTime());
+};
+
+/** Writes those of `candidates` that the CRM must receive now, and returns the result of each. */
+export const attemptSync = async (run: SyncRun, candidates: Candidate[]): Promise<Attempt[]> => {
+  const { context, workspace } = run;
+  const now = context.getTime();
+  const decisions = candidates.map((candidate) => {
+    const member = findMember(run, candidate.interaction);
+    const result = getResultWithoutWrite(candidate.interaction, member, workspace, now);
+    return { candidate, result, isWritten: result === null && candidate.isResolved };
+  });
+
+  const listInteractions = (isWritten: boolean): Interaction[] =>
+    decisions
+      .filter((decision) => decision.isWritten === isWritten)
+      .map(({ candidate }) => candidate.interaction);
+  const unchanged = [...listInteractions(false), ...run.siblings];
+  const outcomes = await writeInteractions(run, listInteractions(true), unchanged);
+
+  return decisions.map(({ candidate, result }): Attempt => {
+    if (result) return { ...candidate, crmIds: {}, error: null, result };
+    const { interaction } = candidate;
+    const outcome = outcomes.get(interaction.id) ?? {
+      crmIds: {},
+      error: new ProviderUnavailableError("The record lookup could not run"),
+    };
+    return {
+      ...candidate,
+      ...outcome,
+      result: outcome.error
+        ? getErrorResult(context, interaction, outcome.error)
+        : getSuccessResult(interaction, context.getTime()),
+    };
+  });
+};

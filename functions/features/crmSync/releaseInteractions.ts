@@ -1,0 +1,78 @@
+import {
+  getPendingReason,
+  getReleaseTime,
+  type PendingReason,
+} from "@ringnote/domains/crmSync/syncRules";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import type { Query } from "firebase-admin/firestore";
+import { splitIntoChunks } from "../../core/batches";
+import type { ServerContext } from "../../core/context";
+import {
+  getInteractionCollection,
+  getMemberCollection,
+  readDocumentsById,
+  readMembers,
+  readWorkspace,
+} from "../../core/documents";
+import { MAX_COLLECTION_SIZE } from "../../providers/salesforce/client";
+import { storeResults } from "./storeResults";
+
+const PENDING_REASONS: PendingReason[] = [
+  "crm_disconnected",
+  "crm_setup_incomplete",
+  "crm_user_unlinked",
+];
+
+/** Makes what `query` selects pending and due, which starts `crmLogActivity`. Returns the count. */
+const makeDue = async (context: ServerContext, query: Query<Interaction>): Promise<number> => {
+  const { docs } = await query.get();
+  const snapshots = docs.filter((snapshot) => snapshot.data().syncState !== "ignored");
+  for (const chunk of splitIntoChunks(snapshots, MAX_COLLECTION_SIZE)) {
+    await storeResults(
+      context,
+      chunk.map((snapshot) => {
+        const nextAttemptAt = getReleaseTime(snapshot.data(), context.getTime());
+        const result = { syncState: "pending", pendingReason: null, nextAttemptAt } as const;
+        return { snapshot, result, crmIds: {} };
+      }),
+    );
+  }
+  return snapshots.length;
+};
+
+/** Releases the interactions whose `pendingReason` no longer holds, of `memberIds` or of all. */
+export const releasePendingInteractions = async (
+  context: ServerContext,
+  workspaceId: string,
+  memberIds?: string[],
+): Promise<void> => {
+  const [workspace, members] = await Promise.all([
+    readWorkspace(context, workspaceId),
+    memberIds
+      ? readDocumentsById(getMemberCollection(context), memberIds)
+      : readMembers(context, workspaceId),
+  ]);
+  await Promise.all(
+    members
+      .filter((member) => member.workspaceId === workspaceId)
+      .map((member) => {
+        const currentReason = getPendingReason(workspace, member);
+        const endedReasons = PENDING_REASONS.filter((reason) => reason !== currentReason);
+        return makeDue(
+          context,
+          getInteractionCollection(context, workspaceId)
+            .where("memberId", "==", member.id)
+            .where("pendingReason", "in", endedReasons),
+        );
+      }),
+  );
+};
+
+export const retryFailedInteractions = (
+  context: ServerContext,
+  workspaceId: string,
+): Promise<number> =>
+  makeDue(
+    context,
+    getInteractionCollection(context, workspaceId).where("syncState", "==", "failed"),
+  );

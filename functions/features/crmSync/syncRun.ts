@@ -1,0 +1,75 @@
+import type { Member } from "@ringnote/domains/accounts/member";
+import type { Workspace } from "@ringnote/domains/accounts/workspace";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from "../../core/batches";
+import type { ServerContext } from "../../core/context";
+import {
+  getInteractionCollection,
+  getMemberCollection,
+  readDocument,
+  readDocuments,
+  readDocumentsById,
+  readWorkspace,
+} from "../../core/documents";
+import { runWithLease, type Lease, type LeaseResult } from "../../core/lease";
+import { SALESFORCE_TIMEOUT_MS } from "../../providers/salesforce/client";
+import { UNDESCRIBED_SCHEMA, type ActivitySchema } from "../../providers/salesforce/orgSchema";
+import { getCrmOrgReference } from "../crmConnection/crmOrg";
+
+const LEASE_DURATION_MS = 3 * MINUTE_MS;
+
+/** One write can take a request, a token refresh and a second request. */
+export const WRITE_DURATION_MS = 3 * SALESFORCE_TIMEOUT_MS;
+
+export type ConnectionState = { workspace: Workspace; schema: ActivitySchema };
+
+export type Participation = {
+  /** The other members' interactions of the same emails and meetings. */
+  siblings: Interaction[];
+  /** The current members among the owners of the interactions and their siblings. */
+  members: Member[];
+};
+
+/** What one holder of the sync lease works with. */
+export type SyncRun = ConnectionState & Participation & { context: ServerContext; lease: Lease };
+
+/** Only the holder of this lease writes a workspace's activities. */
+export const runWithSyncLease = <Value>(
+  context: ServerContext,
+  workspaceId: string,
+  work: (lease: Lease) => Promise<Value>,
+): Promise<LeaseResult<Value>> =>
+  runWithLease(context, { workspaceId, name: "crmSync", durationMs: LEASE_DURATION_MS }, work);
+
+export const readConnectionState = async (
+  context: ServerContext,
+  workspaceId: string,
+): Promise<ConnectionState> => {
+  const [workspace, org] = await Promise.all([
+    readWorkspace(context, workspaceId),
+    readDocument(getCrmOrgReference(context, workspaceId)),
+  ]);
+  return { workspace, schema: org?.schema ?? UNDESCRIBED_SCHEMA };
+};
+
+export const readParticipation = async (
+  context: ServerContext,
+  workspaceId: string,
+  interactions: Interaction[],
+): Promise<Participation> => {
+  const ids = new Set(interactions.map(({ id }) => id));
+  const sharedKeys = [...new Set(interactions.flatMap(({ sharedKey }) => sharedKey ?? []))];
+  const pages = await Promise.all(
+    splitIntoChunks(sharedKeys, MAX_FILTER_VALUE_COUNT).map((keys) =>
+      readDocuments(getInteractionCollection(context, workspaceId).where("sharedKey", "in", keys)),
+    ),
+  );
+  const siblings = pages.flat().filter(({ id }) => !ids.has(id));
+  const memberIds = [...interactions, ...siblings].map(({ memberId }) => memberId);
+  const members = await readDocumentsById(getMemberCollection(context), memberIds);
+  return { siblings, members: members.filter((member) => member.workspaceId === workspaceId) };
+};
+
+export const findMember = ({ members }: Participation, interaction: Interaction): Member | null =>
+  members.find(({ id }) => id === interaction.memberId) ?? null;
