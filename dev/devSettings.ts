@@ -1,5 +1,9 @@
 import type { ServerSettings } from "@ringnote/functions/core/settings";
-import { MICROSOFT_CLIENT, SALESFORCE_CLIENT } from "./fakes/clientCredentials";
+import {
+  LANGUAGE_MODEL_CLIENT,
+  MICROSOFT_CLIENT,
+  SALESFORCE_CLIENT,
+} from "./fakes/clientCredentials";
 import { getFakeGoogleSettings } from "./fakes/google/googleSettings";
 import { getFakeApnsSettings } from "./fakes/push/apnsSettings";
 import type { ServiceName } from "./network";
@@ -24,7 +28,7 @@ export const createDevSettings = (
 
   slack: null,
 
-  languageModel: null,
+  languageModel: { ...LANGUAGE_MODEL_CLIENT, baseUrl: `${getOrigin("languageModel")}/v1` },
 
   apns: getFakeApnsSettings(getOrigin("apns")),
 });

@@ -8,3 +8,4 @@ export const MICROSOFT_CLIENT = {
   clientId: "dev-microsoft-client",
   clientSecret: "dev-microsoft-secret",
 };
+export const LANGUAGE_MODEL_CLIENT = { apiKey: "dev-model-key", model: "dev-model" };

@@ -4,6 +4,7 @@ import { listen } from "../stack/listen";
 import { createFakeCalendar, type FakeCalendar } from "./calendar/createFakeCalendar";
 import { createConsentReturnPage } from "./consentReturn";
 import { createFakeGoogleServer } from "./google/createFakeGoogleServer";
+import { createFakeLanguageModelServer } from "./languageModel/createFakeLanguageModelServer";
 import { createFakeMicrosoftServer } from "./microsoft/createFakeMicrosoftServer";
 import { createFakeFcmServer } from "./push/createFakeFcmServer";
 import type { PushControls } from "./push/createPushInbox";
@@ -24,6 +25,7 @@ const FAKE_FACTORIES = {
   google: createFakeGoogleServer,
   microsoft: createFakeMicrosoftServer,
   fcm: createFakeFcmServer,
+  languageModel: createFakeLanguageModelServer,
 } satisfies Partial<Record<ServiceName, FakeFactory>>;
 
 type FakeName = keyof typeof FAKE_FACTORIES;

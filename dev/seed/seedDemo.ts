@@ -1,5 +1,6 @@
 import type { DevServer } from "../stack/devServer";
 import { connectSalesforce } from "./connectSalesforce";
+import { seedCompetitors } from "./competitors";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
 
 /** Creates the workspace that `npm run dev` opens with. */
@@ -10,6 +11,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   await connectSalesforce(server, team);
 
   // Competitors
+  await seedCompetitors(server, team);
 
   // Mailboxes and calendars
 

@@ -12,6 +12,17 @@ export type AlertSeverity = "low" | "medium" | "high";
 /** `resolved` is set by the server when the reasons of an at-risk alert end. */
 export type AlertState = "new" | "acknowledged" | "snoozed" | "wrong" | "resolved";
 
+/** The states that a member sets without the server. */
+export const VIEW_STATES = ["new", "acknowledged", "snoozed"] as const satisfies AlertState[];
+
+/** `members/{memberId}/alertViews/{alertId}`: a manager's own state of a teammate's alert. */
+export type AlertView = {
+  alertId: string;
+  state: (typeof VIEW_STATES)[number];
+  snoozeUntil: number | null;
+  updatedAt: number;
+};
+
 export const MAX_EXCERPT_LENGTH = 300;
 
 export type RiskReason = "no_activity" | "close_date_passed" | "closing_in_early_stage";
@@ -41,8 +52,12 @@ export type Alert = {
   opportunityId: string | null;
   opportunityName: string | null;
   interactionId: string | null;
+  /** The `getActivityKey` of that interaction. */
+  activityKey: string | null;
   /** A substring of the source text. Empty for `opportunity_at_risk`. */
   excerpt: string;
+  /** The substring of `excerpt` that carries the signal. */
+  keyPhrase: string;
   /** True when the excerpt is the rep's summary of what the customer said. */
   isReported: boolean;
   competitor: string | null;

@@ -24,20 +24,18 @@ export const competitorNamesSchema = object({
 
 export type TrackedCompetitor = InferType<typeof competitorNamesSchema> & { id: string };
 
-/** `workspaces/{workspaceId}/settings/competitors`. Admins change it through the server. */
-export type CompetitorSettings = {
-  competitors: TrackedCompetitor[];
-  /** Incremented by each change of `competitors`. */
-  version: number;
-  /** The progress of the recount that the last change started, or null once it has finished. */
-  recount: { cursor: string | null; messageCount: number } | null;
+/** The stored messages that contain one of `names` are being counted again, newest first. */
+export type Recount = {
+  names: string[];
+  /** The `startedAt` and id of the last interaction that was read. */
+  cursor: { startedAt: number; id: string } | null;
+  checkedCount: number;
 };
 
-export const EMPTY_COMPETITOR_SETTINGS: CompetitorSettings = {
-  competitors: [],
-  version: 0,
-  recount: null,
-};
+/** `workspaces/{workspaceId}/settings/competitors`. Admins change it through the server. */
+export type CompetitorSettings = { competitors: TrackedCompetitor[]; recount: Recount | null };
+
+export const listSpellings = ({ name, aliases }: CompetitorNames): string[] => [name, ...aliases];
 
 /** Returns the competitor that has `name` as its name or as an alias. */
 export const findCompetitor = <Competitor extends CompetitorNames>(
@@ -45,7 +43,5 @@ export const findCompetitor = <Competitor extends CompetitorNames>(
   name: string,
 ): Competitor | undefined =>
   competitors.find((competitor) =>
-    [competitor.name, ...competitor.aliases].some(
-      (known) => foldSearchText(known) === foldSearchText(name),
-    ),
+    listSpellings(competitor).some((known) => foldSearchText(known) === foldSearchText(name)),
   );

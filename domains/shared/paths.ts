@@ -1,6 +1,8 @@
 /** Collections under `workspaces/{workspaceId}`. */
 export type WorkspaceCollection =
   | "alerts"
+  | "alertSuppressions"
+  | "analyses"
   | "connectionCursors"
   | "connections"
   | "credentials"
@@ -12,6 +14,8 @@ export type WorkspaceCollection =
   | "leases"
   | "ledgerChanges"
   | "ledgers"
+  | "mentions"
+  | "mentionWeeks"
   | "meetingReminders"
   | "opportunities"
   | "pipelineDays"
@@ -37,3 +41,6 @@ export const getMemberCollectionPath = (memberId: string, collection: MemberColl
 
 export const getCaptureRulePath = (workspaceId: string): string =>
   `${getWorkspaceCollectionPath(workspaceId, "settings")}/captureRule`;
+
+export const getCompetitorSettingsPath = (workspaceId: string): string =>
+  `${getWorkspaceCollectionPath(workspaceId, "settings")}/competitors`;

@@ -1,4 +1,8 @@
-import { MAX_COMPETITOR_NAME_LENGTH, findCompetitor } from "../competitors/competitor";
+import {
+  MAX_COMPETITOR_NAME_LENGTH,
+  findCompetitor,
+  listSpellings,
+} from "../competitors/competitor";
 import { foldSearchText } from "../crm/searchText";
 import { quoteSentence } from "./excerpt";
 import type { CompetitorNames, MessageDirection, MessageSignal } from "./signal";
@@ -20,7 +24,7 @@ const verifySignal = (signal: MessageSignal, source: Source): MessageSignal | nu
   const name = signal.competitor?.trim() ?? "";
   if (foldSearchText(name) === "" || name.length > MAX_COMPETITOR_NAME_LENGTH) return null;
   const competitor = findCompetitor(source.trackedCompetitors, name) ?? { name, aliases: [] };
-  const isNamed = [competitor.name, ...competitor.aliases].some((spelling) =>
+  const isNamed = listSpellings(competitor).some((spelling) =>
     foldSearchText(excerpt).includes(foldSearchText(spelling)),
   );
   return isNamed ? { kind, confidence, ...quote, competitor: competitor.name } : null;

@@ -4,6 +4,9 @@ import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
 import { crmConnectionFeature } from "./crmConnection/feature";
 import { singleSignOnFeature } from "./singleSignOn/feature";
+import { alertsFeature } from "./alerts/feature";
+import { competitorsFeature } from "./competitors/feature";
+import { signalsFeature } from "./signals/feature";
 import { workspacesFeature } from "./workspaces/feature";
 
 export const FEATURES: Feature[] = [
@@ -22,6 +25,9 @@ export const FEATURES: Feature[] = [
   // Mail and suggestions
 
   // Signals, alerts and competitors
+  signalsFeature,
+  alertsFeature,
+  competitorsFeature,
 
   // Reports and risk
 

@@ -5,6 +5,7 @@ import {
 import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
 import { deleteConnections } from "../connections/disconnectAccount";
+import { deleteSignalData } from "../signals/deleteSignalData";
 
 /** Returns a deleter of the documents in `collection` whose `memberId` is the member's id. */
 const createCollectionDeleter =
@@ -32,6 +33,8 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   // Mail and suggestions
 
   // Signals, alerts and competitors
+  deleteSignalData,
+  createCollectionDeleter("alerts"),
 
   // Reports and risk
 ];

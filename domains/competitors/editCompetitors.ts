@@ -1,0 +1,74 @@
+import { foldSearchText } from "../crm/searchText";
+import { OperationError } from "../shared/operation";
+import {
+  findCompetitor,
+  listSpellings,
+  MAX_ALIAS_COUNT,
+  MAX_COMPETITOR_COUNT,
+  type TrackedCompetitor,
+} from "./competitor";
+
+export const getCompetitor = (competitors: TrackedCompetitor[], id: string): TrackedCompetitor => {
+  const competitor = competitors.find((candidate) => candidate.id === id);
+  if (!competitor) throw new OperationError("competitor_not_found");
+  return competitor;
+};
+
+export const removeCompetitor = (
+  competitors: TrackedCompetitor[],
+  id: string,
+): TrackedCompetitor[] => competitors.filter((competitor) => competitor.id !== id);
+
+const removeRepeatedAliases = (competitor: TrackedCompetitor): TrackedCompetitor => {
+  const folded = listSpellings(competitor).map(foldSearchText);
+  const aliases = competitor.aliases.filter(
+    (alias, index) => folded.indexOf(foldSearchText(alias)) === index + 1,
+  );
+  return { ...competitor, aliases };
+};
+
+/** Adds or replaces `competitor`. Each spelling belongs to at most one competitor. */
+export const saveCompetitor = (
+  competitors: TrackedCompetitor[],
+  competitor: TrackedCompetitor,
+): TrackedCompetitor[] => {
+  const others = removeCompetitor(competitors, competitor.id);
+  const saved = removeRepeatedAliases(competitor);
+  if (others.length >= MAX_COMPETITOR_COUNT) {
+    throw new OperationError("competitor_limit_reached", { limit: MAX_COMPETITOR_COUNT });
+  }
+  if (saved.aliases.length > MAX_ALIAS_COUNT) {
+    throw new OperationError("competitor_too_many_aliases", { limit: MAX_ALIAS_COUNT });
+  }
+  for (const name of listSpellings(saved)) {
+    const competitorName = findCompetitor(others, name)?.name;
+    if (competitorName) throw new OperationError("competitor_name_taken", { name, competitorName });
+  }
+  return [...others, saved].sort((first, second) => first.name.localeCompare(second.name));
+};
+
+export const mergeCompetitors = (
+  competitors: TrackedCompetitor[],
+  sourceId: string,
+  targetId: string,
+): TrackedCompetitor[] => {
+  const source = getCompetitor(competitors, sourceId);
+  const others = removeCompetitor(competitors, sourceId);
+  const target = getCompetitor(others, targetId);
+  return saveCompetitor(others, {
+    ...target,
+    aliases: [...target.aliases, ...listSpellings(source)],
+  });
+};
+
+/** Returns the old and new spellings of every competitor that differs between the two lists. */
+export const listAffectedSpellings = (
+  before: TrackedCompetitor[],
+  after: TrackedCompetitor[],
+): string[] => {
+  const serialize = (competitor: TrackedCompetitor): string =>
+    JSON.stringify([competitor.id, listSpellings(competitor)]);
+  const subtract = (from: TrackedCompetitor[], other: TrackedCompetitor[]): TrackedCompetitor[] =>
+    from.filter((competitor) => !other.map(serialize).includes(serialize(competitor)));
+  return [...subtract(before, after), ...subtract(after, before)].flatMap(listSpellings);
+};
