@@ -12,7 +12,7 @@ export type Period = { current: DateRange; previous: DateRange };
 
 /** What every report takes. A null `memberId` selects all that the caller may see. */
 export const reportScopeSchema = object({
-  periodDays: number().oneOf(PERIOD_LENGTHS).required(),
+  periodDays: number<PeriodDays>().oneOf(PERIOD_LENGTHS).required(),
   memberId: idSchema.nullable().defined(),
 });
 export type ReportScope = InferType<typeof reportScopeSchema>;

@@ -48,9 +48,9 @@ const recountPage = async (
 
   const comparableNames = names.map(toComparable);
   const affected = page.filter((interaction) => containsAny(interaction, comparableNames));
-  await pLimit(CONCURRENCY).map([...new Set(affected.map(getActivityKey))], (activityKey) =>
-    requestAnalysis(context, workspaceId, activityKey),
-  );
+  const limit = pLimit(CONCURRENCY);
+  const activityKeys = [...new Set(affected.map(getActivityKey))];
+  await Promise.all(activityKeys.map((key) => limit(requestAnalysis, context, workspaceId, key)));
 
   const last = page[PAGE_SIZE - 1];
   if (!last) return null;

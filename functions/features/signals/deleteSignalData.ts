@@ -17,9 +17,8 @@ export const deleteSignalData: MemberDataDeleter = async (context, { id, workspa
     .where("memberIds", "array-contains", id)
     .select()
     .get();
-  await pLimit(CONCURRENCY).map(docs, (analysis) =>
-    requestAnalysis(context, workspaceId, analysis.id),
-  );
+  const limit = pLimit(CONCURRENCY);
+  await Promise.all(docs.map(({ ref }) => limit(requestAnalysis, context, workspaceId, ref.id)));
 
   const views = context.firestore.collection(getMemberCollectionPath(id, "alertViews"));
   await deleteDocuments(context, views);

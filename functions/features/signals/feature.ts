@@ -48,10 +48,13 @@ const retryAnalyses = async (context: ServerContext): Promise<void> => {
     .select()
     .limit(MAX_RETRIES_PER_RUN)
     .get();
-  await pLimit(RETRY_CONCURRENCY).map(docs, async ({ ref }) => {
-    const workspace = ref.parent.parent;
-    if (workspace) await processAnalysis(context, workspace.id, ref.id);
-  });
+  const limit = pLimit(RETRY_CONCURRENCY);
+  await Promise.all(
+    docs.map(
+      ({ ref }) =>
+        ref.parent.parent && limit(processAnalysis, context, ref.parent.parent.id, ref.id),
+    ),
+  );
 };
 
 export const signalsFeature: Feature = {
