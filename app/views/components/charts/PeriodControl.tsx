@@ -5,14 +5,13 @@ import { SegmentedControl } from "../SegmentedControl";
 
 type PeriodControlProps = { value: PeriodDays; onChange: (periodDays: PeriodDays) => void };
 
-export const PeriodControl = ({ value, onChange }: PeriodControlProps): ReactElement => (
+export const PeriodControl = (props: PeriodControlProps): ReactElement => (
   <SegmentedControl
-    accessibilityLabel={t("common.period")}
-    options={PERIOD_LENGTHS.map((count) => ({
-      value: count,
-      label: t("common.time.days", { count }),
+    accessibilityLabel={t("reports.period")}
+    options={PERIOD_LENGTHS.map((value) => ({
+      value,
+      label: t("common.time.days", { count: value }),
     }))}
-    value={value}
-    onChange={onChange}
+    {...props}
   />
 );

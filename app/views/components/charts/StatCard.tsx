@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { joinDetails } from "../../../i18n/formatters";
 import type { ColorName } from "../../theme/colors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../AppText";
@@ -7,31 +8,31 @@ import { Card } from "../Card";
 
 type StatCardProps = {
   label: string;
-  /** The formatted figure. */
   value: string;
-  caption?: string;
-  captionColor?: ColorName;
+  detail: string;
+  detailColor?: ColorName;
   onPress?: () => void;
 };
 
-/** One headline figure. Cards share the width of a `StatCardRow`. */
 export const StatCard = ({
   label,
   value,
-  caption,
-  captionColor,
+  detail,
+  detailColor,
   onPress,
 }: StatCardProps): ReactElement => (
-  <Card onPress={onPress} style={styles.card}>
+  <Card
+    onPress={onPress}
+    accessibilityLabel={onPress && joinDetails(label, value, detail)}
+    style={styles.card}
+  >
     <AppText variant="caption">{label}</AppText>
     <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
       {value}
     </AppText>
-    {caption ? (
-      <AppText variant="caption" color={captionColor}>
-        {caption}
-      </AppText>
-    ) : null}
+    <AppText variant="caption" color={detailColor}>
+      {detail}
+    </AppText>
   </Card>
 );
 
@@ -41,5 +42,5 @@ export const StatCardRow = ({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md },
-  card: { flex: 1, gap: SPACING.xs, paddingRight: SPACING.sm },
+  card: { flex: 1, gap: 2, paddingRight: SPACING.sm },
 });

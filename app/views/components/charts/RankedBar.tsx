@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { joinDetails } from "../../../i18n/formatters";
+import type { ColorName } from "../../theme/colors";
+import { MIN_TOUCH_TARGET, SPACING } from "../../theme/metrics";
+import { AppText } from "../AppText";
+import { ProgressBar } from "../ProgressBar";
+import { Touchable } from "../Touchable";
+
+type RankedBarProps = {
+  label: string;
+  value: string;
+  /** A comparison or a count, shown before the value. */
+  detail?: string | null;
+  /** The length of the bar, from 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+  onPress: () => void;
+};
+
+/** One row of a ranking. */
+export const RankedBar = ({
+  label,
+  value,
+  detail,
+  fraction,
+  color,
+  onPress,
+}: RankedBarProps): ReactElement => (
+  <Touchable aria-label={joinDetails(label, value, detail)} onPress={onPress} style={styles.row}>
+    <View style={styles.line}>
+      <AppText numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      <AppText variant="rowTitle">{value}</AppText>
+    </View>
+    <ProgressBar fraction={fraction} color={color} />
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_TARGET, justifyContent: "center", gap: SPACING.xs },
+  line: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
+  label: { flex: 1 },
+});
