@@ -1,4 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
+import type { Activity } from "../activity/activityTypes";
+import { createActivity } from "../activity/createActivity";
 import type { Adapters } from "../adapters/adapters";
 import { createOperationCaller, type CallOperation } from "./callOperation";
 import { createConnectivityStore, followNetwork, type ConnectivityStore } from "./connectivity";
@@ -13,6 +15,7 @@ export type Runtime = {
   session: SessionStore;
   callOperation: CallOperation;
   queryClient: QueryClient;
+  activity: Activity;
   stop: () => void;
 };
 
@@ -22,7 +25,10 @@ export const createRuntime = (adapters: Adapters): Runtime => {
   const callOperation = createOperationCaller(adapters.firebase.functions, connectivity);
   const queryClient = createQueryClient();
 
+  const { activity, stopActivity } = createActivity({ adapters, connectivity, session, callOperation });
+
   const subscriptions = [
+    stopActivity,
     followNetwork(adapters, connectivity),
     followSession(adapters, connectivity, session),
     followMember(session, ({ id }) => persistQueryCache(adapters.storage, queryClient, id)),
@@ -37,6 +43,7 @@ export const createRuntime = (adapters: Adapters): Runtime => {
     session,
     callOperation,
     queryClient,
+    activity,
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 };

@@ -1,0 +1,95 @@
+import { logError } from "../adapters/logger";
+import type { Matcher } from "../capture/createMatcher";
+import type { Scan, ScanTrigger } from "../capture/createScanner";
+import type { Outbox } from "../outbox/createOutbox";
+import { pruneEntries } from "../outbox/pruneEntries";
+import type { DeviceRegistration } from "./deviceRegistration";
+import type { MemberContext } from "./memberContext";
+import type { MemberData } from "./memberData";
+
+/** Android can write a call's row shortly after it reports the end of the call. */
+const RESCAN_DELAY_MS = 2500;
+
+/** The passes that move data between the phone and the server. None of them rejects. */
+export type Synchronizer = {
+  /** Matches and uploads what is due. */
+  upload: () => Promise<void>;
+  /** Answers a request from Android, doing no more than the new rows need. */
+  captureForSystem: () => Promise<void>;
+  /** Does everything, without waiting for any backoff. */
+  synchronize: (trigger: ScanTrigger) => Promise<void>;
+  rematch: () => Promise<void>;
+};
+
+type SynchronizerParts = {
+  data: MemberData;
+  scan: Scan;
+  matcher: Matcher;
+  outbox: Outbox;
+  registration: DeviceRegistration;
+};
+
+/** Each step leaves its work stored when it fails, so the next pass repeats it. */
+export const runStep = async (stepName: string, step: () => Promise<unknown>): Promise<void> => {
+  try {
+    await step();
+  } catch (error) {
+    logError(`${stepName} failed`, error);
+  }
+};
+
+export const createSynchronizer = (
+  context: MemberContext,
+  { data, scan, matcher, outbox, registration }: SynchronizerParts,
+): Synchronizer => {
+  const flushEntries = (skipBackoff: boolean): Promise<void> =>
+    runStep("Outbox flush", () => outbox.flush({ skipBackoff }));
+
+  const lookUpAndFlush = async (includeUnmatched: boolean): Promise<void> => {
+    await runStep("Number lookup", () => matcher.lookUpEntries({ includeUnmatched }));
+    await flushEntries(false);
+  };
+
+  const upload = async (isFullPass: boolean): Promise<void> => {
+    if (!context.canReachServer()) return;
+    // In parallel, so that a slow lookup does not delay a save.
+    await Promise.all([
+      flushEntries(isFullPass),
+      lookUpAndFlush(isFullPass),
+      runStep("Exclusion upload", data.exclusions.flush),
+      runStep("Feedback upload", data.feedback.flush),
+    ]);
+  };
+
+  const prune = (): Promise<void> =>
+    runStep("Entry pruning", () =>
+      pruneEntries(context, data.entries, (id) => data.drafts.get(id) !== null),
+    );
+
+  const pullOwnRecords = (): Promise<void> => runStep("Record pull", data.ownRecordPull.runIfDue);
+
+  return {
+    upload: () => upload(false),
+    captureForSystem: async () => {
+      await runStep("Scan", async () => {
+        if ((await scan("system")) > 0) return;
+        await new Promise((resolve) => setTimeout(resolve, RESCAN_DELAY_MS));
+        await scan("system");
+      });
+      await upload(false);
+      await prune();
+    },
+    synchronize: async (trigger) => {
+      await runStep("Scan", () => scan(trigger));
+      await Promise.all([
+        upload(true),
+        pullOwnRecords(),
+        runStep("Device registration", registration.register),
+      ]);
+      await prune();
+    },
+    rematch: async () => {
+      await Promise.all([lookUpAndFlush(true), pullOwnRecords()]);
+    },
+  };
+};

@@ -1,0 +1,28 @@
+import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import { collection, type CollectionReference } from "firebase/firestore";
+import type { Adapters, KeyValueStorage } from "../adapters/adapters";
+import type { CallOperation } from "../runtime/callOperation";
+import type { ConnectivityStore } from "../runtime/connectivity";
+import type { Membership } from "../runtime/membership";
+
+/** What the parts of one member's session share. */
+export type MemberContext = {
+  adapters: Adapters;
+  connectivity: ConnectivityStore;
+  callOperation: CallOperation;
+  /** Refuses writes once the session has ended. */
+  storage: KeyValueStorage;
+  /** Returns a storage key that is specific to the member and their workspace. */
+  getKey: (name: string) => string;
+  getMembership: () => Membership;
+  /** False without a network, and once the session has ended. */
+  canReachServer: () => boolean;
+  /** Recomputes the state that screens read. */
+  notifyChange: () => void;
+};
+
+export const getInteractionCollection = (context: MemberContext): CollectionReference =>
+  collection(
+    context.adapters.firebase.firestore,
+    getWorkspaceCollectionPath(context.getMembership().workspace.id, "interactions"),
+  );

@@ -1,0 +1,130 @@
+import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import {
+  lookUpPhoneNumbersOperation,
+  MAX_LOOKUP_NUMBER_COUNT,
+} from "@ringnote/domains/crm/operations";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { Mutex } from "async-mutex";
+import type { MemberContext } from "../activity/memberContext";
+import {
+  ENTRY_DEFAULTS,
+  isFromPhone,
+  isOnlyOnPhone,
+  queueWrite,
+  type Entry,
+  type EntryStore,
+} from "../outbox/entry";
+import { createMatchedFields, matchRecords, pickMatchFields } from "./matchFields";
+import type { RecordCache } from "./recordCache";
+import type { RecordChoices } from "./recordChoices";
+
+export type Matcher = {
+  /** Returns the match that needs no request. Empty when only a lookup can decide. */
+  matchOffline: (phoneE164: string | null) => Partial<Interaction>;
+  /** Looks up the unresolved entries, and with `includeUnmatched` also the unmatched ones. */
+  lookUpEntries: (options: { includeUnmatched: boolean }) => Promise<void>;
+  /** Moves the uploads that the server could not match back to the phone, and counts them. */
+  reclaimUnmatched: (documents: Interaction[]) => Promise<number>;
+};
+
+/** These numbers are personal by the member's own statement, so they are never sent. */
+const isWithheldFromLookup = ({ ignoreReason }: Entry): boolean =>
+  ignoreReason === "excluded" || ignoreReason === "other_sim";
+
+const needsLookup = (entry: Entry, includeUnmatched: boolean): boolean => {
+  const { matchState, isDeleted } = entry.interaction;
+  if (!isOnlyOnPhone(entry) || isDeleted || isWithheldFromLookup(entry)) return false;
+  return matchState === "unresolved" || (includeUnmatched && matchState === "unmatched");
+};
+
+const applyRecords = (entry: Entry, records: CrmRecord[]): Entry => {
+  const fields = matchRecords(records);
+  if (JSON.stringify(fields) === JSON.stringify(pickMatchFields(entry.interaction))) return entry;
+  return queueWrite({ ...entry, interaction: { ...entry.interaction, ...fields } });
+};
+
+/** The server's verdict counts once it has processed the phone's latest write. */
+const isReclaimable = (document: Interaction, entry: Entry | null): boolean =>
+  isFromPhone(document) &&
+  document.matchState === "unmatched" &&
+  document.nextAttemptAt === null &&
+  (!entry ||
+    (entry.isOnServer && !entry.pendingWrite && document.revision >= entry.interaction.revision));
+
+/** The pending write deletes the document, which happens only after the copy is stored. */
+const reclaimDocument = (document: Interaction, entry: Entry | null): Entry => ({
+  ...(entry ?? { ...ENTRY_DEFAULTS, isEdited: document.summary !== null }),
+  interaction: {
+    ...document,
+    syncState: document.syncState === "ignored" ? "ignored" : "pending",
+    chosenRecordId: null,
+    chosenOpportunityId: null,
+  },
+  isOnServer: false,
+  pendingWrite: { changes: {}, failedAttemptCount: 0, nextAttemptAt: 0 },
+});
+
+export const createMatcher = (
+  context: MemberContext,
+  entries: EntryStore,
+  cache: RecordCache,
+  choices: RecordChoices,
+): Matcher => {
+  const mutex = new Mutex();
+
+  const lookUpNumbers = async (phonesE164: string[], includeUnmatched: boolean): Promise<void> => {
+    const result = await context.callOperation(lookUpPhoneNumbersOperation, { phonesE164 });
+    const resolvedNumbers = new Set(phonesE164);
+    for (const phoneE164 of result.unresolvedPhonesE164) resolvedNumbers.delete(phoneE164);
+
+    for (const { interaction } of entries.getAll()) {
+      const phoneE164 = interaction.counterpartE164;
+      if (!phoneE164 || !resolvedNumbers.has(phoneE164)) continue;
+      const records = result.records.filter((record) => record.phonesE164.includes(phoneE164));
+      await entries.update(interaction.id, (entry) =>
+        entry && needsLookup(entry, includeUnmatched) ? applyRecords(entry, records) : entry,
+      );
+    }
+    await cache.addUsedRecords(result.records, [...resolvedNumbers]);
+  };
+
+  return {
+    matchOffline: (phoneE164) => {
+      if (phoneE164 === null) return matchRecords([]);
+      const chosenRecord = choices.get(phoneE164);
+      if (chosenRecord) {
+        return { ...createMatchedFields(chosenRecord), chosenRecordId: chosenRecord.id };
+      }
+      const records = cache.findByPhone(phoneE164);
+      return records.length > 0 ? matchRecords(records) : {};
+    },
+
+    lookUpEntries: ({ includeUnmatched }) =>
+      mutex.runExclusive(async () => {
+        if (!context.canReachServer()) return;
+        const numbers = entries
+          .getAll()
+          .filter((entry) => needsLookup(entry, includeUnmatched))
+          .flatMap(({ interaction }) => interaction.counterpartE164 ?? []);
+        const distinctNumbers = [...new Set(numbers)];
+        for (let index = 0; index < distinctNumbers.length; index += MAX_LOOKUP_NUMBER_COUNT) {
+          const batch = distinctNumbers.slice(index, index + MAX_LOOKUP_NUMBER_COUNT);
+          await lookUpNumbers(batch, includeUnmatched);
+        }
+      }),
+
+    reclaimUnmatched: async (documents) => {
+      const returned = documents.filter((document) => isReclaimable(document, entries.get(document.id)));
+      for (const document of returned) {
+        await entries.update(document.id, (entry) =>
+          isReclaimable(document, entry) ? reclaimDocument(document, entry) : entry,
+        );
+        // What the phone knew about this number is out of date.
+        if (!document.counterpartE164) continue;
+        await choices.set(document.counterpartE164, null);
+        await cache.addUsedRecords([], [document.counterpartE164]);
+      }
+      return returned.length;
+    },
+  };
+};

@@ -1,0 +1,158 @@
+import {
+  parseCallRow,
+  parseSmsRow,
+  type CapturedItem,
+} from "@ringnote/domains/capture/capturedItem";
+import type { CallLogRow } from "@ringnote/domains/capture/deviceRows";
+import type { CaptureContext } from "@ringnote/domains/capture/ignoreReason";
+import { isSameCall } from "@ringnote/domains/capture/isSameCall";
+import {
+  getEndedAt,
+  getScanStart,
+  isInCaptureScope,
+  type ScanCursor,
+} from "@ringnote/domains/capture/scanWindow";
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { Mutex } from "async-mutex";
+import type { Sim } from "../activity/activityTypes";
+import type { MemberContext } from "../activity/memberContext";
+import type { EntryStore } from "../outbox/entry";
+import type { Exclusions } from "../outbox/exclusions";
+import type { StoredState } from "../storage/storedState";
+import { createCursors, type CaptureState } from "./captureState";
+import { createCapturedEntry } from "./createCapturedEntry";
+import type { Matcher } from "./createMatcher";
+
+/** Two periodic background scans should have run within this time. */
+const STALL_THRESHOLD_MS = 30 * MINUTE_MS;
+
+/** `system`: Android woke the app. `member`: the member opened or refreshed it. */
+export type ScanTrigger = "system" | "member";
+
+/** Captures the new rows of the call log and the SMS store, and returns their count. */
+export type Scan = (trigger: ScanTrigger) => Promise<number>;
+
+type ScannerParts = {
+  entries: EntryStore;
+  captureState: StoredState<CaptureState>;
+  exclusions: Exclusions;
+  matcher: Matcher;
+};
+
+const mergeSims = (knownSims: Sim[], rows: CallLogRow[]): Sim[] => {
+  const simsById = new Map(knownSims.map((sim) => [sim.id, sim]));
+  for (const { phoneAccountId: id, simDisplayName } of rows) {
+    // The library falls back to the id when it cannot read the name.
+    if (id) simsById.set(id, { id, name: simDisplayName === id ? null : simDisplayName });
+  }
+  return [...simsById.values()];
+};
+
+/** A kind that the workspace does not log restarts, so that enabling it imports nothing older. */
+const advanceCursor = (
+  cursor: ScanCursor,
+  { isEnabled, wasRead }: { isEnabled: boolean; wasRead: boolean },
+  now: number,
+): ScanCursor => {
+  if (!isEnabled) return { captureStartedAt: now, scannedAt: now };
+  return wasRead ? { ...cursor, scannedAt: now } : cursor;
+};
+
+/** `sessionStartedAt` is where capture starts when no cursor is stored. */
+export const createScanner = (
+  context: MemberContext,
+  { entries, captureState, exclusions, matcher }: ScannerParts,
+  sessionStartedAt: number,
+): Scan => {
+  const { phoneHistory, permissions, getTime } = context.adapters;
+  const mutex = new Mutex();
+
+  const getCaptureContext = (sims: Sim[]): CaptureContext => {
+    const { member, captureRule } = context.getMembership();
+    const { selectedSimId } = captureState.get();
+    const simIds = selectedSimId === null ? [] : sims.map(({ id }) => id);
+    return {
+      rule: captureRule,
+      timezone: member.timezone,
+      excludedNumbers: new Set(exclusions.getAll().map(({ value }) => value)),
+      ignoredSimIds: new Set(simIds.filter((id) => id !== selectedSimId)),
+    };
+  };
+
+  const captureItem = (item: CapturedItem, captureContext: CaptureContext): Promise<void> => {
+    const captured = createCapturedEntry(item, {
+      member: context.getMembership().member,
+      captureContext,
+      matchOffline: matcher.matchOffline,
+      now: getTime(),
+    });
+    const manualEntry = entries
+      .getAll()
+      .find(
+        ({ interaction, deviceRow }) =>
+          interaction.source === "manual" &&
+          !deviceRow &&
+          isSameCall(interaction, captured.interaction),
+      );
+    return manualEntry
+      ? entries.update(
+          manualEntry.interaction.id,
+          (entry) => entry && { ...entry, deviceRow: captured.deviceRow },
+        )
+      : entries.update(item.id, (entry) => entry ?? captured);
+  };
+
+  const selectNewItems = (items: (CapturedItem | null)[], cursor: ScanCursor): CapturedItem[] => {
+    const { captureAfter } = context.getMembership().member;
+    const knownIds = new Set(
+      entries.getAll().map(({ deviceRow, interaction }) => deviceRow?.id ?? interaction.id),
+    );
+    return items.filter(
+      (item): item is CapturedItem =>
+        item !== null &&
+        !knownIds.has(item.id) &&
+        item.startedAt >= captureAfter &&
+        isInCaptureScope(item, cursor, getTime()),
+    );
+  };
+
+  const scan: Scan = async (trigger) => {
+    const now = getTime();
+    const { member, captureRule } = context.getMembership();
+    const { logCalls, logTexts } = captureRule;
+    const previousState = captureState.get();
+    const cursors = previousState.cursors ?? createCursors(sessionStartedAt);
+
+    const canReadCalls = logCalls && (await permissions.getStatus("calls")) === "granted";
+    const canReadTexts = logTexts && (await permissions.getStatus("sms")) === "granted";
+    const callRows = canReadCalls ? await phoneHistory.readCalls(getScanStart(cursors.call, now)) : [];
+    const smsRows = canReadTexts ? await phoneHistory.readTexts(getScanStart(cursors.text, now)) : [];
+
+    const calls = selectNewItems(callRows.map((row) => parseCallRow(row, member.id)), cursors.call);
+    const texts = selectNewItems(smsRows.map((row) => parseSmsRow(row, member.id)), cursors.text);
+    const sims = mergeSims(previousState.sims, callRows);
+    const captureContext = getCaptureContext(sims);
+    for (const item of [...calls, ...texts]) await captureItem(item, captureContext);
+
+    const foundOverdueCall =
+      previousState.couldReadCalls &&
+      calls.some((call) => getEndedAt(call) < now - STALL_THRESHOLD_MS);
+    // The cursors move last, so an interrupted scan is repeated in full.
+    await captureState.update((state) => ({
+      ...state,
+      cursors: {
+        call: advanceCursor(cursors.call, { isEnabled: logCalls, wasRead: canReadCalls }, now),
+        text: advanceCursor(cursors.text, { isEnabled: logTexts, wasRead: canReadTexts }, now),
+      },
+      sims,
+      couldReadCalls: canReadCalls,
+      isStalled:
+        trigger === "member"
+          ? state.isStalled || foundOverdueCall
+          : state.isStalled && calls.length === 0,
+    }));
+    return calls.length + texts.length;
+  };
+
+  return (trigger) => mutex.runExclusive(() => scan(trigger));
+};

@@ -1,0 +1,27 @@
+import { SECOND_MS } from "@ringnote/domains/shared/durations";
+import { runTransaction, type Transaction } from "firebase/firestore";
+import type { MemberContext } from "../activity/memberContext";
+
+const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+
+/**
+ * Runs a transaction that rejects after `timeoutMs`. A plain write would wait in Firestore's own
+ * queue while offline and be sent later, out of order with the retries of the outbox.
+ */
+export const commitTransaction = <Result>(
+  context: MemberContext,
+  update: (transaction: Transaction) => Promise<Result>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<Result> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Transaction exceeded its timeout of ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    runTransaction(context.adapters.firebase.firestore, async (transaction) => {
+      if (!context.canReachServer()) throw new Error("Transaction aborted: offline or signed out");
+      return update(transaction);
+    })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });

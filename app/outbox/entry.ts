@@ -1,0 +1,113 @@
+import type { IgnoreReason } from "@ringnote/domains/capture/ignoreReason";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import type { StoredCollection } from "../storage/storedCollection";
+
+/** The fields of an uploaded interaction that its owner can patch. */
+export type InteractionChanges = Partial<
+  Pick<
+    Interaction,
+    | "summary"
+    | "outcome"
+    | "followUpDate"
+    | "chosenRecordId"
+    | "chosenOpportunityId"
+    | "syncDeferredUntil"
+    | "isHeldForSummary"
+    | "isDeleted"
+  > & { syncState: "pending" | "ignored" }
+>;
+
+export type PendingWrite = {
+  /** The edits since the last acknowledged write. Empty when the entry only needs creating. */
+  changes: InteractionChanges;
+  failedAttemptCount: number;
+  /** Null once the attempts are used up. */
+  nextAttemptAt: number | null;
+};
+
+/** Everything that the phone knows about one interaction. */
+export type Entry = {
+  /** The phone's version, with its edits and its provisional match. `isDeleted` is a tombstone. */
+  interaction: Interaction;
+  /** True once the server has acknowledged the document. */
+  isOnServer: boolean;
+  /** Each edit replaces this object, so its identity tells which edit an upload carried. */
+  pendingWrite: PendingWrite | null;
+  /** The call-log or SMS row that the entry accounts for. */
+  deviceRow: { id: string; timestamp: number } | null;
+  deviceLabel: string | null;
+  ignoreReason: IgnoreReason | null;
+  /** An edited entry never expires. */
+  isEdited: boolean;
+  promptState: "new" | "notified" | "dismissed";
+};
+
+export type EntryStore = StoredCollection<Entry>;
+
+export const ENTRY_DEFAULTS: Omit<Entry, "interaction"> = {
+  isOnServer: false,
+  pendingWrite: null,
+  deviceRow: null,
+  deviceLabel: null,
+  ignoreReason: null,
+  isEdited: false,
+  promptState: "new",
+};
+
+export const isFromPhone = ({ source }: Interaction): boolean =>
+  source === "device" || source === "manual";
+
+/** Unmatched and ignored calls and texts are personal until the member logs them. */
+export const mayLeavePhone = (interaction: Interaction): boolean =>
+  interaction.matchState === "matched" && interaction.syncState !== "ignored";
+
+/** A pending write may have reached the server without being acknowledged. */
+export const isOnlyOnPhone = (entry: Entry): boolean => !entry.isOnServer && !entry.pendingWrite;
+
+/** Adds `changes` to the entry's pending write, unless the entry stays on the phone. */
+export const queueWrite = (entry: Entry, changes: InteractionChanges = {}): Entry =>
+  isOnlyOnPhone(entry) && !mayLeavePhone(entry.interaction)
+    ? entry
+    : {
+        ...entry,
+        pendingWrite: {
+          changes: { ...entry.pendingWrite?.changes, ...changes },
+          failedAttemptCount: 0,
+          nextAttemptAt: 0,
+        },
+      };
+
+/** Applies the member's edit. `provisionalFields` show until the server has computed its own. */
+export const editEntry = (
+  entry: Entry,
+  changes: InteractionChanges,
+  now: number,
+  provisionalFields: Partial<Interaction> = {},
+): Entry => {
+  // The rules refuse a write that leaves `synced` or `failed` in place.
+  const allChanges: InteractionChanges = { syncState: "pending", ...changes };
+  const interaction: Interaction = {
+    ...entry.interaction,
+    ...allChanges,
+    ...provisionalFields,
+    attempts: 0,
+    lastError: null,
+    nextAttemptAt: 0,
+    updatedAt: now,
+  };
+  return queueWrite({ ...entry, interaction, isEdited: true, ignoreReason: null }, allChanges);
+};
+
+/** Removes the content of an entry, and keeps what stops a scan from capturing it again. */
+export const toTombstone = (entry: Entry): Entry => ({
+  ...entry,
+  deviceLabel: null,
+  interaction: {
+    ...entry.interaction,
+    isDeleted: true,
+    syncState: "ignored",
+    counterpartE164: null,
+    summary: null,
+    candidates: [],
+  },
+});
