@@ -1,6 +1,5 @@
 import { getEndedAt } from "@ringnote/domains/capture/scanWindow";
-import { getStartOfDate } from "@ringnote/domains/meetings/meetingTime";
-import { getLocalDate } from "@ringnote/domains/shared/localTime";
+import { getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
 import type { ActivityFilter, ActivityRow, ActivityState } from "./activityTypes";
 import type { FeedPage } from "./serverFeed";
 

@@ -1,6 +1,7 @@
 import type { Auth } from "firebase/auth";
 import type { Firestore } from "firebase/firestore";
 import type { Functions } from "firebase/functions";
+import type { DeviceAdapters } from "./deviceAdapters";
 
 export type Unsubscribe = () => void;
 
@@ -22,7 +23,7 @@ export type NetworkMonitor = {
 };
 
 /** Everything that the app takes from outside. An entry point builds it. */
-export type Adapters = {
+export type Adapters = DeviceAdapters & {
   storage: KeyValueStorage;
   firebase: FirebaseServices;
   network: NetworkMonitor;
