@@ -14,6 +14,8 @@ type ListScaffoldProps<Item> = ScreenFrameProps &
     onRefresh?: () => unknown;
     /** Separates items that are cards. */
     hasItemGap?: boolean;
+    /** A change of this value, such as a filter, scrolls the list back to its start. */
+    listKey?: string;
   };
 
 const ItemGap = (): ReactElement => <View style={styles.itemGap} />;
@@ -25,6 +27,7 @@ export const ListScaffold = <Item,>({
   floatingButton,
   onRefresh,
   hasItemGap = false,
+  listKey,
   ...listProps
 }: ListScaffoldProps<Item>): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
@@ -32,6 +35,7 @@ export const ListScaffold = <Item,>({
   return (
     <ScreenFrame {...{ header, footer, floatingButton }}>
       <FlashList
+        key={listKey}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -13,6 +13,7 @@ import { BriefingTabScreen } from "./routes/briefingRoutes";
 import { ReportsTabScreen } from "./routes/reportRoutes";
 import { useSuggestionsBadgeCount } from "./routes/suggestionRoutes";
 import type { TabParamList } from "./types";
+import { useOpenedPath } from "./useOpenedPath";
 
 const TAB_BAR_HEIGHT = 60;
 const MAX_BADGE_COUNT = 99;
@@ -37,6 +38,7 @@ export const MainTabs = (): ReactElement => {
   const insets = useSafeAreaInsets();
   const alertsBadge = formatBadge(useAlertsBadgeCount());
   const moreBadge = formatBadge(useSuggestionsBadgeCount());
+  useOpenedPath();
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({

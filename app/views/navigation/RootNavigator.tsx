@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { useMemo, type ReactElement } from "react";
+import { PromptHost } from "../screens/summary/PromptHost";
 import { toNavigationTheme, useAppTheme } from "../theme/theme";
 import { LaunchScreen } from "./LaunchScreen";
 import { LINK_CONFIG } from "./linking";
@@ -38,6 +39,7 @@ export const RootNavigator = (): ReactElement => {
           </>
         )}
       </RootStack.Navigator>
+      {phase === "ready" && <PromptHost />}
     </NavigationContainer>
   );
 };

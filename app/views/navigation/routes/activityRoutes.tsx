@@ -1,3 +1,18 @@
-export const ActivityTabScreen = (): null => null;
+import { InteractionDetailScreen } from "../../screens/interaction/InteractionDetailScreen";
+import { LogInteractionScreen } from "../../screens/interaction/LogInteractionScreen";
+import { NewRecordScreen } from "../../screens/records/NewRecordScreen";
+import { RecordScreen } from "../../screens/records/RecordScreen";
+import { RecordSearchScreen } from "../../screens/records/RecordSearchScreen";
+import { RootStack } from "../RootStack";
 
-export const activityRoutes = <></>;
+export { ActivityScreen as ActivityTabScreen } from "../../screens/activity/ActivityScreen";
+
+export const activityRoutes = (
+  <>
+    <RootStack.Screen name="InteractionDetail" component={InteractionDetailScreen} />
+    <RootStack.Screen name="LogInteraction" component={LogInteractionScreen} />
+    <RootStack.Screen name="RecordSearch" component={RecordSearchScreen} />
+    <RootStack.Screen name="Record" component={RecordScreen} />
+    <RootStack.Screen name="NewRecord" component={NewRecordScreen} />
+  </>
+);

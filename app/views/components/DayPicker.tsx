@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { Calendar } from "react-native-calendars";
+import { useAppTheme } from "../theme/theme";
+import { FONT_FAMILIES } from "../theme/typography";
+import { Icon } from "./Icon";
+
+/** Every date is `yyyy-MM-dd`. */
+type DayPickerProps = {
+  date: string;
+  minDate?: string;
+  maxDate?: string;
+  onChange: (date: string) => void;
+};
+
+export const DayPicker = ({ date, minDate, maxDate, onChange }: DayPickerProps): ReactElement => {
+  const { colors, dark } = useAppTheme();
+  return (
+    <Calendar
+      // Calendar reads `theme` only when it mounts.
+      key={String(dark)}
+      current={date}
+      minDate={minDate}
+      maxDate={maxDate}
+      markedDates={{ [date]: { selected: true } }}
+      enableSwipeMonths
+      disableAllTouchEventsForDisabledDays
+      onDayPress={({ dateString }) => onChange(dateString)}
+      renderArrow={(direction) => (
+        <Icon name={direction === "left" ? "chevron-left" : "chevron-right"} color="primary" />
+      )}
+      theme={{
+        calendarBackground: colors.surface,
+        monthTextColor: colors.onSurface,
+        textSectionTitleColor: colors.onSurfaceVariant,
+        dayTextColor: colors.onSurface,
+        textDisabledColor: colors.outline,
+        todayTextColor: colors.primary,
+        selectedDayBackgroundColor: colors.primary,
+        selectedDayTextColor: colors.onPrimary,
+        textMonthFontFamily: FONT_FAMILIES.semiBold,
+        textDayFontFamily: FONT_FAMILIES.regular,
+        textDayHeaderFontFamily: FONT_FAMILIES.regular,
+        textDayFontSize: 15,
+      }}
+    />
+  );
+};

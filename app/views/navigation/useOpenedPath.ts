@@ -1,0 +1,23 @@
+import { useLinkTo } from "@react-navigation/native";
+import { useEffect } from "react";
+import { logError } from "../../adapters/logger";
+import { useActivity } from "../hooks/useActivity";
+import { useRuntime } from "../hooks/useRuntime";
+
+/** Opens the screen of a tapped notification, including the one that started the app. */
+export const useOpenedPath = (): void => {
+  const linkTo = useLinkTo();
+  const { activity } = useRuntime();
+  const openedPath = useActivity((state) => state.openedPath);
+
+  useEffect(() => {
+    if (openedPath === null) return;
+    activity.clearOpenedPath();
+    try {
+      linkTo(`/${openedPath}`);
+    } catch (error) {
+      // A newer server can send a path that this version of the app does not have.
+      logError("Notification path could not be opened", error);
+    }
+  }, [activity, linkTo, openedPath]);
+};

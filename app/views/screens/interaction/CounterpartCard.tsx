@@ -1,0 +1,43 @@
+import { toRecordReference, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import type { ReactElement } from "react";
+import type { ActivityRow } from "../../../activity/activityTypes";
+import { formatDay, formatDayAndTime, joinDetails } from "../../../i18n/formatters";
+import { useMembership } from "../../hooks/useSession";
+import {
+  getCounterpartAddress,
+  getDirectionLabel,
+  getDurationLabel,
+  getPersonName,
+  getRowTitle,
+} from "../activity/describeRow";
+import { ContactActions } from "../records/ContactActions";
+import { PersonCard } from "../records/PersonCard";
+
+type CounterpartCardProps = { row: ActivityRow; record: CrmRecord | undefined };
+
+export const CounterpartCard = ({ row, record }: CounterpartCardProps): ReactElement => {
+  const { region } = useMembership().member;
+  const personName = getPersonName(row);
+  const formatStart = row.meeting?.allDay ? formatDay : formatDayAndTime;
+  return (
+    <PersonCard
+      personName={personName}
+      title={getRowTitle(row, region)}
+      lines={[
+        personName && !row.matchedRecordId ? getCounterpartAddress(row, region) : null,
+        joinDetails(
+          getDirectionLabel(row.kind, row.direction),
+          formatStart(row.startedAt),
+          getDurationLabel(row),
+        ),
+      ]}
+    >
+      <ContactActions
+        record={record ? toRecordReference(record) : null}
+        phonesE164={row.counterpartE164 ? [row.counterpartE164] : (record?.phonesE164 ?? [])}
+        email={row.counterpartEmail ?? record?.emails[0]}
+        crmId={row.crmActivityId ?? row.matchedRecordId}
+      />
+    </PersonCard>
+  );
+};

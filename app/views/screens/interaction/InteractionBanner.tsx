@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import type { ActivityRow } from "../../../activity/activityTypes";
+import { t } from "../../../i18n";
+import { Banner } from "../../components/Banner";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useRuntime } from "../../hooks/useRuntime";
+import { tryLocalWrite } from "../activity/tryLocalWrite";
+
+/** `lastError` is one of Ringnote's codes, or Salesforce's own message. */
+const describeSyncError = (lastError: string): string =>
+  /^[a-z_]+$/.test(lastError)
+    ? t([`activity.detail.errors.${lastError}`, `errors.${lastError}`], {
+        defaultValue: t("errors.unexpected"),
+      })
+    : lastError;
+
+export const InteractionBanner = ({ row }: { row: ActivityRow }): ReactElement | null => {
+  const { activity } = useRuntime();
+  const isOffline = useIsOffline();
+  if (row.syncState === "failed") {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        title={t("activity.detail.failedTitle")}
+        message={describeSyncError(row.lastError ?? "unexpected")}
+        action={{ label: t("common.retry"), onPress: () => tryLocalWrite(activity.retry(row.id)) }}
+      />
+    );
+  }
+  if (row.ignoreReason) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cancel"
+        title={t(`activity.ignoreReasons.${row.ignoreReason}`)}
+        message={t(
+          row.crmActivityId
+            ? "activity.detail.ignoredAfterSync"
+            : "activity.detail.ignoredBeforeSync",
+        )}
+      />
+    );
+  }
+  return isOffline ? <OfflineBanner message={t("activity.banners.offlineMessage")} /> : null;
+};

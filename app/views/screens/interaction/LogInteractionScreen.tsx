@@ -1,0 +1,146 @@
+import type { ManualEntry } from "@ringnote/domains/capture/memberInput";
+import { parseDurationMinutes } from "@ringnote/domains/capture/parseDurationMinutes";
+import { toRecordReference } from "@ringnote/domains/crm/crmRecord";
+import type { Direction } from "@ringnote/domains/interactions/interaction";
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { useEffect, useState, type ReactElement } from "react";
+import { t } from "../../../i18n";
+import { Button } from "../../components/Button";
+import { ChipGroup } from "../../components/ChipGroup";
+import { Field } from "../../components/Field";
+import { FormScaffold } from "../../components/FormScaffold";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { StackHeader } from "../../components/StackHeader";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useRuntime } from "../../hooks/useRuntime";
+import type { RootScreenProps } from "../../navigation/types";
+import { getDirectionLabel } from "../activity/describeRow";
+import { tryLocalWrite } from "../activity/tryLocalWrite";
+import { useRecordDetail } from "../records/useRecordDetail";
+import { DurationField } from "../summary/DurationField";
+import { OutcomeChips } from "../summary/OutcomeChips";
+import { SummaryField } from "../summary/SummaryField";
+import { CONNECTED_CALL_INPUT, getExcessLength } from "../summary/summaryInput";
+import { useSaveFeedback } from "../summary/useSaveFeedback";
+import { CounterpartField, type Counterpart } from "./CounterpartField";
+import { StartTimeField } from "./StartTimeField";
+
+type Kind = ManualEntry["kind"];
+type FormValues = Omit<ManualEntry, "counterpartE164" | "durationSec">;
+
+const KIND_OPTIONS = (["call", "text"] as const).map((value) => ({
+  value,
+  label: t(`activity.kinds.${value}`),
+}));
+
+const DIRECTIONS_BY_KIND: Record<Kind, Direction[]> = {
+  call: ["outbound", "inbound", "missed"],
+  text: ["outbound", "inbound"],
+};
+
+export const LogInteractionScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<"LogInteraction">): ReactElement => {
+  const { activity, adapters } = useRuntime();
+  const showSaveFeedback = useSaveFeedback();
+  const now = useCurrentTime();
+  const initialRecord = useRecordDetail(route.params?.recordId ?? null).data?.record;
+  const [counterpart, setCounterpart] = useState<Counterpart | null>(
+    initialRecord
+      ? { record: initialRecord, phoneE164: initialRecord.phonesE164[0] ?? null }
+      : null,
+  );
+  const [durationText, setDurationText] = useState("");
+  const [saveState, setSaveState] = useState<"editing" | "saving" | "saved">("editing");
+  const [values, setValues] = useState<FormValues>(() => ({
+    ...CONNECTED_CALL_INPUT,
+    id: adapters.createUuid(),
+    kind: "call",
+    direction: "outbound",
+    startedAt: adapters.getTime(),
+  }));
+
+  const { kind, direction, startedAt, summary } = values;
+  const hasDuration = kind === "call" && direction !== "missed";
+  const durationSec = hasDuration ? parseDurationMinutes(durationText) : 0;
+  const isInFuture = startedAt > now + MINUTE_MS;
+  const isValid = durationSec !== null && !isInFuture && getExcessLength(summary) === 0;
+
+  useEffect(() => {
+    if (saveState === "saved") navigation.goBack();
+  }, [navigation, saveState]);
+
+  const updateValues = (changes: Partial<FormValues>): void => setValues({ ...values, ...changes });
+
+  const selectKindAndDirection = (nextKind: Kind, nextDirection: Direction): void => {
+    const callOutcome = nextDirection === "missed" ? "no_answer" : "connected";
+    const defaultOutcome = nextKind === "call" ? callOutcome : null;
+    const outcome = values.outcome === "follow_up" ? values.outcome : defaultOutcome;
+    updateValues({ kind: nextKind, direction: nextDirection, outcome });
+  };
+
+  const saveEntry = async (): Promise<void> => {
+    if (!counterpart || durationSec === null) return;
+    const { record, phoneE164 } = counterpart;
+    const entry = { ...values, durationSec, counterpartE164: phoneE164 };
+    setSaveState("saving");
+    const isSaved = await tryLocalWrite(
+      Promise.all([
+        activity.logManually(entry, record && toRecordReference(record)),
+        record && activity.cacheRecord(record),
+      ]),
+    );
+    setSaveState(isSaved ? "saved" : "editing");
+    if (isSaved) showSaveFeedback({ isUnmatched: record === null });
+  };
+
+  return (
+    <FormScaffold
+      header={<StackHeader title={t(`activity.log.titles.${kind}`)} />}
+      hasUnsavedChanges={saveState !== "saved" && summary.trim() !== ""}
+      footer={
+        <Button
+          label={t("activity.summary.save")}
+          isLoading={saveState !== "editing"}
+          isDisabled={!counterpart || !isValid}
+          onPress={saveEntry}
+        />
+      }
+    >
+      <SegmentedControl
+        accessibilityLabel={t("activity.log.kind")}
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(nextKind) => selectKindAndDirection(nextKind, "outbound")}
+      />
+      <CounterpartField value={counterpart} onChange={setCounterpart} />
+      <SummaryField
+        kind={kind}
+        value={summary}
+        onChangeText={(text) => updateValues({ summary: text })}
+      />
+      <Field label={t("activity.summary.outcome")}>
+        <OutcomeChips kind={kind} input={values} onChange={updateValues} />
+      </Field>
+      <Field label={t("activity.log.direction")}>
+        <ChipGroup
+          layout="fill"
+          accessibilityLabel={t("activity.log.direction")}
+          options={DIRECTIONS_BY_KIND[kind].map((value) => ({
+            value,
+            label: getDirectionLabel(kind, value) ?? "",
+          }))}
+          value={direction}
+          onChange={(nextDirection) => selectKindAndDirection(kind, nextDirection)}
+        />
+      </Field>
+      <StartTimeField
+        value={startedAt}
+        error={isInFuture ? t("activity.log.inFuture") : null}
+        onChange={(instant) => updateValues({ startedAt: instant })}
+      />
+      {hasDuration && <DurationField value={durationText} onChangeText={setDurationText} />}
+    </FormScaffold>
+  );
+};

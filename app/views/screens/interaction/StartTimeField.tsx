@@ -1,0 +1,79 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { parseISO } from "date-fns/parseISO";
+import { useState, type ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { t } from "../../../i18n";
+import { formatDay, formatTime } from "../../../i18n/formatters";
+import { BottomSheet } from "../../components/BottomSheet";
+import { DayPicker } from "../../components/DayPicker";
+import { SelectField } from "../../components/SelectField";
+import { useRuntime } from "../../hooks/useRuntime";
+import { SPACING } from "../../theme/metrics";
+import { getDateAfter } from "../summary/summaryInput";
+
+type StartTimeFieldProps = {
+  value: number;
+  error: string | null;
+  onChange: (instant: number) => void;
+};
+
+export const StartTimeField = ({ value, error, onChange }: StartTimeFieldProps): ReactElement => {
+  const { getTime } = useRuntime().adapters;
+  const [openPicker, setOpenPicker] = useState<"day" | "time" | null>(null);
+  const closePicker = (): void => setOpenPicker(null);
+
+  const selectDay = (date: string): void => {
+    const day = parseISO(date);
+    onChange(new Date(value).setFullYear(day.getFullYear(), day.getMonth(), day.getDate()));
+    closePicker();
+  };
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <SelectField
+            label={t("activity.log.day")}
+            icon="calendar-outline"
+            value={formatDay(value)}
+            onPress={() => setOpenPicker("day")}
+          />
+        </View>
+        <View style={styles.column}>
+          <SelectField
+            label={t("activity.log.time")}
+            icon="clock-outline"
+            value={formatTime(value)}
+            error={error}
+            onPress={() => setOpenPicker(openPicker === "time" ? null : "time")}
+          />
+        </View>
+      </View>
+      {openPicker === "time" && (
+        <DateTimePicker
+          mode="time"
+          display={Platform.OS === "ios" ? "spinner" : "default"}
+          value={new Date(value)}
+          onDismiss={closePicker}
+          onValueChange={(_event, date) => {
+            // Android's dialog reports once; the iOS wheel reports each turn and stays open.
+            if (Platform.OS === "android") closePicker();
+            onChange(date.getTime());
+          }}
+        />
+      )}
+      <BottomSheet isVisible={openPicker === "day"} onDismiss={closePicker}>
+        <DayPicker
+          date={getDateAfter(value, 0)}
+          maxDate={getDateAfter(getTime(), 0)}
+          onChange={selectDay}
+        />
+      </BottomSheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md },
+  column: { flex: 1 },
+});

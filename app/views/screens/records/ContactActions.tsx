@@ -1,0 +1,94 @@
+import type { RecordReference } from "@ringnote/domains/crm/crmRecord";
+import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { t } from "../../../i18n";
+import { ActionSheet } from "../../components/ActionSheet";
+import { AppText } from "../../components/AppText";
+import { Avatar } from "../../components/Avatar";
+import type { IconName } from "../../components/Icon";
+import { showSnackbar } from "../../components/Snackbar";
+import { Touchable } from "../../components/Touchable";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+import { SPACING } from "../../theme/metrics";
+import { KIND_ICONS } from "../activity/describeRow";
+
+type PhoneAction = "call" | "text";
+
+const ACTION_ICONS = { ...KIND_ICONS, crm: "open-in-new" } satisfies Record<string, IconName>;
+
+type ActionButtonProps = { action: PhoneAction | "email" | "crm"; onPress: () => void };
+
+const ActionButton = ({ action, onPress }: ActionButtonProps): ReactElement => (
+  <Touchable aria-label={t(`records.actions.${action}`)} onPress={onPress} style={styles.button}>
+    <Avatar icon={ACTION_ICONS[action]} tone="primary" />
+    <AppText variant="caption">{t(`records.actions.${action}`)}</AppText>
+  </Touchable>
+);
+
+const reportOpenFailure = (): void => showSnackbar(t("activity.openFailed"));
+
+type ContactActionsProps = {
+  record: RecordReference | null;
+  phonesE164: string[];
+  email: string | undefined;
+  /** The Salesforce record or activity that the Salesforce button opens. */
+  crmId: string | null;
+};
+
+/** Call, Text, Email and Salesforce. An action without an address is left out. */
+export const ContactActions = ({
+  record,
+  phonesE164,
+  email,
+  crmId,
+}: ContactActionsProps): ReactElement | null => {
+  const { activity, adapters } = useRuntime();
+  const { member, workspace } = useMembership();
+  const [pendingAction, setPendingAction] = useState<PhoneAction | null>(null);
+  const [firstPhone] = phonesE164;
+  const crmUrl = workspace.crmInstanceUrl && crmId && `${workspace.crmInstanceUrl}/${crmId}`;
+  if (!firstPhone && !email && !crmUrl) return null;
+
+  const openUrl = (url: string): Promise<void> => adapters.openUrl(url).catch(reportOpenFailure);
+
+  const contactNumber = (action: PhoneAction, phoneE164: string): Promise<void> =>
+    action === "call"
+      ? activity.dial(phoneE164, record).catch(reportOpenFailure)
+      : openUrl(`sms:${phoneE164}`);
+
+  return (
+    <View style={styles.row}>
+      {firstPhone &&
+        (["call", "text"] as const).map((action) => (
+          <ActionButton
+            key={action}
+            action={action}
+            onPress={() =>
+              phonesE164.length > 1 ? setPendingAction(action) : contactNumber(action, firstPhone)
+            }
+          />
+        ))}
+      {email && <ActionButton action="email" onPress={() => openUrl(`mailto:${email}`)} />}
+      {crmUrl && <ActionButton action="crm" onPress={() => openUrl(crmUrl)} />}
+      {pendingAction && (
+        <ActionSheet
+          isVisible
+          title={t("records.actions.chooseNumber")}
+          actions={phonesE164.map((phoneE164) => ({
+            icon: KIND_ICONS[pendingAction],
+            title: formatPhoneNumber(phoneE164, member.region),
+            onPress: () => contactNumber(pendingAction, phoneE164),
+          }))}
+          onDismiss={() => setPendingAction(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", justifyContent: "center", flexWrap: "wrap" },
+  button: { minWidth: 72, alignItems: "center", gap: SPACING.xs, paddingHorizontal: 2 },
+});

@@ -1,0 +1,17 @@
+import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import { useQuery } from "@tanstack/react-query";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useRecordDetail } from "./useRecordDetail";
+
+/** Returns the server's record, or the phone's copy while the server has not answered. */
+export const useRecord = (recordId: string): CrmRecord | undefined => {
+  const { activity } = useRuntime();
+  const { data: detail, error } = useRecordDetail(recordId);
+  const { data: recentRecords } = useQuery({
+    queryKey: ["cachedRecords", ""],
+    queryFn: () => activity.searchCachedRecords(""),
+    staleTime: 0,
+  });
+  if (error?.reason === "record_not_found") return undefined;
+  return detail?.record ?? recentRecords?.find(({ id }) => id === recordId);
+};

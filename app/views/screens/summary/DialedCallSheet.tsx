@@ -1,0 +1,64 @@
+import type { ManualEntry } from "@ringnote/domains/capture/memberInput";
+import { parseDurationMinutes } from "@ringnote/domains/capture/parseDurationMinutes";
+import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+import type { DialedCall } from "../../../activity/activityTypes";
+import { t } from "../../../i18n";
+import { formatTime, joinDetails } from "../../../i18n/formatters";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+import { DurationField } from "./DurationField";
+import { CONNECTED_CALL_INPUT } from "./summaryInput";
+import { SummarySheet } from "./SummarySheet";
+import { useSaveFeedback } from "./useSaveFeedback";
+import { useSummaryDraft } from "./useSummaryDraft";
+
+/** Asks about a call that the app dialed but cannot confirm, so only an answer closes it. */
+export const DialedCallSheet = ({ call }: { call: DialedCall }): ReactElement => {
+  const { activity } = useRuntime();
+  const { region } = useMembership().member;
+  const showSaveFeedback = useSaveFeedback();
+  const draft = useSummaryDraft(call.id, CONNECTED_CALL_INPUT);
+  const [durationText, setDurationText] = useState(String(Math.ceil(call.durationSec / 60)));
+  const durationSec = parseDurationMinutes(durationText);
+
+  const entry: ManualEntry = {
+    ...draft.input,
+    id: call.id,
+    kind: "call",
+    direction: "outbound",
+    counterpartE164: call.phoneE164,
+    startedAt: call.startedAt,
+    durationSec: durationSec ?? call.durationSec,
+  };
+
+  const saveCall = async (): Promise<void> => {
+    await activity.logManually(entry, call.record);
+    showSaveFeedback();
+  };
+
+  const postponeCall = async (): Promise<void> => {
+    await activity.postponeSummary(await activity.logManually(entry, call.record));
+  };
+
+  return (
+    <SummarySheet
+      kind="call"
+      personName={call.record?.name ?? null}
+      title={call.record?.name ?? formatPhoneNumber(call.phoneE164, region)}
+      subtitle={joinDetails(
+        call.record?.company ?? t("activity.directions.outbound"),
+        formatTime(call.startedAt),
+      )}
+      draft={draft}
+      areChildrenValid={durationSec !== null}
+      onSave={saveCall}
+      onLater={postponeCall}
+      onDismiss={async () => Keyboard.dismiss()}
+      onDenyCall={() => activity.dismissPrompt(call.id)}
+    >
+      <DurationField value={durationText} onChangeText={setDurationText} />
+    </SummarySheet>
+  );
+};
