@@ -134,7 +134,8 @@ service cloud.firestore {
             'counterpartEmail': null, 'counterpartName': null, 'subject': null, 'participants': [],
             'email': null, 'meeting': null, 'isImported': false, 'matchState': 'unresolved',
             'matchedRecordId': null, 'matchedRecordType': null, 'matchedRecordName': null,
-            'matchedCompany': null, 'recordIds': [], 'candidates': [], 'accountId': null,
+            'matchedCompany': null, 'recordIds': [], 'candidates': [], 'unmatchedEmails': [],
+            'accountId': null,
             'opportunityId': null, 'opportunityName': null, 'teamVisible': false, 'sharedKey': null,
             'crmActivityId': null, 'crmFollowUpId': null, 'pendingReason': null, 'attempts': 0,
             'lastError': null, 'syncedAt': null

@@ -1,4 +1,5 @@
 import type { CrmRecord } from "./crmRecord";
+import type { OpportunitySnapshot } from "./opportunity";
 
 export type MatchResult<Candidate> =
   { state: "matched"; record: Candidate } | { state: "unmatched"; candidates: Candidate[] };
@@ -21,4 +22,28 @@ export const selectMatch = <Candidate extends Pick<CrmRecord, "id" | "type">>(
   return record && candidates.length === 1
     ? { state: "matched", record }
     : { state: "unmatched", candidates };
+};
+
+/** Returns the opportunities on which `record` has a role, then the others of its account. */
+export const listFittingOpportunities = (
+  record: Pick<CrmRecord, "id" | "accountId">,
+  opportunities: readonly OpportunitySnapshot[],
+): OpportunitySnapshot[] => [
+  ...opportunities.filter(({ contactIds }) => contactIds.includes(record.id)),
+  ...opportunities.filter(
+    ({ accountId, contactIds }) =>
+      accountId !== null && accountId === record.accountId && !contactIds.includes(record.id),
+  ),
+];
+
+/** Returns the chosen opportunity, or else the only one that fits: by role first, then by account. */
+export const selectOpportunity = (
+  record: Pick<CrmRecord, "id" | "accountId">,
+  opportunities: readonly OpportunitySnapshot[],
+  chosenOpportunityId: string | null = null,
+): OpportunitySnapshot | null => {
+  const fitting = listFittingOpportunities(record, opportunities);
+  const withRole = fitting.filter(({ contactIds }) => contactIds.includes(record.id));
+  const [first = null, ...others] = withRole.length > 0 ? withRole : fitting;
+  return fitting.find(({ id }) => id === chosenOpportunityId) ?? (others.length > 0 ? null : first);
 };

@@ -81,6 +81,8 @@ const serverFieldsSchema = object({
   /** Every matched record, `matchedRecordId` first. */
   recordIds: array(string().required()).required(),
   candidates: array(recordReferenceSchema).required(),
+  /** The addresses among `participants` without a match. A new record rematches by this field. */
+  unmatchedEmails: array(string().required()).required(),
   accountId: nullableTextSchema,
   opportunityId: nullableTextSchema,
   opportunityName: nullableTextSchema,
@@ -118,6 +120,7 @@ export const SERVER_FIELD_DEFAULTS: ServerFields = {
   matchedCompany: null,
   recordIds: [],
   candidates: [],
+  unmatchedEmails: [],
   accountId: null,
   opportunityId: null,
   opportunityName: null,

@@ -7,3 +7,7 @@ export const sumAmounts = (amounts: (string | null)[]): string =>
 /** Orders decimal strings of one currency, smallest first. Null counts as zero. */
 export const compareAmounts = (first: string | null, second: string | null): number =>
   new Big(first ?? 0).cmp(second ?? 0);
+
+/** Divides a decimal string by a conversion rate, rounded to two decimal places. */
+export const divideAmount = (amount: string, rate: number): string =>
+  new Big(amount).div(rate).round(2).toFixed();

@@ -7,6 +7,7 @@ export type WorkspaceCollection =
   | "connections"
   | "credentials"
   | "crmAccounts"
+  | "crmRecordAliases"
   | "crmRecords"
   | "feedback"
   | "interactions"
@@ -25,7 +26,8 @@ export type WorkspaceCollection =
   | "suggestions";
 
 /** Collections under `members/{memberId}`. */
-export type MemberCollection = "alertViews" | "devices" | "exclusions";
+export type MemberCollection =
+  "alertViews" | "crmAccess" | "crmCreateRequests" | "devices" | "exclusions";
 
 export const getWorkspacePath = (workspaceId: string): string => `workspaces/${workspaceId}`;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as delay } from "node:timers/promises";
 import { tryConditionalWrite } from "./conditionalWrite";
 import type { ServerContext } from "./context";
 import { defineWorkspaceCollection } from "./documents";
@@ -41,5 +42,20 @@ export const runWithLease = async <Value>(
     return { isAcquired: true, value };
   } finally {
     await tryConditionalWrite(reference.delete({ lastUpdateTime: acquisition.writeTime }));
+  }
+};
+
+const POLL_INTERVAL_MS = 200;
+
+/** Like `runWithLease`, but waits up to `timeoutMs` for another holder to release the lease. */
+export const waitForLease = async <Value>(
+  context: ServerContext,
+  options: LeaseOptions & { timeoutMs: number },
+  work: (lease: Lease) => Promise<Value>,
+): Promise<LeaseResult<Value>> => {
+  for (let waitedMs = 0; ; waitedMs += POLL_INTERVAL_MS) {
+    const result = await runWithLease(context, options, work);
+    if (result.isAcquired || waitedMs >= options.timeoutMs) return result;
+    await delay(POLL_INTERVAL_MS);
   }
 };

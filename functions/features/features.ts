@@ -1,4 +1,5 @@
 import type { Feature } from "../core/feature";
+import { crmRecordsFeature } from "./crmRecords/feature";
 import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
@@ -17,6 +18,7 @@ export const FEATURES: Feature[] = [
   singleSignOnFeature,
 
   // Salesforce
+  crmRecordsFeature,
   crmConnectionFeature,
 
   // Calendar, briefings and push

@@ -3,7 +3,7 @@ import type { ApiUsage } from "@ringnote/domains/crmConnection/crmStatus";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { classifyErrorBody, classifyRequestError, type SalesforceErrorBody } from "./errors";
 
-const API_VERSION = "66.0";
+export const API_VERSION = "66.0";
 
 export const SALESFORCE_TIMEOUT_MS = 25 * SECOND_MS;
 

@@ -16,6 +16,8 @@ const CHILD_RELATIONSHIPS: Record<string, { type: ObjectType; referenceField: st
     type: "OpportunityContactRole",
     referenceField: "OpportunityId",
   },
+  "Opportunity.Tasks": { type: "Task", referenceField: "WhatId" },
+  "Opportunity.Events": { type: "Event", referenceField: "WhatId" },
 };
 
 export const createRow = ({ type, fields }: StoredRecord): Row => ({

@@ -1,0 +1,13 @@
+import { getDomain, getDomainWithoutSuffix } from "tldts";
+
+/** Returns `acme.co.uk` for the URL `https://www.acme.co.uk/` or the address `jo@eu.acme.co.uk`. */
+export const getRegistrableDomain = (urlOrAddress: string): string | null =>
+  getDomain(urlOrAddress.trim().toLowerCase());
+
+/** Returns `Blue Harbor` for the address `jo@mail.blue-harbor.co.uk`. */
+export const deriveCompanyName = (address: string): string =>
+  (getDomainWithoutSuffix(address) ?? address.slice(address.lastIndexOf("@") + 1))
+    .split("-")
+    .filter(Boolean)
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(" ");
