@@ -2,6 +2,7 @@ import type { DevServer } from "../stack/devServer";
 import { connectSalesforce } from "./connectSalesforce";
 import { seedCompetitors } from "./competitors";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
+import { seedMailboxes } from "./seedMailboxes";
 
 /** Creates the workspace that `npm run dev` opens with. */
 export const seedDemo = async (server: DevServer, options: TeamOptions): Promise<Team> => {
@@ -14,6 +15,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   await seedCompetitors(server, team);
 
   // Mailboxes and calendars
+  await seedMailboxes(server, team);
 
   // History
 

@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit/array";
 import type { Exclusion } from "../capture/exclusion";
 import {
   getEmailDomain,
@@ -51,14 +52,6 @@ const isTeamAddress = (address: string, rules: ScreeningRules): boolean => {
   );
 };
 
-const removeDuplicates = (addresses: MailAddress[]): MailAddress[] => {
-  const addressesByEmail = new Map<string, MailAddress>();
-  for (const address of addresses) {
-    if (!addressesByEmail.has(address.email)) addressesByEmail.set(address.email, address);
-  }
-  return [...addressesByEmail.values()];
-};
-
 /** Returns the direction and external people of `message`, or null when it is not captured. */
 export const screenMessage = (
   message: MailMessage,
@@ -72,7 +65,7 @@ export const screenMessage = (
   const isOutbound = location === "sent" || isTeamAddress(from.email, rules);
   if (!isOutbound && isExcludedAddress(from.email, rules.exclusions)) return null;
 
-  const participants = removeDuplicates(isOutbound ? recipients : [from, ...recipients])
+  const participants = uniqBy(isOutbound ? recipients : [from, ...recipients], ({ email }) => email)
     .filter(({ email }) => !isTeamAddress(email, rules) && !isAutomatedAddress(email))
     .filter(({ email }) => !isExcludedAddress(email, rules.exclusions))
     .slice(0, MAX_PARTICIPANT_COUNT);

@@ -1,4 +1,5 @@
 import type { ControlPanelFactory } from "../panel";
+import { createMailPanel } from "./mailPanel";
 import { createPhonePanel } from "./phonePanel";
 import { createPushPanel } from "./pushPanel";
 import { createSalesforcePanel } from "./salesforcePanel";
@@ -10,6 +11,7 @@ export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createSalesforcePanel,
 
   // Mail
+  createMailPanel,
 
   // Calendar
 
