@@ -1,18 +1,30 @@
+import { TZDate } from "@date-fns/tz";
 import type { Member, NotificationKind } from "../accounts/member";
-import { getLocalTime, isTimeInRange } from "../shared/localTime";
 
-const QUIET_HOURS_START = "21:00";
-const QUIET_HOURS_END = "07:00";
+const QUIET_START_HOUR = 21;
+const QUIET_END_HOUR = 7;
 
 type PushPreferences = Pick<Member, "mutedNotifications" | "quietHoursEnabled" | "timezone">;
 
-/** Applies the member's per-kind toggles and quiet hours. Meeting briefs ignore quiet hours. */
-export const isPushAllowed = (
+/**
+ * Returns when to send a push of `kind` that arises at `now`, or null for never. Quiet hours delay
+ * a push until they end, except a brief (sent at once) and a summary prompt (dropped).
+ */
+export const getPushTime = (
   member: PushPreferences,
   kind: NotificationKind,
   now: number,
-): boolean => {
-  if (member.mutedNotifications.includes(kind)) return false;
-  if (kind === "meeting_brief" || !member.quietHoursEnabled) return true;
-  return !isTimeInRange(getLocalTime(now, member.timezone), QUIET_HOURS_START, QUIET_HOURS_END);
+): number | null => {
+  if (member.mutedNotifications.includes(kind)) return null;
+  if (kind === "meeting_brief" || !member.quietHoursEnabled) return now;
+
+  const localTime = new TZDate(now, member.timezone);
+  const hour = localTime.getHours();
+  const isQuiet = hour >= QUIET_START_HOUR || hour < QUIET_END_HOUR;
+  if (!isQuiet) return now;
+  if (kind === "meeting_summary") return null;
+
+  const day = localTime.getDate() + (hour >= QUIET_START_HOUR ? 1 : 0);
+  const [year, month] = [localTime.getFullYear(), localTime.getMonth()];
+  return new TZDate(year, month, day, QUIET_END_HOUR, member.timezone).getTime();
 };

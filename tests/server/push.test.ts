@@ -42,7 +42,7 @@ describe.each([
     server.fakes[service].injectOutage(secondToken);
     await sendPush(server.context, team.rep, MESSAGE);
     server.advanceTime(MINUTE_MS);
-    await server.runJobs("retryPushes");
+    await server.runJobs("sendDuePushes");
     const tokens = server.fakes[service].listDeliveries().map(({ token }) => token);
     expect(tokens).toEqual([firstToken, secondToken]);
   });
@@ -80,7 +80,7 @@ test("retries end after ten minutes", async ({ server, team }) => {
   await sendPush(server.context, team.rep, MESSAGE);
   for (const delayMs of [10 * MINUTE_MS, MINUTE_MS]) {
     server.advanceTime(delayMs);
-    await server.runJobs("retryPushes");
+    await server.runJobs("sendDuePushes");
   }
   expect(server.fakes.fcm.listDeliveries()).toEqual([]);
 });
@@ -89,6 +89,18 @@ test("a receipt is deleted after 30 days", async ({ server, team }) => {
   await registerDevice(server, team.rep);
   await sendPush(server.context, team.rep, MESSAGE);
   server.advanceTime(30 * DAY_MS);
-  await server.runJobs("retryPushes");
+  await server.runJobs("sendDuePushes");
   expect((await getPushCollection(server.context, team.workspaceId).get()).size).toBe(0);
+});
+
+test("a push in quiet hours is delivered when they end", async ({ server, team }) => {
+  await registerDevice(server, team.rep);
+  server.setTime(Date.parse("2027-03-02T00:05-08:00"));
+  await sendPush(server.context, { ...team.rep, quietHoursEnabled: true }, MESSAGE);
+  await server.runJobs("sendDuePushes");
+  expect(server.fakes.fcm.listDeliveries()).toEqual([]);
+
+  server.setTime(Date.parse("2027-03-02T07:00-08:00"));
+  await server.runJobs("sendDuePushes");
+  expect(server.fakes.fcm.listDeliveries()).toHaveLength(1);
 });

@@ -64,10 +64,10 @@ export const deliverPush = async (
   );
 
   const now = context.getTime();
-  if (failedDeviceIds.length === 0 || now >= receipt.createdAt + RETRY_PERIOD_MS) return;
+  if (failedDeviceIds.length === 0 || now >= receipt.sendAt + RETRY_PERIOD_MS) return;
   await tryConditionalWrite(
     getPushCollection(context, receipt.workspaceId)
       .doc(receipt.id)
-      .update({ retry: { message, deviceIds: failedDeviceIds }, dueAt: now + RETRY_DELAY_MS }),
+      .update({ unsent: { message, deviceIds: failedDeviceIds }, dueAt: now + RETRY_DELAY_MS }),
   );
 };

@@ -1,4 +1,4 @@
 import type { Feature } from "../../core/feature";
 import { processDueReceipts } from "./sendPush";
 
-export const pushFeature: Feature = { jobs: [{ name: "retryPushes", run: processDueReceipts }] };
+export const pushFeature: Feature = { jobs: [{ name: "sendDuePushes", run: processDueReceipts }] };

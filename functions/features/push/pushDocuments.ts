@@ -19,10 +19,11 @@ export type PushReceipt = {
   id: string;
   workspaceId: string;
   memberId: string;
-  createdAt: number;
-  /** Set while a provider has refused the message for `deviceIds`. */
-  retry: { message: PushMessage; deviceIds: string[] } | null;
-  /** When the schedule next reads the receipt: to retry it, or else to delete it. */
+  /** The first delivery attempt: the time of the call, or the end of quiet hours. */
+  sendAt: number;
+  /** Set while `deviceIds` have not received the message: in quiet hours, or after a failure. */
+  unsent: { message: PushMessage; deviceIds: string[] } | null;
+  /** When the schedule next reads the receipt: to send `unsent`, or else to delete it. */
   dueAt: number;
 };
 
