@@ -4,6 +4,7 @@ import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
 import { crmConnectionFeature } from "./crmConnection/feature";
+import { mailFeature } from "./mail/feature";
 import { singleSignOnFeature } from "./singleSignOn/feature";
 import { alertsFeature } from "./alerts/feature";
 import { competitorsFeature } from "./competitors/feature";
@@ -25,6 +26,7 @@ export const FEATURES: Feature[] = [
   pushFeature,
 
   // Mail and suggestions
+  mailFeature,
 
   // Signals, alerts and competitors
   signalsFeature,

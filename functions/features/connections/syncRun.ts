@@ -29,7 +29,7 @@ export type SyncRun<Cursor> = {
   /** Costs 4 or more reads on the first call. A poll that finds no change must not call it. */
   readCaptureSettings: () => Promise<CaptureSettings>;
   /** Persists what changed. The next poll resumes from here, also after an error. */
-  saveProgress: (progress: SyncProgress<Cursor>) => Promise<void>;
+  saveProgress(progress: SyncProgress<Cursor>): Promise<void>;
   /** The time left on the lease. */
   getRemainingMs: () => number;
 };

@@ -1,5 +1,6 @@
 import type { OAuthProviderId } from "@ringnote/domains/connections/operations";
 import type { DocumentReference, Timestamp } from "firebase-admin/firestore";
+import { errors } from "jose";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection } from "../../core/documents";
@@ -81,8 +82,11 @@ export const deleteCredential = async (
   context: ServerContext,
   key: CredentialKey,
 ): Promise<void> => {
-  const credential = await readCredential(context, key);
-  if (!credential) return;
+  const credential = await readCredential(context, key).catch((error: unknown) => {
+    // Tokens under an earlier encryption key cannot be revoked, but must still be deleted.
+    if (error instanceof errors.JWEDecryptionFailed) return null;
+    throw error;
+  });
   await getReference(context, key).delete();
-  await revokeTokens(context, credential.provider, credential.tokens);
+  if (credential) await revokeTokens(context, credential.provider, credential.tokens);
 };

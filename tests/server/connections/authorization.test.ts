@@ -130,6 +130,15 @@ test("the grant is revoked with the last disconnected service", async ({ server,
   expect(identity.hasGrant(team.rep.email)).toBe(false);
 });
 
+test("disconnecting works after a change of the encryption key", async ({ server, team }) => {
+  await connectAccount(server, team.rep, "google");
+  server.context.settings.tokenEncryptionKey = Buffer.alloc(32, "new").toString("base64");
+
+  await server.call(disconnectAccountOperation, team.rep, { services: ["mail", "calendar"] });
+
+  expect((await server.context.firestore.collectionGroup("credentials").get()).size).toBe(0);
+});
+
 test("account deletion leaves no connection data", async ({ server, team: { rep } }) => {
   await connectAccount(server, rep, "google");
 

@@ -1,0 +1,5 @@
+import type { Feature } from "../../core/feature";
+import { fetchMatchedTextTrigger } from "./fetchMatchedText";
+
+/** `syncMail` runs in the poll fan-out of `features/connections`. */
+export const mailFeature: Feature = { triggers: [fetchMatchedTextTrigger] };

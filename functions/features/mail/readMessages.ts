@@ -1,0 +1,42 @@
+import type { MailMessage } from "@ringnote/domains/email/mailMessage";
+import pLimit from "p-limit";
+import type { ServerContext } from "../../core/context";
+import { describeError } from "../../core/describeError";
+import { CredentialRevokedError, ProviderThrottledError } from "../../providers/errors";
+import type { Mailbox } from "../../providers/mailbox";
+import type { PendingMessage } from "./mailCursor";
+
+/** One attempt per poll, so a message that always fails is dropped after about half an hour. */
+const MAX_ATTEMPT_COUNT = 30;
+
+export type ReadResult = { messages: MailMessage[]; failedMessages: PendingMessage[] };
+
+/** Reads `pendingMessages`. Only throttling and revocation concern the mailbox and are thrown. */
+export const readMessages = async (
+  context: ServerContext,
+  mailbox: Mailbox,
+  pendingMessages: PendingMessage[],
+): Promise<ReadResult> => {
+  const result: ReadResult = { messages: [], failedMessages: [] };
+  const limit = pLimit(mailbox.concurrency);
+
+  const readMessage = async (pendingMessage: PendingMessage): Promise<void> => {
+    try {
+      const message = await mailbox.readMessage(pendingMessage.id);
+      if (message) result.messages.push(message);
+    } catch (error) {
+      if (error instanceof ProviderThrottledError || error instanceof CredentialRevokedError) {
+        limit.clearQueue();
+        throw error;
+      }
+      const attemptCount = pendingMessage.attemptCount + 1;
+      context.logger.warn("Message request failed", { attemptCount, ...describeError(error) });
+      if (attemptCount < MAX_ATTEMPT_COUNT) {
+        result.failedMessages.push({ id: pendingMessage.id, attemptCount });
+      }
+    }
+  };
+
+  await Promise.all(pendingMessages.map((pendingMessage) => limit(readMessage, pendingMessage)));
+  return result;
+};

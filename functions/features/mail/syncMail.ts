@@ -1,0 +1,96 @@
+import { SECOND_MS } from "@ringnote/domains/shared/durations";
+import type { ServerContext } from "../../core/context";
+import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../../providers/mailbox";
+import type { ServiceSync, SyncProgress, SyncRun } from "../connections/syncRun";
+import {
+  createMailCursor,
+  queueChanges,
+  type Backfill,
+  type MailCursor,
+  type PendingMessage,
+} from "./mailCursor";
+import { openMailbox } from "./openMailbox";
+import { readMessages } from "./readMessages";
+import { storeMessages } from "./storeMessages";
+
+/** Gmail's quota allows about 300 messages a minute in one mailbox. */
+const MAX_MESSAGE_COUNT_PER_POLL = 250;
+/** A backfill starts no page after this time, so that the next poll finds the lease free. */
+const BACKFILL_TIME_LIMIT_MS = 35 * SECOND_MS;
+
+type MailPoll = { context: ServerContext; run: SyncRun<MailCursor>; mailbox: Mailbox };
+type MailProgress = SyncProgress<MailCursor>;
+
+const captureMessages = async (
+  { context, run, mailbox }: MailPoll,
+  cursor: MailCursor,
+  pendingMessages: PendingMessage[],
+): Promise<{ storedCount: number; failedMessages: PendingMessage[] }> => {
+  if (pendingMessages.length === 0) return { storedCount: 0, failedMessages: [] };
+  const { messages, failedMessages } = await readMessages(context, mailbox, pendingMessages);
+  return { storedCount: await storeMessages(context, run, cursor, messages), failedMessages };
+};
+
+const captureNewMessages = async (poll: MailPoll, cursor: MailCursor): Promise<MailCursor> => {
+  const batch = cursor.pendingMessages.slice(0, MAX_CHANGE_COUNT);
+  const { failedMessages } = await captureMessages(poll, cursor, batch);
+  const pendingMessages = [...cursor.pendingMessages.slice(batch.length), ...failedMessages];
+  return { ...cursor, pendingMessages };
+};
+
+const captureBackfillPage = async (
+  poll: MailPoll,
+  { cursor, importedCount }: MailProgress,
+  backfill: Backfill,
+): Promise<MailProgress> => {
+  const { ids, nextPageToken } = await poll.mailbox.listRange(backfill, backfill.pageToken);
+  const page = ids.map((id) => ({ id, attemptCount: 0 }));
+  const { storedCount, failedMessages } = await captureMessages(poll, cursor, page);
+
+  const backfills = [
+    ...(nextPageToken ? [{ ...backfill, pageToken: nextPageToken }] : []),
+    ...cursor.backfills.slice(1),
+  ];
+  const isImporting = importedCount !== null && backfills.length > 0;
+  return {
+    cursor: {
+      ...cursor,
+      backfills,
+      pendingMessages: [...cursor.pendingMessages, ...failedMessages],
+    },
+    importedCount: isImporting ? importedCount + storedCount : null,
+  };
+};
+
+const readCursor = ({ context, run, mailbox }: MailPoll): Promise<MailCursor> =>
+  run.cursor?.connectedAt === run.connection.connectedAt
+    ? queueChanges(mailbox, run.connection, run.cursor, context.getTime)
+    : createMailCursor(mailbox, run.connection, context.getTime);
+
+/** Captures new mail, then continues the backfills with the quota and time that remain. */
+export const syncMail: ServiceSync<MailCursor> = async (context, run) => {
+  const deadline = context.getTime() + BACKFILL_TIME_LIMIT_MS;
+  const mailbox = openMailbox(context, run.connection.provider, run.callProvider);
+  const poll = { context, run, mailbox };
+  const cursor = await readCursor(poll);
+
+  const hasWork = cursor.pendingMessages.length > 0 || cursor.backfills.length > 0;
+  if (!hasWork || !(await run.readCaptureSettings()).captureRule.logEmails) {
+    const idleCursor = { ...cursor, pendingMessages: [], backfills: [] };
+    return run.saveProgress({ cursor: idleCursor, importedCount: null });
+  }
+
+  let progress: MailProgress = {
+    cursor: await captureNewMessages(poll, cursor),
+    importedCount: run.connection.importedCount,
+  };
+  await run.saveProgress(progress);
+
+  const remainingCount = MAX_MESSAGE_COUNT_PER_POLL - cursor.pendingMessages.length;
+  for (let pageCount = 1; pageCount * RANGE_PAGE_SIZE <= remainingCount; pageCount += 1) {
+    const [backfill] = progress.cursor.backfills;
+    if (!backfill || context.getTime() > deadline) return;
+    progress = await captureBackfillPage(poll, progress, backfill);
+    await run.saveProgress(progress);
+  }
+};
