@@ -98,7 +98,11 @@ export type MemberActions = {
   /** Matches the row `id`, and the other unmatched rows that have its number or the record's. */
   matchToCreatedRecord: (id: string | null, record: CrmRecord) => Promise<void>;
   /** Returns the row's id: that of a captured call when the entry describes the same call. */
-  logManually: (entry: ManualEntry, record: RecordReference | null) => Promise<string>;
+  logManually: (
+    entry: ManualEntry,
+    record: RecordReference | null,
+    options?: { isHeldForSummary: boolean },
+  ) => Promise<string>;
   /** Opens the dialer. When the call log cannot be read, the prompt appears on return. */
   dial: (phoneE164: string, record: RecordReference | null) => Promise<void>;
   /** Null removes the draft. Call it on every change. */

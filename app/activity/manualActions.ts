@@ -49,7 +49,7 @@ export const createManualActions = (
       );
 
   return {
-    logManually: async (input, record) => {
+    logManually: async (input, record, options) => {
       const entry = await manualEntrySchema.validate(input, { stripUnknown: true });
       const { member } = context.getMembership();
       if (entry.startedAt < member.captureAfter) throw new OperationError("before_data_deletion");
@@ -57,7 +57,14 @@ export const createManualActions = (
         ? { ...createMatchedFields(record), chosenRecordId: record.id }
         : matcher.matchOffline(entry.counterpartE164);
       const interaction = createInteraction(
-        { ...entry, ...toSummaryChanges(entry), ...match, memberId: member.id, source: "manual" },
+        {
+          ...entry,
+          ...toSummaryChanges(entry),
+          ...match,
+          ...options,
+          memberId: member.id,
+          source: "manual",
+        },
         getTime(),
       );
 

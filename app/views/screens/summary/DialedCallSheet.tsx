@@ -39,7 +39,7 @@ export const DialedCallSheet = ({ call }: { call: DialedCall }): ReactElement =>
   };
 
   const postponeCall = async (): Promise<void> => {
-    await activity.postponeSummary(await activity.logManually(entry, call.record));
+    await activity.logManually(entry, call.record, { isHeldForSummary: true });
   };
 
   return (
