@@ -5,7 +5,7 @@ import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
 // Each validation message is a reason that has a string at `errors.<reason>`.
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
@@ -28,7 +28,7 @@ const emailSchema = string()
   .max(MAX_EMAIL_LENGTH, "email_invalid")
   .email("email_invalid");
 
-const displayNameSchema = string()
+export const displayNameSchema = string()
   .trim()
   .required("display_name_required")
   .max(MAX_NAME_LENGTH, "name_too_long");
@@ -66,8 +66,10 @@ export const profileSchema = object({
 });
 export type Profile = InferType<typeof profileSchema>;
 
+export const workspaceNameSchema = string().trim().required("workspace_name_required").max(MAX_NAME_LENGTH, "name_too_long");
+
 export const workspaceSettingsSchema = object({
-  name: string().trim().required("workspace_name_required").max(MAX_NAME_LENGTH, "name_too_long"),
+  name: workspaceNameSchema,
   reviewBeforeCreate: boolean().required(),
   importHistory: boolean().required(),
 });

@@ -68,10 +68,11 @@ export const updateCaptureRuleOperation: Operation<CaptureRule, null, "admin"> =
   inputSchema: captureRuleSchema,
 };
 
-export const updateWorkspaceOperation: Operation<WorkspaceSettings, null, "admin"> = {
+/** Changes only the settings that the input has. */
+export const updateWorkspaceOperation: Operation<Partial<WorkspaceSettings>, null, "admin"> = {
   name: "updateWorkspace",
   access: "admin",
-  inputSchema: workspaceSettingsSchema,
+  inputSchema: workspaceSettingsSchema.partial(),
 };
 
 export const deleteMyDataOperation: Operation<NoInput, null> = {

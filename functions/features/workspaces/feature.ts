@@ -57,7 +57,7 @@ export const workspacesFeature: Feature = {
     }),
 
     implementOperation(updateWorkspaceOperation, async (context, admin, settings) => {
-      await getWorkspaceCollection(context).doc(admin.workspaceId).update(settings);
+      await getWorkspaceCollection(context).doc(admin.workspaceId).set(settings, { merge: true });
       return null;
     }),
   ],
