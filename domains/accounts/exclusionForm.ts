@@ -1,5 +1,5 @@
 import type { CountryCode } from "libphonenumber-js";
-import { string } from "yup";
+import { object, string } from "yup";
 import type { Exclusion } from "../capture/exclusion";
 import { normalizePhoneNumber } from "../phone/normalizePhoneNumber";
 import { normalizeDomain } from "./domainName";
@@ -20,3 +20,8 @@ export const parseExcludedParty = (
   const phoneE164 = normalizePhoneNumber(text, region);
   return phoneE164 ? { type: "phone", value: phoneE164 } : null;
 };
+
+export const exclusionFormSchema = object({
+  party: string().required("exclusion_invalid"),
+  label: string().trim().max(80, "name_too_long").defined(),
+});

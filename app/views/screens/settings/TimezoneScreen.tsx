@@ -1,0 +1,26 @@
+import { useMemo, type ReactElement } from "react";
+import { t } from "../../../i18n";
+import { OptionList } from "../../components/OptionList";
+import { showErrorSnackbar } from "../../components/Snackbar";
+import { useMembership } from "../../hooks/useSession";
+import type { RootScreenProps } from "../../navigation/types";
+import { listTimezoneOptions } from "./locationOptions";
+import { useUpdateProfile } from "./useUpdateProfile";
+
+export const TimezoneScreen = ({ navigation }: RootScreenProps<"Timezone">): ReactElement => {
+  const { member } = useMembership();
+  const updateProfile = useUpdateProfile();
+  const options = useMemo(() => listTimezoneOptions(member.timezone), [member.timezone]);
+  return (
+    <OptionList
+      title={t("settings.timezone")}
+      searchLabel={t("settings.timezoneSearch")}
+      options={options}
+      value={member.timezone}
+      onChange={(timezone) => {
+        updateProfile({ timezone }).catch(showErrorSnackbar);
+        navigation.goBack();
+      }}
+    />
+  );
+};
