@@ -5,7 +5,7 @@ import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
 // Each validation message is a reason that has a string at `errors.<reason>`.
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;

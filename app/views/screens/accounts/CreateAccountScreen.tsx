@@ -10,6 +10,7 @@ import { FormTextField } from "../../components/FormTextField";
 import { useAuthMutation } from "../../hooks/useAuthMutation";
 import { AuthScaffold } from "./AuthScaffold";
 import { EmailField, PasswordField } from "./CredentialFields";
+import { SingleSignOnButtons } from "./SingleSignOnButtons";
 
 const EMAIL_ERROR_REASONS = ["email_in_use", "email_invalid"];
 
@@ -65,6 +66,7 @@ export const CreateAccountScreen = (): ReactElement => {
         isLoading={creation.isPending}
         onPress={submitForm}
       />
+      <SingleSignOnButtons />
     </AuthScaffold>
   );
 };

@@ -12,6 +12,7 @@ import { AlternativeAction } from "./AlternativeAction";
 import { AuthScaffold } from "./AuthScaffold";
 import { EmailField, PasswordField } from "./CredentialFields";
 import { getSignInErrorMessage } from "./getSignInErrorMessage";
+import { SingleSignOnButtons } from "./SingleSignOnButtons";
 
 export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactElement => {
   const signIn = useAuthMutation(signInWithPassword);
@@ -56,6 +57,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactEl
         isLoading={signIn.isPending}
         onPress={submitForm}
       />
+      <SingleSignOnButtons />
       <AlternativeAction
         question={t("accounts.signIn.newHere")}
         label={t("accounts.signIn.createAccount")}

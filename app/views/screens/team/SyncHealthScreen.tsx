@@ -1,14 +1,13 @@
 import type { MemberSyncHealth } from "@ringnote/domains/crmConnection/crmStatus";
 import { getCrmStatusOperation, getSyncHealthOperation, retryAllFailedOperation } from "@ringnote/domains/crmConnection/operations";
+import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { formatNumber, formatRelativeTime } from "../../../i18n/formatters";
-import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
+import { StatCard, StatCardRow } from "../../components/charts/StatCard";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { QueryContent } from "../../components/QueryContent";
@@ -21,22 +20,8 @@ import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import type { ColorName } from "../../theme/colors";
-import { SPACING } from "../../theme/metrics";
 import { ApiUsageCard } from "./ApiUsageCard";
 import { useTeamMembers } from "./useTeamMembers";
-
-const sumCounts = (rows: MemberSyncHealth[], field: "pendingCount" | "failedCount"): number =>
-  rows.reduce((sum, row) => sum + row[field], 0);
-
-type TotalCardProps = { label: string; count: number; color: ColorName };
-
-const TotalCard = ({ label, count, color }: TotalCardProps): ReactElement => (
-  <Card style={styles.total}>
-    <AppText variant="caption">{label}</AppText>
-    <AppText variant="figure" color={count > 0 ? color : "onSurface"}>{formatNumber(count)}</AppText>
-  </Card>
-);
 
 type MemberHealthRowProps = { name: string; health: MemberSyncHealth };
 
@@ -64,7 +49,7 @@ export const SyncHealthScreen = (): ReactElement => {
   const health = useOperationQuery(getSyncHealthOperation, {});
   const crmStatus = useOperationQuery(getCrmStatusOperation, {});
   const retry = useOperationMutation(retryAllFailedOperation, [getSyncHealthOperation]);
-  const failedCount = sumCounts(health.data ?? [], "failedCount");
+  const failedCount = sumBy(health.data ?? [], (row) => row.failedCount);
 
   const retryAll = (): Promise<void> =>
     retry.mutateAsync({}).then(({ retriedCount }) => showSnackbar(t("team.health.retried", { count: retriedCount })), showErrorSnackbar);
@@ -79,10 +64,7 @@ export const SyncHealthScreen = (): ReactElement => {
         {(rows) => (
           <>
             {isOffline && <OfflineBanner />}
-            <View style={styles.totals}>
-              <TotalCard label={t("team.health.pending")} count={sumCounts(rows, "pendingCount")} color="warning" />
-              <TotalCard label={t("team.health.failed")} count={failedCount} color="error" />
-            </View>
+            <StatCardRow><StatCard label={t("team.health.pending")} value={formatNumber(sumBy(rows, (row) => row.pendingCount))} /><StatCard label={t("team.health.failed")} value={formatNumber(failedCount)} /></StatCardRow>
             {crmStatus.data?.apiUsage && <ApiUsageCard usage={crmStatus.data.apiUsage} />}
             <SectionTitle title={t("team.health.byMember")} />
             <RowGroup>
@@ -98,7 +80,3 @@ export const SyncHealthScreen = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({
-  totals: { flexDirection: "row", gap: SPACING.md },
-  total: { flex: 1, gap: SPACING.xs },
-});

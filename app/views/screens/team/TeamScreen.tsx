@@ -1,5 +1,6 @@
 import { workspaceNameSchema } from "@ringnote/domains/accounts/forms";
 import { updateWorkspaceOperation } from "@ringnote/domains/accounts/operations";
+import { getAnalyzerOperation } from "@ringnote/domains/signals/operations";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
@@ -13,6 +14,7 @@ import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { TextButton } from "../../components/TextButton";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
@@ -24,6 +26,7 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
   const { callOperation } = useRuntime();
   const { member: viewer, workspace } = useMembership();
   const members = useTeamMembers();
+  const analyzer = useOperationQuery(getAnalyzerOperation, {}).data;
   const isOffline = useIsOffline();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -34,6 +37,13 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
       <SectionTitle title={t("team.sections.connections")} />
       <RowGroup>
         <CrmStatusRow onPress={() => navigation.navigate("Salesforce")} />
+        {analyzer && (
+          <Row
+            leading={<Avatar icon="text-search" tone="tertiary" />}
+            title={t("team.analyzer.title")}
+            subtitle={analyzer.modelName === null ? t("team.analyzer.builtIn") : t("team.analyzer.model", { modelName: analyzer.modelName })}
+          />
+        )}
       </RowGroup>
 
       <SectionTitle title={t("team.sections.workspace")} />

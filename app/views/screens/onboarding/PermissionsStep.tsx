@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { t } from "../../../i18n";
+import { Button } from "../../components/Button";
+import { ButtonRow } from "../../components/ButtonRow";
+import { useRuntime } from "../../hooks/useRuntime";
+import { PermissionList } from "../settings/PermissionList";
+import { usePermissions } from "../settings/usePermissions";
+import { NextStepButton } from "./NextStepButton";
+import { StepScaffold } from "./StepScaffold";
+
+export const PermissionsStep = (): ReactElement => {
+  const { adapters, onboarding } = useRuntime();
+  const { permissions, allowPermission } = usePermissions();
+  const requestablePermissions = permissions.filter(({ status }) => status === "denied");
+
+  // The system shows one permission dialog at a time.
+  const requestPermissions = async (): Promise<void> => {
+    for (const { name } of requestablePermissions) await allowPermission(name);
+  };
+
+  return (
+    <StepScaffold
+      stepNumber={4}
+      title={t(`onboarding.permissions.title.${adapters.platform}`)}
+      subtitle={t(`onboarding.permissions.subtitle.${adapters.platform}`)}
+      onBack={() => onboarding.setStep("mailbox")}
+      footer={
+        requestablePermissions.length === 0 ? (
+          <NextStepButton nextStep="done" isStepComplete />
+        ) : (
+          <ButtonRow>
+            <NextStepButton nextStep="done" isStepComplete={false} />
+            <Button label={t("onboarding.permissions.allowAll")} isExpanded onPress={requestPermissions} />
+          </ButtonRow>
+        )
+      }
+    >
+      <PermissionList />
+    </StepScaffold>
+  );
+};

@@ -1,0 +1,31 @@
+import { syncNowOperation } from "@ringnote/domains/connections/operations";
+import type { ReactElement } from "react";
+import { t } from "../../../i18n";
+import { DetailScaffold } from "../../components/DetailScaffold";
+import { Footnote } from "../../components/Footnote";
+import { RowGroup } from "../../components/RowGroup";
+import { SectionTitle } from "../../components/SectionTitle";
+import { StackHeader } from "../../components/StackHeader";
+import { useConnections } from "../../hooks/useConnections";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+import type { RootScreenProps } from "../../navigation/types";
+import { CrmStatusRow } from "../team/CrmStatusRow";
+import { AccountConnections } from "./AccountConnections";
+
+export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
+  const { callOperation } = useRuntime();
+  const isAdmin = useMembership().member.role === "admin";
+  const connections = useConnections();
+  return (
+    <DetailScaffold header={<StackHeader title={t("connections.title")} />} onRefresh={() => callOperation(syncNowOperation, {})}>
+      <SectionTitle title={t("connections.sections.personal")} />
+      <AccountConnections connections={connections} />
+      <SectionTitle title={t("connections.sections.team")} />
+      <RowGroup>
+        <CrmStatusRow onPress={isAdmin ? () => navigation.navigate("Salesforce") : undefined} />
+      </RowGroup>
+      {!isAdmin && <Footnote text={t("connections.crmAskAdmin")} />}
+    </DetailScaffold>
+  );
+};
