@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { createOnboarding, type Onboarding } from "../accounts/onboarding";
 import type { Activity } from "../activity/activityTypes";
 import { createActivity } from "../activity/createActivity";
 import type { Adapters } from "../adapters/adapters";
@@ -16,6 +17,7 @@ export type Runtime = {
   callOperation: CallOperation;
   queryClient: QueryClient;
   activity: Activity;
+  onboarding: Onboarding;
   stop: () => void;
 };
 
@@ -25,9 +27,16 @@ export const createRuntime = (adapters: Adapters): Runtime => {
   const callOperation = createOperationCaller(adapters.firebase.functions, connectivity);
   const queryClient = createQueryClient();
 
-  const { activity, stopActivity } = createActivity({ adapters, connectivity, session, callOperation });
+  const { activity, stopActivity } = createActivity({
+    adapters,
+    connectivity,
+    session,
+    callOperation,
+  });
+  const onboarding = createOnboarding(adapters, session);
 
   const subscriptions = [
+    onboarding.stop,
     stopActivity,
     followNetwork(adapters, connectivity),
     followSession(adapters, connectivity, session),
@@ -44,6 +53,7 @@ export const createRuntime = (adapters: Adapters): Runtime => {
     callOperation,
     queryClient,
     activity,
+    onboarding,
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 };

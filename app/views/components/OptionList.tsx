@@ -7,8 +7,8 @@ import { ListScaffold } from "./ListScaffold";
 import type { Option } from "./option";
 import { Row } from "./Row";
 import { RowGroupItem } from "./RowGroup";
+import { SearchField } from "./SearchField";
 import { StackHeader } from "./StackHeader";
-import { TextField } from "./TextField";
 
 type OptionListProps<Value> = {
   title: string;
@@ -21,7 +21,14 @@ type OptionListProps<Value> = {
 };
 
 /** A screen that picks one of many options by search. The selected option is listed first. */
-export const OptionList = <Value extends string | null>({ title, searchLabel, options, value, onChange, fallback }: OptionListProps<Value>): ReactElement => {
+export const OptionList = <Value extends string | null>({
+  title,
+  searchLabel,
+  options,
+  value,
+  onChange,
+  fallback,
+}: OptionListProps<Value>): ReactElement => {
   const [searchText, setSearchText] = useState("");
   const foldedText = foldSearchText(searchText);
   const matches = options.filter(({ label, description = "" }) =>
@@ -36,15 +43,12 @@ export const OptionList = <Value extends string | null>({ title, searchLabel, op
     <ListScaffold
       header={
         <StackHeader title={title}>
-          <TextField
+          <SearchField
             label={searchLabel}
             placeholder={searchLabel}
             isLabelHidden
-            icon="magnify"
             value={searchText}
             onChangeText={setSearchText}
-            autoCorrect={false}
-            returnKeyType="search"
           />
         </StackHeader>
       }
@@ -62,7 +66,12 @@ export const OptionList = <Value extends string | null>({ title, searchLabel, op
       )}
       ListEmptyComponent={
         fallback ?? (
-          <EmptyState icon="magnify" tone="neutral" title={t("common.noResults.title")} message={t("common.noResults.message")} />
+          <EmptyState
+            icon="magnify"
+            tone="neutral"
+            title={t("common.noResults.title")}
+            message={t("common.noResults.message")}
+          />
         )
       }
     />

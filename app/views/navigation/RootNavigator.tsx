@@ -1,25 +1,34 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { useMemo, type ReactElement } from "react";
+import { useSession } from "../hooks/useSession";
 import { PromptHost } from "../screens/summary/PromptHost";
 import { toNavigationTheme, useAppTheme } from "../theme/theme";
 import { LaunchScreen } from "./LaunchScreen";
 import { LINK_CONFIG } from "./linking";
 import { MainTabs } from "./MainTabs";
 import { RootStack } from "./RootStack";
-import { accountRoutes, onboardingRoutes, signedOutRoutes } from "./routes/accountRoutes";
+import {
+  accountRoutes,
+  adminRoutes,
+  onboardingRoutes,
+  signedOutRoutes,
+} from "./routes/accountRoutes";
 import { activityRoutes } from "./routes/activityRoutes";
 import { alertRoutes } from "./routes/alertRoutes";
 import { briefingRoutes } from "./routes/briefingRoutes";
 import { reportRoutes } from "./routes/reportRoutes";
 import { suggestionRoutes } from "./routes/suggestionRoutes";
 import { useAppPhase } from "./useAppPhase";
+import { useInviteLink } from "./useInviteLink";
 
 export const RootNavigator = (): ReactElement => {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const linking = useMemo(() => ({ prefixes: [createURL("/")], config: LINK_CONFIG }), []);
   const phase = useAppPhase();
+  const isAdmin = useSession((state) => state.membership?.member.role === "admin");
+  useInviteLink();
 
   if (phase === "loading") return <LaunchScreen />;
   return (
@@ -36,6 +45,7 @@ export const RootNavigator = (): ReactElement => {
             {reportRoutes}
             {suggestionRoutes}
             {accountRoutes}
+            {isAdmin && adminRoutes}
           </>
         )}
       </RootStack.Navigator>

@@ -22,6 +22,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
     Record: "records/:recordId",
 
     Team: "team",
+    Salesforce: "team/salesforce",
     Settings: "settings",
     Connections: "settings/connections",
 

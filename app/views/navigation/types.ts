@@ -27,8 +27,21 @@ export type RootStackParamList = {
   ResetPassword: { email: string };
   Onboarding: undefined;
   Team: undefined;
+  TeamMember: { memberId: string };
+  CrmUser: { memberId: string };
+  Invite: undefined;
+  CaptureRules: undefined;
+  Salesforce: undefined;
+  CrmDefaults: undefined;
+  SyncHealth: undefined;
   Settings: undefined;
   Connections: undefined;
+  Notifications: undefined;
+  Exclusions: undefined;
+  Permissions: undefined;
+  Region: undefined;
+  Timezone: undefined;
+  Feedback: undefined;
 
   // Briefings
   Brief: { interactionId: string };

@@ -1,12 +1,12 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { formatDay, formatTime } from "../../../i18n/formatters";
 import { BottomSheet } from "../../components/BottomSheet";
 import { DayPicker } from "../../components/DayPicker";
 import { SelectField } from "../../components/SelectField";
+import { TimePicker } from "../../components/TimePicker";
 import { useRuntime } from "../../hooks/useRuntime";
 import { SPACING } from "../../theme/metrics";
 import { getDateAfter } from "../summary/summaryInput";
@@ -50,16 +50,10 @@ export const StartTimeField = ({ value, error, onChange }: StartTimeFieldProps):
         </View>
       </View>
       {openPicker === "time" && (
-        <DateTimePicker
-          mode="time"
-          display={Platform.OS === "ios" ? "spinner" : "default"}
+        <TimePicker
           value={new Date(value)}
-          onDismiss={closePicker}
-          onValueChange={(_event, date) => {
-            // Android's dialog reports once; the iOS wheel reports each turn and stays open.
-            if (Platform.OS === "android") closePicker();
-            onChange(date.getTime());
-          }}
+          onChange={(date) => onChange(date.getTime())}
+          onClose={closePicker}
         />
       )}
       <BottomSheet isVisible={openPicker === "day"} onDismiss={closePicker}>

@@ -1,5 +1,9 @@
-import type { CrmDefaults, RequiredCrmField } from "@ringnote/domains/crmConnection/crmDefaults";
-import { getRequiredCrmFieldsOperation, saveCrmDefaultsOperation } from "@ringnote/domains/crmConnection/operations";
+import type { CrmDefaults } from "@ringnote/domains/crm/newRecord";
+import type { RequiredCrmField } from "@ringnote/domains/crmConnection/crmDefaults";
+import {
+  getRequiredCrmFieldsOperation,
+  saveCrmDefaultsOperation,
+} from "@ringnote/domains/crmConnection/operations";
 import { CRM_RECORD_TYPES } from "@ringnote/domains/crm/crmRecord";
 import { Fragment, useState, type ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
@@ -65,7 +69,10 @@ const DefaultField = ({ crmField, ...fieldProps }: DefaultFieldProps): ReactElem
   );
 
 /** Gives each of `fields` a value, so that the form and the saved document have the same keys. */
-const selectValues = (fields: RequiredCrmField[], values: Record<string, string>): Record<string, string> =>
+const selectValues = (
+  fields: RequiredCrmField[],
+  values: Record<string, string>,
+): Record<string, string> =>
   Object.fromEntries(fields.map(({ name }) => [name, values[name] ?? ""]));
 
 export const CrmDefaultsScreen = (): ReactElement => {
@@ -91,7 +98,16 @@ export const CrmDefaultsScreen = (): ReactElement => {
     <FormScaffold
       header={<StackHeader title={t("team.defaults.title")} />}
       hasUnsavedChanges={formState.isDirty}
-      footer={hasFields && <Button label={t("common.save")} isDisabled={!formState.isDirty} isLoading={save.isPending} onPress={submitForm} />}
+      footer={
+        hasFields && (
+          <Button
+            label={t("common.save")}
+            isDisabled={!formState.isDirty}
+            isLoading={save.isPending}
+            onPress={submitForm}
+          />
+        )
+      }
     >
       <QueryContent query={requiredFields} skeleton={<SkeletonCards cardCount={2} />}>
         {(fieldsByType) =>
@@ -102,13 +118,23 @@ export const CrmDefaultsScreen = (): ReactElement => {
                 <Fragment key={type}>
                   <SectionTitle title={t(`team.defaults.${type}`)} />
                   {fieldsByType[type].map((crmField) => (
-                    <DefaultField key={crmField.name} control={control} name={`${type}.${crmField.name}`} crmField={crmField} />
+                    <DefaultField
+                      key={crmField.name}
+                      control={control}
+                      name={`${type}.${crmField.name}`}
+                      crmField={crmField}
+                    />
                   ))}
                 </Fragment>
               ))}
             </>
           ) : (
-            <EmptyState icon="check-circle-outline" tone="success" title={t("team.defaults.emptyTitle")} message={t("team.defaults.emptyMessage")} />
+            <EmptyState
+              icon="check-circle-outline"
+              tone="success"
+              title={t("team.defaults.emptyTitle")}
+              message={t("team.defaults.emptyMessage")}
+            />
           )
         }
       </QueryContent>

@@ -1,5 +1,9 @@
 import type { MemberSyncHealth } from "@ringnote/domains/crmConnection/crmStatus";
-import { getCrmStatusOperation, getSyncHealthOperation, retryAllFailedOperation } from "@ringnote/domains/crmConnection/operations";
+import {
+  getCrmStatusOperation,
+  getSyncHealthOperation,
+  retryAllFailedOperation,
+} from "@ringnote/domains/crmConnection/operations";
 import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
@@ -31,12 +35,22 @@ const MemberHealthRow = ({ name, health }: MemberHealthRowProps): ReactElement =
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={lastCapturedAt === null ? t("team.health.noCapture") : t("team.health.lastCapture", { time: formatRelativeTime(lastCapturedAt) })}
+      subtitle={
+        lastCapturedAt === null
+          ? t("team.health.noCapture")
+          : t("team.health.lastCapture", { time: formatRelativeTime(lastCapturedAt) })
+      }
       trailing={
         <>
-          {failedCount > 0 && <Badge tone="error" label={t("team.health.failedCount", { count: failedCount })} />}
-          {pendingCount > 0 && <Badge tone="warning" label={t("team.health.pendingCount", { count: pendingCount })} />}
-          {failedCount + pendingCount === 0 && lastCapturedAt !== null && <Badge tone="success" icon="check" label={t("team.health.upToDate")} />}
+          {failedCount > 0 && (
+            <Badge tone="error" label={t("team.health.failedCount", { count: failedCount })} />
+          )}
+          {pendingCount > 0 && (
+            <Badge tone="warning" label={t("team.health.pendingCount", { count: pendingCount })} />
+          )}
+          {failedCount + pendingCount === 0 && lastCapturedAt !== null && (
+            <Badge tone="success" icon="check" label={t("team.health.upToDate")} />
+          )}
         </>
       }
     />
@@ -52,19 +66,44 @@ export const SyncHealthScreen = (): ReactElement => {
   const failedCount = sumBy(health.data ?? [], (row) => row.failedCount);
 
   const retryAll = (): Promise<void> =>
-    retry.mutateAsync({}).then(({ retriedCount }) => showSnackbar(t("team.health.retried", { count: retriedCount })), showErrorSnackbar);
+    retry
+      .mutateAsync({})
+      .then(
+        ({ retriedCount }) => showSnackbar(t("team.health.retried", { count: retriedCount })),
+        showErrorSnackbar,
+      );
 
   return (
     <DetailScaffold
       header={<StackHeader title={t("team.health.title")} />}
       onRefresh={() => Promise.all([health.refetch(), crmStatus.refetch()])}
-      footer={failedCount > 0 && <Button label={t("team.health.retryAll")} icon="refresh" isLoading={retry.isPending} onPress={retryAll} />}
+      footer={
+        failedCount > 0 && (
+          <Button
+            label={t("team.health.retryAll")}
+            icon="refresh"
+            isLoading={retry.isPending}
+            onPress={retryAll}
+          />
+        )
+      }
     >
       <QueryContent query={health} skeleton={<SkeletonRows />}>
         {(rows) => (
           <>
             {isOffline && <OfflineBanner />}
-            <StatCardRow><StatCard label={t("team.health.pending")} value={formatNumber(sumBy(rows, (row) => row.pendingCount))} /><StatCard label={t("team.health.failed")} value={formatNumber(failedCount)} /></StatCardRow>
+            <StatCardRow>
+              <StatCard
+                label={t("team.health.pending")}
+                detail={t("team.health.pendingDetail")}
+                value={formatNumber(sumBy(rows, (row) => row.pendingCount))}
+              />
+              <StatCard
+                label={t("team.health.failed")}
+                detail={t("team.health.failedDetail")}
+                value={formatNumber(failedCount)}
+              />
+            </StatCardRow>
             {crmStatus.data?.apiUsage && <ApiUsageCard usage={crmStatus.data.apiUsage} />}
             <SectionTitle title={t("team.health.byMember")} />
             <RowGroup>
@@ -79,4 +118,3 @@ export const SyncHealthScreen = (): ReactElement => {
     </DetailScaffold>
   );
 };
-
