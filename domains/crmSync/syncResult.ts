@@ -47,8 +47,10 @@ export const getFailureResult = (
 };
 
 export const getSuccessResult = (interaction: Interaction, now: number): SyncResult => {
-  if (isDiscarded(interaction)) return "delete";
   const cleared = { ...WAITING, attempts: 0, lastError: null };
+  // The document of a deleted meeting is what keeps the next poll from importing it again.
+  if (interaction.isDeleted) return { ...cleared, syncState: "ignored" };
+  if (isDiscarded(interaction)) return "delete";
   return interaction.matchState === "matched"
     ? { ...cleared, syncState: "synced", syncedAt: now }
     : { ...cleared, crmActivityId: null, syncedAt: null };

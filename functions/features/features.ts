@@ -5,6 +5,7 @@ import { accountsFeature } from "./accounts/feature";
 import { connectionsFeature } from "./connections/feature";
 import { crmConnectionFeature } from "./crmConnection/feature";
 import { mailFeature } from "./mail/feature";
+import { crmSyncFeature } from "./crmSync/feature";
 import { singleSignOnFeature } from "./singleSignOn/feature";
 import { alertsFeature } from "./alerts/feature";
 import { competitorsFeature } from "./competitors/feature";
@@ -21,6 +22,7 @@ export const FEATURES: Feature[] = [
   // Salesforce
   crmRecordsFeature,
   crmConnectionFeature,
+  crmSyncFeature,
 
   // Calendar, briefings and push
   pushFeature,

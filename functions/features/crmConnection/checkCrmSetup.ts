@@ -34,13 +34,7 @@ const storeProblem = (
 export const getSchemaProblem = (schema: ActivitySchema): Workspace["crmProblem"] =>
   listMissingFields(schema).length > 0 ? "external_id_missing" : null;
 
-/** Links members by email and releases the interactions that no longer have to wait. */
-export const resumeLogging = async (context: ServerContext, workspaceId: string): Promise<void> => {
-  await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
-  await releasePendingInteractions(context, workspaceId);
-};
-
-/** Describes the org again and records whether activities can be logged to it. */
+/** Describes the org again, links new users, and releases what no longer has to wait. */
 export const checkCrmSetup = async (context: ServerContext, workspaceId: string): Promise<void> => {
   const schema = await describeActivitySchema(getSalesforceClient(context, workspaceId));
   const problem = getSchemaProblem(schema);
@@ -48,7 +42,8 @@ export const checkCrmSetup = async (context: ServerContext, workspaceId: string)
   const nextCheckAt = context.getTime() + intervalMs;
   await getCrmOrgReference(context, workspaceId).update({ schema, nextCheckAt });
   await storeProblem(context, workspaceId, problem);
-  await resumeLogging(context, workspaceId);
+  await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
+  await releasePendingInteractions(context, workspaceId);
 };
 
 export const checkDueOrgs = async (context: ServerContext): Promise<void> => {

@@ -1,6 +1,6 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
-import { getWorkspaceCollection, readDocument } from "../../core/documents";
+import { getWorkspaceCollection, readDocument, readMembers } from "../../core/documents";
 import { revokeTokens } from "../../providers/oauth/oauthClient";
 import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
 import { createSalesforceClient } from "../../providers/salesforce/client";
@@ -12,8 +12,11 @@ import {
 import { readIdentity } from "../../providers/salesforce/users";
 import type { Connector } from "../connections/connector";
 import { deleteCredential, storeCredential } from "../credentials/credentialStore";
-import { getSchemaProblem, resumeLogging } from "./checkCrmSetup";
+import { refreshCrmData } from "../crmRecords/refreshCrmData";
+import { releasePendingInteractions } from "../crmSync/releaseInteractions";
+import { getSchemaProblem } from "./checkCrmSetup";
 import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "./crmOrg";
+import { linkMembersByEmail } from "./linkMembers";
 import { getCrmCredentialKey, throwCrmOperationError } from "./salesforceClient";
 
 /** Reads the org of `tokens`. Refuses one that the workspace cannot use, before anything is stored. */
@@ -57,7 +60,9 @@ export const salesforceConnector: Connector = {
         crmInstanceUrl: toSalesforceSession(tokens).instanceUrl,
         crmProblem: getSchemaProblem(org.schema),
       });
-    await resumeLogging(context, workspaceId);
+    await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
+    await refreshCrmData(context, workspaceId);
+    await releasePendingInteractions(context, workspaceId);
     return { status: "connected" };
   },
 };

@@ -15,22 +15,15 @@ import {
   ProviderUnavailableError,
 } from "../../providers/errors";
 import {
+  isStaleRecordError,
   SalesforceApiDisabledError,
   SalesforceRefusalError,
 } from "../../providers/salesforce/errors";
+import type { Candidate } from "./matchInteractions";
 import { findMember, type SyncRun } from "./syncRun";
 import { writeInteractions, type WriteOutcome } from "./writeInteractions";
 
 const MAX_ERROR_LENGTH = 500;
-
-export type Candidate = {
-  /** The document with `matchFields` applied. */
-  interaction: Interaction;
-  /** The match fields that this run changed. */
-  matchFields: Partial<Interaction>;
-  /** False when the interaction needs a match that could not run. */
-  isResolved: boolean;
-};
 
 export type Attempt = Candidate & WriteOutcome & { result: SyncResult };
 
@@ -46,10 +39,12 @@ export const getErrorResult = (
     interactionId: interaction.id,
     ...describeError(error),
   });
-  const isRetryable = !(error instanceof SalesforceRefusalError);
+  const isRefused = error instanceof SalesforceRefusalError;
   const transientError =
     error instanceof ProviderThrottledError ? "crm_limit_reached" : "crm_unavailable";
-  const lastError = isRetryable ? transientError : truncateText(error.message, MAX_ERROR_LENGTH);
+  const lastError = isRefused ? truncateText(error.message, MAX_ERROR_LENGTH) : transientError;
+  // A stale record resolves once the record index has caught up.
+  const isRetryable = !isRefused || isStaleRecordError(error);
   return getFailureResult(interaction, { lastError, isRetryable }, context.getTime());
 };
 

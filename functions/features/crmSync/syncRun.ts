@@ -12,7 +12,7 @@ import {
   readDocumentsById,
   readWorkspace,
 } from "../../core/documents";
-import { runWithLease, type Lease, type LeaseResult } from "../../core/lease";
+import { waitForLease, type Lease, type LeaseResult } from "../../core/lease";
 import { SALESFORCE_TIMEOUT_MS } from "../../providers/salesforce/client";
 import { UNDESCRIBED_SCHEMA, type ActivitySchema } from "../../providers/salesforce/orgSchema";
 import { getCrmOrgReference } from "../crmConnection/crmOrg";
@@ -39,8 +39,13 @@ export const runWithSyncLease = <Value>(
   context: ServerContext,
   workspaceId: string,
   work: (lease: Lease) => Promise<Value>,
+  timeoutMs = 0,
 ): Promise<LeaseResult<Value>> =>
-  runWithLease(context, { workspaceId, name: "crmSync", durationMs: LEASE_DURATION_MS }, work);
+  waitForLease(
+    context,
+    { workspaceId, name: "crmSync", durationMs: LEASE_DURATION_MS, timeoutMs },
+    work,
+  );
 
 export const readConnectionState = async (
   context: ServerContext,

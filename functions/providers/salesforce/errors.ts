@@ -69,3 +69,16 @@ export const classifyRequestError = (error: unknown): Error => {
 
 export const isRefusal = (error: unknown, ...codes: string[]): error is SalesforceRefusalError =>
   error instanceof SalesforceRefusalError && codes.includes(error.code);
+
+/** The write named a record that has been converted, merged or deleted. */
+export const isStaleRecordError = (error: unknown): boolean =>
+  isRefusal(
+    error,
+    "CANNOT_UPDATE_CONVERTED_LEAD",
+    "ENTITY_IS_DELETED",
+    "INVALID_CROSS_REFERENCE_KEY",
+  );
+
+/** The write named a field that no longer exists or that the connected user may not write. */
+export const isStaleSchemaError = (error: unknown): boolean =>
+  isRefusal(error, "INVALID_FIELD", "INVALID_FIELD_FOR_INSERT_UPDATE");

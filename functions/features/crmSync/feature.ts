@@ -1,0 +1,40 @@
+import {
+  getSyncHealthOperation,
+  removeFromCrmOperation,
+  retryAllFailedOperation,
+} from "@ringnote/domains/crmConnection/operations";
+import { hasBecomeDue } from "@ringnote/domains/crmSync/syncRules";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import type { DocumentTrigger, Feature } from "../../core/feature";
+import { implementOperation } from "../../core/operations";
+import { retryFailedInteractions } from "./releaseInteractions";
+import { removeFromCrm } from "./removeFromCrm";
+import { readSyncHealth } from "./syncHealth";
+import { syncDueWorkspaces, syncWorkspace } from "./syncWorkspace";
+
+const crmLogActivity: DocumentTrigger<Interaction> = {
+  functionName: "crmLogActivity",
+  collection: "interactions",
+  handle: async (context, { workspaceId, before, after }) => {
+    if (hasBecomeDue(before, after, context.getTime())) await syncWorkspace(context, workspaceId);
+  },
+};
+
+export const crmSyncFeature: Feature = {
+  triggers: [crmLogActivity],
+  jobs: [{ name: "syncDueInteractions", run: syncDueWorkspaces }],
+  operations: [
+    implementOperation(getSyncHealthOperation, (context, { workspaceId }) =>
+      readSyncHealth(context, workspaceId),
+    ),
+
+    implementOperation(retryAllFailedOperation, async (context, { workspaceId }) => ({
+      retriedCount: await retryFailedInteractions(context, workspaceId),
+    })),
+
+    implementOperation(removeFromCrmOperation, async (context, member, { interactionId }) => {
+      await removeFromCrm(context, member, interactionId);
+      return null;
+    }),
+  ],
+};

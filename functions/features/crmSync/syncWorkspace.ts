@@ -1,0 +1,46 @@
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import pLimit from "p-limit";
+import type { ServerContext } from "../../core/context";
+import { describeError } from "../../core/describeError";
+import { getDueQuery, syncBatch } from "./syncBatch";
+import { runWithSyncLease } from "./syncRun";
+
+/** Leaves one lease of time before the function's timeout. The schedule continues a backlog. */
+const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
+
+const MAX_SCANNED_INTERACTION_COUNT = 2000;
+const WORKSPACE_CONCURRENCY = 10;
+
+/**
+ * Syncs the workspace's due interactions, one batch per lease. A caller that finds the lease taken
+ * can leave, because every holder queries again after it has released the lease.
+ */
+export const syncWorkspace = async (context: ServerContext, workspaceId: string): Promise<void> => {
+  const deadline = context.getTime() + MAX_RUN_DURATION_MS;
+  while (context.getTime() < deadline) {
+    const { isAcquired } = await runWithSyncLease(context, workspaceId, (lease) =>
+      syncBatch(context, workspaceId, lease),
+    );
+    if (!isAcquired) return;
+    if ((await getDueQuery(context, workspaceId).limit(1).select().get()).empty) return;
+  }
+};
+
+/** Serves retries, ended deferrals, and whatever a killed lease holder left. */
+export const syncDueWorkspaces = async (context: ServerContext): Promise<void> => {
+  const { docs } = await context.firestore
+    .collectionGroup("interactions")
+    .where("nextAttemptAt", "<=", context.getTime())
+    .limit(MAX_SCANNED_INTERACTION_COUNT)
+    .select()
+    .get();
+  const workspaceIds = new Set(docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []));
+  const limit = pLimit(WORKSPACE_CONCURRENCY);
+  await Promise.all(
+    [...workspaceIds].map((workspaceId) =>
+      limit(() => syncWorkspace(context, workspaceId)).catch((error: unknown) =>
+        context.logger.error("CRM sync stopped", { workspaceId, ...describeError(error) }),
+      ),
+    ),
+  );
+};

@@ -1,0 +1,274 @@
+import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
+import { removeFromCrmOperation } from "@ringnote/domains/crmConnection/operations";
+import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { getMemberCollection } from "@ringnote/functions/core/documents";
+import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { describe, expect } from "vitest";
+import { test } from "../support/syncFixtures";
+
+const UNKNOWN_NUMBER = "+14155550150";
+const FOLLOW_UP = { outcome: "follow_up", followUpDate: "2027-06-01" } as const;
+
+describe("logging", () => {
+  test("a call becomes a closed Task on the member's local date", async ({ sync, crm }) => {
+    const startedAt = Date.parse("2027-01-05T19:30-08:00");
+    const id = await sync.log({ startedAt, summary: "Wants a quote", outcome: "connected" });
+    expect(sync.listTasks()).toMatchObject([
+      {
+        Interaction_Id__c: id,
+        Subject: "Call to Priya Raman",
+        TaskSubtype: "Call",
+        CallType: "Outbound",
+        CallDurationInSeconds: 30,
+        CallDisposition: "Connected",
+        Description: "Wants a quote",
+        ActivityDate: "2027-01-05",
+        IsClosed: true,
+        OwnerId: crm.userIds.rep,
+        WhoId: crm.recordIds.priya,
+        WhatId: crm.opportunityIds.larkfield,
+      },
+    ]);
+  });
+
+  test("a logged call is synced and visible to the team", async ({ sync }) => {
+    expect(await sync.read(await sync.log())).toMatchObject({
+      syncState: "synced",
+      crmActivityId: sync.listTasks()[0]?.Id,
+      teamVisible: true,
+      nextAttemptAt: null,
+    });
+  });
+
+  test("a call to the member's own contact takes one API request", async ({ sync, crm }) => {
+    const initialCount = crm.org.getApiCallCount();
+    await sync.log();
+    expect(crm.org.getApiCallCount() - initialCount).toBe(1);
+  });
+
+  test("a missed call from a lead has no related record", async ({ sync, crm }) => {
+    await sync.log({ direction: "missed", counterpartE164: CUSTOMERS.jonas.phoneE164 });
+    expect(sync.listTasks()).toMatchObject([
+      { CallType: "Inbound", CallDisposition: "Missed", WhoId: crm.recordIds.jonas, WhatId: null },
+    ]);
+  });
+
+  test("a text is a plain Task with its body", async ({ sync }) => {
+    await sync.log({ kind: "text", direction: "inbound", summary: "See you at 3" });
+    expect(sync.listTasks()).toMatchObject([
+      { Subject: "Text from Priya Raman", TaskSubtype: "Task", Description: "See you at 3" },
+    ]);
+  });
+
+  test("a call from before the member deleted their data is dropped", async ({
+    sync,
+    server,
+    team,
+  }) => {
+    const id = await sync.store();
+    const captureAfter = server.context.getTime() + 1;
+    await getMemberCollection(server.context).doc(team.rep.id).update({ captureAfter });
+    await server.runTriggers();
+    expect(await sync.read(id)).toBeUndefined();
+    expect(sync.listTasks()).toEqual([]);
+  });
+});
+
+describe("edits", () => {
+  test("a new summary and outcome update the same Task", async ({ sync }) => {
+    const id = await sync.log({ summary: "First" });
+    const taskId = sync.listTasks()[0]?.Id;
+    await sync.edit(id, { summary: "Second", outcome: "voicemail" });
+    expect(sync.listTasks()).toMatchObject([
+      { Id: taskId, Description: "Second", CallDisposition: "Voicemail" },
+    ]);
+  });
+
+  test("choosing a lead moves the Task off the opportunity", async ({ sync, crm }) => {
+    await sync.edit(await sync.log(), { chosenRecordId: crm.recordIds.jonas });
+    expect(sync.listTasks()).toMatchObject([{ WhoId: crm.recordIds.jonas, WhatId: null }]);
+  });
+
+  test("an edit restores a Task that was deleted in Salesforce", async ({ sync, crm }) => {
+    const id = await sync.log();
+    crm.org.deleteRecord(sync.listTasks()[0]!.Id);
+    await sync.edit(id, { summary: "Added later" });
+    expect(sync.listTasks()).toMatchObject([{ Description: "Added later" }]);
+  });
+
+  test("ignoring hides the call from the team and sends no request", async ({ sync, crm }) => {
+    const id = await sync.log();
+    const initialCount = crm.org.getApiCallCount();
+    await sync.edit(id, { syncState: "ignored" });
+    expect(await sync.read(id)).toMatchObject({ syncState: "ignored", teamVisible: false });
+    expect(crm.org.getApiCallCount()).toBe(initialCount);
+  });
+
+  test("Remove from Salesforce deletes the Task and its follow-up", async ({
+    sync,
+    server,
+    team,
+  }) => {
+    const interactionId = await sync.log(FOLLOW_UP);
+    await server.call(removeFromCrmOperation, team.rep, { interactionId });
+    await server.runTriggers();
+    expect(sync.listTasks()).toEqual([]);
+    expect(await sync.read(interactionId)).toMatchObject({
+      syncState: "ignored",
+      crmActivityId: null,
+    });
+  });
+
+  test("a failed removal leaves the call synced", async ({ sync, server, team, crm }) => {
+    const interactionId = await sync.log();
+    crm.org.injectFault({ type: "status", status: 503, method: "DELETE" });
+    const removal = server.call(removeFromCrmOperation, team.rep, { interactionId });
+    await expect(removal).rejects.toMatchObject({ reason: "crm_unavailable" });
+    expect((await sync.read(interactionId))?.syncState).toBe("synced");
+  });
+
+  test("only the owner can remove a call", async ({ sync, server, team }) => {
+    const interactionId = await sync.log();
+    const removal = server.call(removeFromCrmOperation, team.admin, { interactionId });
+    await expect(removal).rejects.toMatchObject({ reason: "interaction_not_found" });
+  });
+});
+
+describe("follow-ups", () => {
+  test("a new date moves the one open Task", async ({ sync }) => {
+    const id = await sync.log(FOLLOW_UP);
+    await sync.edit(id, { followUpDate: "2027-06-08" });
+    expect(sync.listTasks().filter((task) => !task.IsClosed)).toMatchObject([
+      { Interaction_Id__c: `${id}:follow-up`, ActivityDate: "2027-06-08" },
+    ]);
+  });
+
+  test("another outcome deletes the open Task", async ({ sync }) => {
+    await sync.edit(await sync.log(FOLLOW_UP), { outcome: null, followUpDate: null });
+    expect(sync.listTasks()).toMatchObject([{ TaskSubtype: "Call" }]);
+  });
+
+  test.for([{ summary: "Edited" }, { outcome: "connected" as const }])(
+    "a completed follow-up stays completed after the edit %j",
+    async (edit, { sync, crm }) => {
+      const id = await sync.log(FOLLOW_UP);
+      crm.org.updateRecord((await sync.read(id))!.crmFollowUpId!, { Status: "Completed" });
+      await sync.edit(id, edit);
+      expect(sync.listTasks()).toMatchObject([{ IsClosed: true }, { IsClosed: true }]);
+    },
+  );
+});
+
+describe("waiting for a summary", () => {
+  test("a deferred call shows its opportunity and is not logged", async ({ sync, server }) => {
+    const id = await sync.log({ syncDeferredUntil: server.context.getTime() + 30 * MINUTE_MS });
+    await sync.runScheduleAfter(29 * MINUTE_MS);
+    expect((await sync.read(id))?.opportunityName).toBe("Larkfield expansion");
+    expect(sync.listTasks()).toEqual([]);
+  });
+
+  test("a deferral from a wrong phone clock ends after 30 minutes", async ({ sync, server }) => {
+    await sync.log({ syncDeferredUntil: server.context.getTime() + 3000 * DAY_MS });
+    await sync.runScheduleAfter(30 * MINUTE_MS);
+    expect(sync.listTasks()).toHaveLength(1);
+  });
+
+  test("a held call is logged only when it is saved", async ({ sync }) => {
+    const id = await sync.log({ isHeldForSummary: true });
+    await sync.runScheduleAfter(DAY_MS);
+    expect(sync.listTasks()).toEqual([]);
+
+    await sync.edit(id, { isHeldForSummary: false, summary: "Saved" });
+    expect(sync.listTasks()).toMatchObject([{ Description: "Saved" }]);
+  });
+});
+
+describe("records that do not match", () => {
+  test("a switchboard of four contacts is unmatched with four candidates", async ({
+    sync,
+    server,
+    team,
+    crm,
+  }) => {
+    for (const LastName of ["Abel", "Baker", "Cole", "Diaz"]) {
+      crm.org.insertRecord("Contact", {
+        LastName,
+        Phone: UNKNOWN_NUMBER,
+        OwnerId: crm.userIds.rep,
+      });
+    }
+    await refreshCrmData(server.context, team.workspaceId);
+    const call = await sync.read(await sync.log({ counterpartE164: UNKNOWN_NUMBER }));
+    expect(call).toMatchObject({ matchState: "unmatched", teamVisible: false });
+    expect(call?.candidates).toHaveLength(4);
+    expect(sync.listTasks()).toEqual([]);
+  });
+
+  test("a contact created a minute ago matches in its national format", async ({
+    sync,
+    server,
+    crm,
+  }) => {
+    const contactId = crm.org.insertRecord("Contact", {
+      LastName: "Hart",
+      OwnerId: crm.userIds.rep,
+      Phone: "+44 (0)7400 123456",
+    });
+    server.advanceTime(MINUTE_MS);
+    await sync.log({ counterpartE164: "+447400123456" });
+    expect(sync.listTasks()).toMatchObject([{ WhoId: contactId }]);
+  });
+
+  test("an unmatched call that the phone leaves is deleted after a day", async ({ sync }) => {
+    const id = await sync.log({ counterpartE164: UNKNOWN_NUMBER });
+    await sync.runScheduleAfter(DAY_MS);
+    expect(await sync.read(id)).toBeUndefined();
+  });
+
+  test("a lead converted while the call is queued logs to the contact", async ({
+    sync,
+    server,
+    crm,
+  }) => {
+    const id = await sync.store({ counterpartE164: CUSTOMERS.jonas.phoneE164 });
+    const { contactId, accountId } = crm.org.convertLead(crm.recordIds.jonas);
+    await server.runTriggers();
+    expect(sync.listTasks()).toMatchObject([{ WhoId: contactId, WhatId: accountId }]);
+    expect(await sync.read(id)).toMatchObject({ syncState: "synced", matchedRecordId: contactId });
+  });
+
+  test("a contact merged while the call is queued logs to the survivor", async ({
+    sync,
+    server,
+    crm,
+  }) => {
+    await sync.store();
+    crm.org.mergeRecords(crm.recordIds.owen, crm.recordIds.priya);
+    await server.runTriggers();
+    expect(sync.listTasks()).toMatchObject([{ WhoId: crm.recordIds.owen }]);
+  });
+
+  test("a merge that the index already holds also logs to the survivor", async ({
+    sync,
+    server,
+    team,
+    crm,
+  }) => {
+    await sync.store();
+    crm.org.mergeRecords(crm.recordIds.owen, crm.recordIds.priya);
+    await refreshCrmData(server.context, team.workspaceId);
+    await server.runTriggers();
+    expect(sync.listTasks()).toMatchObject([{ WhoId: crm.recordIds.owen }]);
+  });
+
+  test("a deleted contact leaves the call unmatched", async ({ sync, crm }) => {
+    crm.org.deleteRecord(crm.recordIds.priya);
+    expect((await sync.read(await sync.log()))?.matchState).toBe("unmatched");
+  });
+
+  test("a deleted opportunity leaves the call on the account", async ({ sync, crm }) => {
+    crm.org.deleteRecord(crm.opportunityIds.larkfield);
+    await sync.log();
+    expect(sync.listTasks()).toMatchObject([{ WhatId: crm.accountIds.larkfield }]);
+  });
+});
