@@ -10,6 +10,7 @@ import { singleSignOnFeature } from "./singleSignOn/feature";
 import { alertsFeature } from "./alerts/feature";
 import { competitorsFeature } from "./competitors/feature";
 import { signalsFeature } from "./signals/feature";
+import { suggestionsFeature } from "./suggestions/feature";
 import { workspacesFeature } from "./workspaces/feature";
 
 export const FEATURES: Feature[] = [
@@ -28,6 +29,7 @@ export const FEATURES: Feature[] = [
   pushFeature,
 
   // Mail and suggestions
+  suggestionsFeature,
   mailFeature,
 
   // Signals, alerts and competitors

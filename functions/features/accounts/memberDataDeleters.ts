@@ -4,6 +4,7 @@ import {
 } from "@ringnote/domains/shared/paths";
 import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
+import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { deleteConnections } from "../connections/disconnectAccount";
 import { deleteSignalData } from "../signals/deleteSignalData";
 
@@ -26,11 +27,13 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   createCollectionDeleter("interactions"),
 
   // Salesforce
+  deleteRecordRequests,
 
   // Calendar, briefings and push
   createCollectionDeleter("pushes"),
 
   // Mail and suggestions
+  createCollectionDeleter("suggestions"),
 
   // Signals, alerts and competitors
   deleteSignalData,

@@ -99,3 +99,10 @@ export const findOpportunities = async (
   ]);
   return [...new Map(results.flat().map((item) => [item.id, item])).values()];
 };
+
+/** True also for a record that some members may not read. */
+export const hasRecordWithEmail = async (
+  context: ServerContext,
+  workspaceId: string,
+  email: string,
+): Promise<boolean> => (await findRecordsByKey(context, workspaceId, "emails", [email])).has(email);

@@ -2,14 +2,11 @@ import { isDeepStrictEqual } from "node:util";
 import type { CounterpartMatch } from "@ringnote/domains/crm/counterpartMatch";
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { isLoggable } from "@ringnote/domains/interactions/isLoggable";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readMembers } from "../../core/documents";
 import { readByValues } from "./findRecords";
 import { findRequestedRecords, matchFoundRecords } from "./matchFromIndex";
-
-/** False for an item that the member ignored and for a meeting that does not take place. */
-export const isLoggable = ({ syncState, meeting }: Interaction): boolean =>
-  syncState !== "ignored" && (meeting?.status ?? "confirmed") === "confirmed";
 
 const storeMatch = (
   context: ServerContext,

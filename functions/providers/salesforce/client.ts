@@ -45,8 +45,11 @@ export type SalesforceClient = {
   /** Yields each page of up to 2,000 rows as it arrives. */
   queryPages: <Row>(soql: string, options?: QueryOptions) => AsyncGenerator<Row[]>;
   describeFields: (type: string) => Promise<FieldDescription[]>;
-  /** Returns the new id. Assignment rules do not run, so `OwnerId` stands. */
-  createRecord: (type: string, fields: FieldValues) => Promise<string>;
+  /**
+   * Returns the new id. Assignment rules do not run, so `OwnerId` stands. `allowDuplicate` overrides
+   * the duplicate rules that alert, and not those that block.
+   */
+  createRecord: (type: string, fields: FieldValues, allowDuplicate: boolean) => Promise<string>;
   /** The collection methods take up to `MAX_COLLECTION_SIZE` records and keep their order. */
   createRecords: (records: RecordWrite[]) => Promise<SaveResult[]>;
   updateRecords: (records: RecordWrite[]) => Promise<SaveResult[]>;
@@ -68,11 +71,20 @@ const toSaveResults = (response: CollectionResponse): SaveResult[] =>
 export const createSalesforceClient = (runWithSession: SessionRunner): SalesforceClient => {
   let apiUsage: ApiUsage | null = null;
 
-  const request = <Body>(method: HttpMethods, path: string, body?: object): Promise<Body> =>
+  const request = <Body>(
+    method: HttpMethods,
+    path: string,
+    body?: object,
+    extraHeaders?: Record<string, string>,
+  ): Promise<Body> =>
     runWithSession(async ({ instanceUrl, accessToken }) => {
       // No OAuth client is passed: jsforce's automatic refresh discards rotated refresh tokens.
       const connection = new Connection({ instanceUrl, accessToken, version: API_VERSION });
-      const headers = { "content-type": "application/json", "Sforce-Auto-Assign": "FALSE" };
+      const headers = {
+        "content-type": "application/json",
+        "Sforce-Auto-Assign": "FALSE",
+        ...extraHeaders,
+      };
       try {
         return await connection.request<Body>(
           { method, url: path, headers, body: body && JSON.stringify(body) },
@@ -111,8 +123,10 @@ export const createSalesforceClient = (runWithSession: SessionRunner): Salesforc
     },
     describeFields: async (type) =>
       (await request<{ fields: FieldDescription[] }>("GET", `/sobjects/${type}/describe`)).fields,
-    createRecord: async (type, fields) =>
-      (await request<{ id: string }>("POST", `/sobjects/${type}`, fields)).id,
+    createRecord: async (type, fields, allowDuplicate) => {
+      const headers = { "Sforce-Duplicate-Rule-Header": `allowSave=${allowDuplicate}` };
+      return (await request<{ id: string }>("POST", `/sobjects/${type}`, fields, headers)).id;
+    },
     createRecords: (records) => saveRecords("POST", records),
     updateRecords: (records) => saveRecords("PATCH", records),
     deleteRecords: async (ids) => {
