@@ -48,7 +48,7 @@ const useCrmBanner = (): BannerProps | null => {
     action: isAdmin
       ? {
           label: t(`activity.banners.crm.${issue}.action`),
-          onPress: () => navigation.navigate("Salesforce"),
+          onPress: () => navigation.navigate(issue === "user_unlinked" ? "Team" : "Salesforce"),
         }
       : undefined,
   };

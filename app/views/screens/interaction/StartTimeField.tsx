@@ -7,7 +7,6 @@ import { BottomSheet } from "../../components/BottomSheet";
 import { DayPicker } from "../../components/DayPicker";
 import { SelectField } from "../../components/SelectField";
 import { TimePicker } from "../../components/TimePicker";
-import { TimePicker } from "../../components/TimePicker";
 import { useRuntime } from "../../hooks/useRuntime";
 import { SPACING } from "../../theme/metrics";
 import { getDateAfter } from "../summary/summaryInput";
