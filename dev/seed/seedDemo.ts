@@ -2,6 +2,7 @@ import type { DevServer } from "../stack/devServer";
 import { connectSalesforce } from "./connectSalesforce";
 import { seedCompetitors } from "./competitors";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
+import { seedMeetings } from "./meetings";
 import { seedMailboxes } from "./seedMailboxes";
 
 /** Creates the workspace that `npm run dev` opens with. */
@@ -15,6 +16,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   await seedCompetitors(server, team);
 
   // Mailboxes and calendars
+  seedMeetings(server, team);
   await seedMailboxes(server, team);
 
   // History

@@ -1,7 +1,8 @@
+import { lightFormat } from "date-fns/lightFormat";
 import type { Alert } from "../alerts/alert";
 import { getMeetingEnd } from "../meetings/meetingTime";
 import { DAY_MS } from "../shared/durations";
-import { addDaysToDate, getLocalDate } from "../shared/localTime";
+import { addDaysToDate } from "../shared/localTime";
 import type { AgendaMeeting } from "./brief";
 
 /** An alert describes the customer's position for this long. */
@@ -26,11 +27,11 @@ export const selectNextMeetings = (meetings: AgendaMeeting[], now: number): Agen
 export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | undefined =>
   meetings.find(({ allDay }) => !allDay) ?? meetings[0];
 
-/** Returns each `yyyy-MM-dd` date that `meeting` touches in `timezone`. */
-export const getMeetingDates = (meeting: AgendaMeeting, timezone: string): string[] => {
+/** Returns each `yyyy-MM-dd` date that `meeting` touches in the device's time zone. */
+export const getMeetingDates = (meeting: AgendaMeeting): string[] => {
   const lastInstant = Math.max(meeting.startedAt, getMeetingEnd(meeting) - 1);
-  const firstDate = meeting.allDay?.firstDate ?? getLocalDate(meeting.startedAt, timezone);
-  const lastDate = meeting.allDay?.lastDate ?? getLocalDate(lastInstant, timezone);
+  const firstDate = meeting.allDay?.firstDate ?? lightFormat(meeting.startedAt, "yyyy-MM-dd");
+  const lastDate = meeting.allDay?.lastDate ?? lightFormat(lastInstant, "yyyy-MM-dd");
   const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
   return Array.from({ length: Math.min(dayCount, MAX_MARKED_DAY_COUNT) }, (_, index) =>
     addDaysToDate(firstDate, index),

@@ -28,6 +28,8 @@ export type BriefAttendee = {
   email: string | null;
   name: string;
   /** Null when no record that the member may read has the address. */
+  recordId: string | null;
+  /** Loaded for the first records of a large meeting only. */
   record: CrmRecord | null;
   lastInteraction: Pick<HistoryEntry, "kind" | "direction" | "occurredAt"> | null;
 };
@@ -36,7 +38,7 @@ export type Brief = {
   meeting: AgendaMeeting;
   attendees: BriefAttendee[];
   /** The latest interactions with any attendee, newest first. */
-  history: (HistoryEntry & { recordName: string })[];
+  history: HistoryEntry[];
   /** False when Salesforce could not be asked for its own Tasks and Events. */
   isHistoryComplete: boolean;
   /** Open opportunities, the meeting's own first. */

@@ -1,3 +1,4 @@
+import type { MatchFields } from "../crm/counterpartMatch";
 import type { Interaction } from "../interactions/interaction";
 import { SECOND_MS } from "../shared/durations";
 import { truncateText } from "../shared/truncateText";
@@ -9,43 +10,55 @@ import { getTimeRange } from "./meetingTime";
 /** The length of Salesforce's `Subject` and `Location`. */
 const MAX_TEXT_LENGTH = 255;
 
-/** The fields of an interaction that the calendar decides. */
-export type MeetingContent = Pick<
-  Interaction,
-  | "direction"
-  | "startedAt"
-  | "durationSec"
-  | "subject"
-  | "counterpartEmail"
-  | "counterpartName"
-  | "participants"
-  | "meeting"
->;
+/** The fields of an interaction that the calendar and the match decide. */
+type MeetingContent = Partial<MatchFields> &
+  Pick<
+    Interaction,
+    | "direction"
+    | "startedAt"
+    | "durationSec"
+    | "subject"
+    | "counterpartEmail"
+    | "counterpartName"
+    | "participants"
+    | "meeting"
+  >;
 
-type ContentSources = {
+type MeetingMatch = { fields: Partial<MatchFields>; recordIdByEmail: Record<string, string> };
+
+export type MeetingSources = {
   meeting: Meeting;
   guests: Guest[];
+  match: MeetingMatch;
   calendarId: string;
   timezone: string;
-  matchedRecordId: string | null;
-  recordIdByEmail: Record<string, string>;
 };
+
+/** Returns the match that leaves the records of `stored` as they are. */
+export const getStoredMatch = ({ matchedRecordId, participants }: Interaction): MeetingMatch => ({
+  fields: { matchedRecordId },
+  recordIdByEmail: Object.fromEntries(
+    participants.flatMap(({ email, recordId }) => (recordId ? [[email, recordId]] : [])),
+  ),
+});
 
 const toShortText = (text: string | null): string | null =>
   text?.trim() ? truncateText(text.trim(), MAX_TEXT_LENGTH) : null;
 
-export const createMeetingContent = (sources: ContentSources): MeetingContent => {
-  const { meeting, guests, calendarId, timezone, matchedRecordId, recordIdByEmail } = sources;
+export const createMeetingContent = (sources: MeetingSources): MeetingContent => {
+  const { meeting, guests, match, calendarId, timezone } = sources;
   const { time } = meeting;
   const { startAt, endAt } = getTimeRange(time, timezone);
   const people = guests.map((guest) => ({
     ...guest,
-    recordId: recordIdByEmail[guest.email] ?? null,
+    recordId: match.recordIdByEmail[guest.email] ?? null,
   }));
   const counterpart =
-    people.find(({ recordId }) => recordId !== null && recordId === matchedRecordId) ?? people[0];
+    people.find(({ recordId }) => recordId !== null && recordId === match.fields.matchedRecordId) ??
+    people[0];
 
   return {
+    ...match.fields,
     direction: meeting.isOrganizer ? "outbound" : "inbound",
     startedAt: startAt,
     durationSec: Math.round((endAt - startAt) / SECOND_MS),

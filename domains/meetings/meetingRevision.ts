@@ -33,27 +33,31 @@ export const reviseMeeting = (
 
 /** Erases the content at once, since the CRM sync waits while Salesforce is disconnected. */
 const withdrawMeeting = (stored: Interaction, now: number): Interaction | null => {
-  if (!stored.meeting || !involvesCrm(stored)) return null;
-  if (stored.meeting.status === "withdrawn") return stored;
-  return requestCrmSync({
+  if (!stored.meeting || stored.meeting.status === "withdrawn") return stored;
+  const isIgnored = stored.syncState === "ignored";
+  if (!isIgnored && !involvesCrm(stored)) return null;
+
+  const withdrawn: Interaction = {
     ...stored,
     subject: null,
     summary: null,
     counterpartEmail: null,
     counterpartName: null,
     participants: [],
+    unmatchedEmails: [],
     meeting: { ...stored.meeting, status: "withdrawn", location: null, joinUrl: null },
     teamVisible: false,
-    isHeldForSummary: false,
-    syncDeferredUntil: null,
     revision: stored.revision + 1,
     updatedAt: now,
-  });
+  };
+  if (!isIgnored) return requestCrmSync(withdrawn);
+  // Ignore leaves an Event in Salesforce, and privacy outranks that.
+  return stored.crmActivityId ? { ...withdrawn, nextAttemptAt: DUE_IMMEDIATELY } : withdrawn;
 };
 
 const cancelMeeting = (stored: Interaction, now: number): Interaction | null => {
   if (stored.meeting?.status !== "confirmed") return stored;
-  if (!involvesCrm(stored) && !stored.summary) return null;
+  if (stored.syncState !== "ignored" && !involvesCrm(stored) && !stored.summary) return null;
   return reviseMeeting(stored, { meeting: { ...stored.meeting, status: "cancelled" } }, now);
 };
 

@@ -3,6 +3,10 @@ import { SECOND_MS } from "../shared/durations";
 import { addDaysToDate, getStartOfDate } from "../shared/localTime";
 import type { MeetingTime } from "./meeting";
 
+/** The rolling window of a calendar poll. */
+export const WINDOW_PAST_DAYS = 30;
+export const WINDOW_FUTURE_DAYS = 60;
+
 export type TimeRange = { startAt: number; endAt: number };
 
 /** Both providers end an all-day event on the day after its last, which `endDate` names. */

@@ -2,6 +2,7 @@ import type { Feature } from "../core/feature";
 import { crmRecordsFeature } from "./crmRecords/feature";
 import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
+import { briefingsFeature } from "./briefings/feature";
 import { connectionsFeature } from "./connections/feature";
 import { crmConnectionFeature } from "./crmConnection/feature";
 import { mailFeature } from "./mail/feature";
@@ -26,6 +27,7 @@ export const FEATURES: Feature[] = [
   crmSyncFeature,
 
   // Calendar, briefings and push
+  briefingsFeature,
   pushFeature,
 
   // Mail and suggestions

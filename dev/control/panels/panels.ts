@@ -1,4 +1,5 @@
 import type { ControlPanelFactory } from "../panel";
+import { createCalendarPanel } from "./calendarPanel";
 import { createMailPanel } from "./mailPanel";
 import { createPhonePanel } from "./phonePanel";
 import { createPushPanel } from "./pushPanel";
@@ -14,6 +15,7 @@ export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createMailPanel,
 
   // Calendar
+  createCalendarPanel,
 
   // Push and chat
   createPushPanel,

@@ -56,6 +56,7 @@ const createEvents = (meetingId: string, meeting: NewFakeMeeting): FakeEvent[] =
       issuer: "google",
       ...fields,
       meetingId,
+      occurrenceIndex: index,
       timeZone,
       time,
       originalTime: weekCount === undefined ? null : time,

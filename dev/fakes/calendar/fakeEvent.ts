@@ -22,6 +22,8 @@ export type FakeEventFields = {
 export type FakeEvent = FakeEventFields & {
   /** 32 hexadecimal digits, equal across a series. */
   meetingId: string;
+  /** 0 for a single event. */
+  occurrenceIndex: number;
   organizer: FakePerson;
   /** The system that issued the invitation, which decides the form of its iCalendar UID. */
   issuer: "google" | "microsoft";

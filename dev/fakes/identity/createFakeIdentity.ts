@@ -38,6 +38,7 @@ export type FakeIdentity = {
   revokeGrants: (email: string) => void;
   expireAccessTokens: (email: string) => void;
   injectFault: (email: string, fault: ApiFault) => void;
+  clearFaults: (email: string) => void;
   failNextRefresh: (email: string) => void;
   overrideIdTokenClaims: (email: string, claims: Record<string, unknown>) => void;
   getRequestCount: (email: string, kind: RequestKind) => number;
@@ -151,6 +152,9 @@ export const createFakeIdentity = (
     expireAccessTokens: (email) => grants.expireAccessTokens(getState(email).account),
     injectFault: (email, fault) => {
       getState(email).faults.push({ count: 1, skipCount: 0, ...fault });
+    },
+    clearFaults: (email) => {
+      getState(email).faults = [];
     },
     failNextRefresh: (email) => {
       getState(email).isNextRefreshFailing = true;

@@ -5,6 +5,7 @@ import {
 import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
 import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
+import { deleteCalendarCursor } from "../calendar/deleteCalendarCursor";
 import { deleteConnections } from "../connections/disconnectAccount";
 import { deleteSignalData } from "../signals/deleteSignalData";
 
@@ -30,6 +31,8 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   deleteRecordRequests,
 
   // Calendar, briefings and push
+  deleteCalendarCursor,
+  createCollectionDeleter("meetingReminders"),
   createCollectionDeleter("pushes"),
 
   // Mail and suggestions
