@@ -1,0 +1,119 @@
+import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
+import { createTimedRange } from "@ringnote/dev/seed/meetings";
+import type { Member } from "@ringnote/domains/accounts/member";
+import type { Brief } from "@ringnote/domains/briefings/brief";
+import { getBriefOperation } from "@ringnote/domains/briefings/operations";
+import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { raiseAlert } from "@ringnote/functions/features/alerts/raiseAlert";
+import { expect } from "vitest";
+import { NOW, test as calendarTest } from "./calendarFixtures";
+
+const { tomas, leila } = CUSTOMERS;
+
+/** `loadBrief` connects the rep's calendar and returns the brief of its last meeting. */
+const test = calendarTest.extend<{ loadBrief: (caller?: Member) => Promise<Brief> }>({
+  loadBrief: ({ calendar, server, team }, use) =>
+    use(async (caller = team.rep) => {
+      await calendar.connect();
+      const interactionId = (await calendar.listMeetings()).at(-1)!.id;
+      return server.call(getBriefOperation, caller, { interactionId });
+    }),
+});
+
+test("a brief lists matched attendees first, then the other guests", async ({
+  calendar,
+  loadBrief,
+}) => {
+  calendar.createMeeting({ attendees: [{ email: "pat@gmail.com" }, tomas] });
+
+  expect((await loadBrief()).attendees).toMatchObject([
+    { name: "Tomas Berg", record: { title: "VP Operations" } },
+    { name: "pat@gmail.com", record: null },
+  ]);
+});
+
+test("an opportunity that two attendees share is listed once", async ({ calendar, loadBrief }) => {
+  calendar.createMeeting({ attendees: [tomas, leila] });
+
+  expect((await loadBrief()).opportunities).toMatchObject([{ name: "Norvale platform" }]);
+});
+
+test("the history is the last five interactions, Salesforce's own included", async ({
+  calendar,
+  crm,
+  loadBrief,
+}) => {
+  for (const dayCount of [1, 3, 4, 5, 6]) {
+    const time = createTimedRange(NOW - dayCount * DAY_MS, 30);
+    calendar.createMeeting({ title: `Meeting ${dayCount}`, attendees: [tomas, leila], time });
+  }
+  crm.org.insertRecord("Task", {
+    Subject: "Typed in Salesforce",
+    WhoId: crm.recordIds.leila,
+    Status: "Completed",
+    ActivityDate: "2027-01-30",
+  });
+  calendar.createMeeting({ attendees: [tomas, leila] });
+
+  expect((await loadBrief()).history.map(({ subject }) => subject)).toEqual([
+    "Meeting 1",
+    "Typed in Salesforce",
+    "Meeting 3",
+    "Meeting 4",
+    "Meeting 5",
+  ]);
+});
+
+test("a running meeting is not in its own history", async ({ calendar, loadBrief }) => {
+  calendar.createMeeting({ time: createTimedRange(NOW - 5 * MINUTE_MS, 30) });
+
+  expect((await loadBrief()).history).toEqual([]);
+});
+
+test("a rep's brief holds only their own recent and valid alerts", async ({
+  calendar,
+  crm,
+  server,
+  team,
+  loadBrief,
+}) => {
+  const alert = {
+    workspaceId: team.workspaceId,
+    memberId: team.rep.id,
+    recordId: crm.recordIds.tomas,
+    severity: "high",
+  } as const;
+  for (const fields of [
+    { id: "own", kind: "ready_to_sign" },
+    { id: "teammate", kind: "intent_to_buy", memberId: team.secondRep.id },
+    { id: "wrong", kind: "termination_risk", state: "wrong" },
+    { id: "old", kind: "competitor_mention", createdAt: NOW - 31 * DAY_MS },
+  ] as const) {
+    await raiseAlert(server.context, { ...alert, ...fields });
+  }
+  calendar.createMeeting();
+
+  expect((await loadBrief()).alerts).toMatchObject([{ id: "own" }]);
+});
+
+test("a brief loads while Salesforce is down, and says that history is missing", async ({
+  calendar,
+  crm,
+  loadBrief,
+}) => {
+  calendar.createMeeting();
+  await calendar.connect();
+
+  crm.org.injectFault({ type: "status", status: 503, count: 100 });
+
+  expect(await loadBrief()).toMatchObject({
+    isHistoryComplete: false,
+    attendees: [{ name: "Tomas Berg" }],
+  });
+});
+
+test("a manager cannot open a rep's brief", async ({ calendar, team, loadBrief }) => {
+  calendar.createMeeting();
+
+  await expect(loadBrief(team.manager)).rejects.toMatchObject({ reason: "meeting_not_found" });
+});
