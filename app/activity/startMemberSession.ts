@@ -104,7 +104,8 @@ export const startMemberSession = (
       () => clearInterval(timer),
       activity.stop,
       adapters.appState.subscribe((isForeground) => {
-        context.notifyChange();
+        // Not through `notifyChange`: Android pauses timers in the background.
+        void activity.publish();
         if (isForeground) void activity.handleForeground();
       }),
       connectivity.subscribe(({ isOnline }, previous) => {

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { chromium } from "@playwright/test";
+import playwrightConfig from "../../playwright.config";
 import { ROOT_DIRECTORY } from "../stack/directories";
 
 const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, "app/assets");
@@ -28,7 +29,7 @@ const ICONS = [
   { fileName: "notification-icon.png", size: 96, content: drawMark(1.25) },
 ];
 
-const browser = await chromium.launch({ executablePath: CHROMIUM });
+const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
 for (const { fileName, size, content } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(
