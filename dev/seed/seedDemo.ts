@@ -3,6 +3,7 @@ import { connectSalesforce } from "./connectSalesforce";
 import { seedCompetitors } from "./competitors";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
 import { seedMeetings } from "./meetings";
+import { seedHistory } from "./seedHistory";
 import { seedMailboxes } from "./seedMailboxes";
 
 /** Creates the workspace that `npm run dev` opens with. */
@@ -10,7 +11,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   const team = await createTeam(server, { ...options, captureRule: { logTexts: true } });
 
   // Salesforce
-  await connectSalesforce(server, team);
+  const crm = await connectSalesforce(server, team);
 
   // Competitors
   await seedCompetitors(server, team);
@@ -20,6 +21,7 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   await seedMailboxes(server, team);
 
   // History
+  await seedHistory(server, team, crm);
 
   return team;
 };

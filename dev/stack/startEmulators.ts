@@ -1,4 +1,4 @@
-import { copyFile, mkdir, mkdtemp, writeFile } from "node:fs/promises";
+import { copyFile, mkdir, mkdtemp, readFile, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -55,7 +55,9 @@ const waitForFunctions = async (address: StackAddress, logPath: string): Promise
   while (
     (await fetch(`${getFunctionsBaseUrl(address)}/api`, { method: "OPTIONS" })).status === 404
   ) {
-    if (Date.now() > deadline) throw new SetupError(`The functions did not load. See ${logPath}.`);
+    const hasFailed = (await readFile(logPath, "utf8")).includes("Failed to load function");
+    if (hasFailed || Date.now() > deadline)
+      throw new SetupError(`The functions did not load. See ${logPath}.`);
     await sleep(POLL_INTERVAL_MS);
   }
 };

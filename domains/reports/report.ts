@@ -17,7 +17,7 @@ export type ResponseFigures = {
   count: number;
   medianMs: number | null;
   previousMedianMs: number | null;
-  /** Fastest first. Members without a response are left out. */
+  /** Slowest first. Members without a response are left out. */
   members: (ReportMember & { count: number; medianMs: number })[];
 };
 
@@ -66,7 +66,7 @@ export type Report = {
 
 type RowParty = { name: string; company: string | null; memberName: string };
 
-type InteractionRowFields = RowParty & {
+export type InteractionRowFields = RowParty & {
   interactionId: string;
   kind: InteractionKind;
   direction: Direction;
@@ -76,7 +76,7 @@ type InteractionRowFields = RowParty & {
 /** One of the items behind a figure. */
 export type ReportRow =
   | (InteractionRowFields & { type: "activity" })
-  | (InteractionRowFields & { type: "response"; durationMs: number })
+  | (InteractionRowFields & { type: "response" | "waiting"; durationMs: number })
   | (RowParty & {
       type: "lead";
       recordId: string;

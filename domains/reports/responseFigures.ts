@@ -1,4 +1,4 @@
-import { groupBy, median, sortBy, uniqBy } from "es-toolkit";
+import { groupBy, median, orderBy, uniqBy } from "es-toolkit";
 import type { DateRange } from "./period";
 import type { ResponseFigures } from "./report";
 import { createRangeTest, toReportMember, type ReportInput } from "./reportInput";
@@ -42,6 +42,6 @@ export const computeResponseFigures = (
     count: distinct.length,
     medianMs: getMedianMs(distinct),
     previousMedianMs: getMedianMs(dropSharedResponses(previous)),
-    members: sortBy(members, ["medianMs"]),
+    members: orderBy(members, ["medianMs"], ["desc"]),
   };
 };

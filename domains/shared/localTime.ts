@@ -32,3 +32,10 @@ export const getStartOfDate = (date: string, timezone: string): number => {
 /** Returns the number of days from `firstDate` to `secondDate`, both `yyyy-MM-dd`. */
 export const countDaysBetween = (firstDate: string, secondDate: string): number =>
   (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
+
+/** Returns the latest of the `yyyy-MM-dd` `dates` that is not after `today`. */
+export const getLastPastDate = (dates: string[], today: string): string | null =>
+  dates
+    .filter((date) => date <= today)
+    .sort()
+    .at(-1) ?? null;

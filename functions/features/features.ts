@@ -1,4 +1,5 @@
 import type { Feature } from "../core/feature";
+import { reportsFeature } from "./reports/feature";
 import { crmRecordsFeature } from "./crmRecords/feature";
 import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
@@ -40,6 +41,7 @@ export const FEATURES: Feature[] = [
   competitorsFeature,
 
   // Reports and risk
+  reportsFeature,
 
   // Chat
 ];

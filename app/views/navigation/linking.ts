@@ -34,7 +34,5 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
     Competitors: { path: "competitors", parse: { periodDays: Number } },
     CompetitorDetail: { path: "competitors/:competitorId", parse: { periodDays: Number } },
     TrackedCompetitors: "team/competitors",
-
-    ReportDetail: { path: "reports/:section", parse: { periodDays: Number } },
   },
 };

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ReportRowsQuery } from "@ringnote/domains/reports/operations";
+import type { PeriodDays } from "@ringnote/domains/reports/period";
 
 export type TabParamList = {
   Activity: undefined;
@@ -56,7 +58,8 @@ export type RootStackParamList = {
   TrackedCompetitors: undefined;
 
   // Reports
-  ReportDetail: { section: string; periodDays: number; memberId?: string };
+  ReportRows: { query: ReportRowsQuery; title?: string };
+  MemberActivity: { periodDays: PeriodDays };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

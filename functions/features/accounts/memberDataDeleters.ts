@@ -43,6 +43,8 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   createCollectionDeleter("alerts"),
 
   // Reports and risk
+  createCollectionDeleter("ledgers"),
+  createCollectionDeleter("ledgerChanges"),
 ];
 
 /** What is also deleted when the member is removed or deletes their account. */

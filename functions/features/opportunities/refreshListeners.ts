@@ -1,5 +1,6 @@
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import type { ServerContext } from "../../core/context";
+import { reviewPipeline } from "../reports/reviewPipeline";
 
 /** `opportunities` holds every open opportunity of the workspace, changed or not. */
 type RefreshListener = (
@@ -9,4 +10,4 @@ type RefreshListener = (
 ) => Promise<void>;
 
 /** Called in order after each refresh of a workspace's opportunity snapshots. */
-export const REFRESH_LISTENERS: RefreshListener[] = [];
+export const REFRESH_LISTENERS: RefreshListener[] = [reviewPipeline];

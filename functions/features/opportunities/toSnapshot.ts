@@ -1,5 +1,5 @@
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
-import { getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
+import { getLastPastDate, getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
 import { divideAmount, sumAmounts } from "@ringnote/domains/shared/money";
 import type {
   CurrencySetup,
@@ -20,11 +20,7 @@ export type SnapshotSetup = {
 
 /** Salesforce dates an activity without a time. The date is read in the owner's time zone. */
 const getLastActivityAt = (dates: string[], timezone: string, now: number): number | null => {
-  const today = getLocalDate(now, timezone);
-  const lastDate = dates
-    .filter((date) => date <= today)
-    .sort()
-    .at(-1);
+  const lastDate = getLastPastDate(dates, getLocalDate(now, timezone));
   return lastDate ? getStartOfDate(lastDate, timezone) : null;
 };
 

@@ -1,7 +1,6 @@
-import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { SalesforceClient } from "./client";
 import { collectRows, startQueries } from "./compositeQuery";
-import { formatSoqlDateTime } from "./soql";
+import { buildPastActivityQuery, listActivityDates, type PastActivityRow } from "./pastActivity";
 
 export type CurrencySetup = {
   isMultiCurrency: boolean;
@@ -35,9 +34,6 @@ export type Pipeline = {
   apiCallCount: number;
 };
 
-type ChildRows<Row> = { records: Row[] } | null;
-type DatedRows = ChildRows<{ ActivityDate: string }>;
-
 type OpportunityRow = {
   Id: string;
   Name: string;
@@ -50,9 +46,8 @@ type OpportunityRow = {
   CloseDate: string;
   CreatedDate: string;
   LastActivityDate: string | null;
-  OpportunityContactRoles: ChildRows<{ ContactId: string }>;
+  OpportunityContactRoles: { records: { ContactId: string }[] } | null;
 };
-type PastActivityRow = { Id: string; Tasks: DatedRows; Events: DatedRows };
 type StageRow = { ApiName: string; SortOrder: number | null; IsActive: boolean };
 type CurrencyRow = { IsoCode: string; ConversionRate: number; IsCorporate: boolean };
 type Organization = { features: { multiCurrency: boolean; defaultCurrencyIsoCode: string } };
@@ -72,16 +67,6 @@ export const queryCurrencySetup = async (client: SalesforceClient): Promise<Curr
   };
 };
 
-const buildPastActivityQuery = (now: number): string => {
-  const formatDate = (instant: number): string => formatSoqlDateTime(instant).slice(0, 10);
-  const latest = "ORDER BY ActivityDate DESC LIMIT 1";
-  // West of Greenwich, today's UTC date can still be in the future.
-  return `SELECT Id,
-    (SELECT ActivityDate FROM Tasks WHERE IsClosed = true AND ActivityDate <= ${formatDate(now)} ${latest}),
-    (SELECT ActivityDate FROM Events WHERE StartDateTime <= ${formatSoqlDateTime(now)} ${latest})
-    FROM Opportunity WHERE IsClosed = false AND LastActivityDate > ${formatDate(now - DAY_MS)}`;
-};
-
 const parseOpportunity = (row: OpportunityRow, past?: PastActivityRow): SalesforceOpportunity => ({
   id: row.Id,
   name: row.Name,
@@ -94,11 +79,7 @@ const parseOpportunity = (row: OpportunityRow, past?: PastActivityRow): Salesfor
   currencyCode: row.CurrencyIsoCode ?? null,
   closeDate: row.CloseDate,
   createdAt: Date.parse(row.CreatedDate),
-  activityDates: [
-    row.LastActivityDate,
-    past?.Tasks?.records[0]?.ActivityDate,
-    past?.Events?.records[0]?.ActivityDate,
-  ].filter((date) => typeof date === "string"),
+  activityDates: listActivityDates(row.LastActivityDate, past),
 });
 
 /** Reads all open opportunities: `SystemModstamp` misses changes of related records. */
@@ -113,7 +94,7 @@ export const queryPipeline = async (
     `SELECT Id, Name, OwnerId, AccountId, Account.Name, StageName, Amount, CloseDate, CreatedDate,
       LastActivityDate, ${isMultiCurrency ? "CurrencyIsoCode," : ""}
       (SELECT ContactId FROM OpportunityContactRoles) FROM Opportunity WHERE IsClosed = false`,
-    buildPastActivityQuery(now),
+    buildPastActivityQuery("Opportunity", "IsClosed = false", now),
     "SELECT ApiName, SortOrder, IsActive FROM OpportunityStage WHERE IsClosed = false ORDER BY SortOrder",
   ]);
   const pastActivities = new Map(

@@ -1,3 +1,12 @@
-export const ReportsTabScreen = (): null => null;
+import { MemberActivityScreen } from "../../screens/reports/MemberActivityScreen";
+import { ReportRowsScreen } from "../../screens/reports/ReportRowsScreen";
+import { RootStack } from "../RootStack";
 
-export const reportRoutes = <></>;
+export { ReportsScreen as ReportsTabScreen } from "../../screens/reports/ReportsScreen";
+
+export const reportRoutes = (
+  <>
+    <RootStack.Screen name="ReportRows" component={ReportRowsScreen} />
+    <RootStack.Screen name="MemberActivity" component={MemberActivityScreen} />
+  </>
+);

@@ -16,6 +16,8 @@ const CHILD_RELATIONSHIPS: Record<string, { type: ObjectType; referenceField: st
     type: "OpportunityContactRole",
     referenceField: "OpportunityId",
   },
+  "Lead.Tasks": { type: "Task", referenceField: "WhoId" },
+  "Lead.Events": { type: "Event", referenceField: "WhoId" },
   "Opportunity.Tasks": { type: "Task", referenceField: "WhatId" },
   "Opportunity.Events": { type: "Event", referenceField: "WhatId" },
 };

@@ -1,0 +1,24 @@
+import { toCsv, type CsvRow } from "@ringnote/domains/shared/csv";
+import { lightFormat } from "date-fns/lightFormat";
+import { t } from "../../i18n";
+import { showErrorSnackbar } from "../components/Snackbar";
+import { useRuntime } from "./useRuntime";
+
+const toFileNamePart = (title: string): string =>
+  title
+    .toLowerCase()
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(Boolean)
+    .join("-");
+
+/** Returns a function that opens the share sheet with `rows` as a CSV file named after `title`. */
+export const useShareCsv = (): ((title: string, rows: CsvRow[]) => void) => {
+  const { shareFile, getTime } = useRuntime().adapters;
+  return (title, rows) => {
+    const name = t("reports.csv.fileName", {
+      name: toFileNamePart(title),
+      date: lightFormat(getTime(), "yyyy-MM-dd"),
+    });
+    shareFile({ name, mimeType: "text/csv", content: toCsv(rows) }).catch(showErrorSnackbar);
+  };
+};

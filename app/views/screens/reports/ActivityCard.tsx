@@ -1,0 +1,54 @@
+import type { InteractionKind } from "@ringnote/domains/interactions/interaction";
+import { sumBy } from "es-toolkit/math";
+import type { ReactElement } from "react";
+import { t } from "../../../i18n";
+import { formatDate, formatWeekday } from "../../../i18n/formatters";
+import { BarChart, type ChartBar } from "../../components/charts/BarChart";
+import type { ColorName } from "../../theme/colors";
+import { FigureCard } from "./FigureCard";
+import { formatDateRange } from "./formatComparison";
+import { groupDays, hasWeeklyBars } from "./groupDays";
+import type { ReportCardProps } from "./reportCard";
+
+const SERIES: { kind: InteractionKind; color: ColorName }[] = [
+  { kind: "call", color: "primary" },
+  { kind: "email", color: "chartSecondary" },
+  { kind: "meeting", color: "tertiary" },
+  { kind: "text", color: "onSurfaceVariant" },
+];
+
+export const ActivityCard = ({ report, periodDays, openRows }: ReportCardProps): ReactElement => {
+  const bars = groupDays(report, report.activity.days).map(({ dates, values: days }): ChartBar => {
+    const values = SERIES.map(({ kind }) => sumBy(days, ({ counts }) => counts[kind]));
+    const [call, email, meeting, text] = values;
+    return {
+      values,
+      label:
+        periodDays === 7
+          ? formatWeekday(dates.firstDate)
+          : formatDate(dates.firstDate, Date.parse(dates.firstDate)),
+      description: t("reports.activity.bar", {
+        dates: formatDateRange(dates),
+        call,
+        email,
+        meeting,
+        text,
+      }),
+      onPress: () => openRows({ list: "activities", dates, title: formatDateRange(dates) }),
+    };
+  });
+
+  return (
+    <FigureCard
+      title={t(hasWeeklyBars(report) ? "reports.activity.perWeek" : "reports.activity.perDay")}
+      definition={t("reports.activity.definition")}
+      emptyMessage={report.activity.count === 0 && t("reports.activity.empty")}
+      onSeeAll={() => openRows({ list: "activities" })}
+    >
+      <BarChart
+        bars={bars}
+        series={SERIES.map(({ kind, color }) => ({ color, label: t(`reports.kinds.${kind}`) }))}
+      />
+    </FigureCard>
+  );
+};

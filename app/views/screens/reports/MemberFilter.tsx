@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { t } from "../../../i18n";
+import { Chip } from "../../components/Chip";
+import { OptionSheet } from "../../components/OptionSheet";
+import { useTeamMembers } from "../team/useTeamMembers";
+
+type Props = { memberId: string | null; onChange: (memberId: string | null) => void };
+
+export const MemberFilter = ({ memberId, onChange }: Props): ReactElement => {
+  const [isOpen, setIsOpen] = useState(false);
+  const wholeTeam = { value: null, label: t("reports.wholeTeam") };
+  const members = useTeamMembers() ?? [];
+  const options = [
+    wholeTeam,
+    ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
+  ];
+  const { label } = options.find(({ value }) => value === memberId) ?? wholeTeam;
+
+  return (
+    <View style={styles.filter}>
+      <Chip label={label} trailingIcon="chevron-down" onPress={() => setIsOpen(true)} />
+      <OptionSheet
+        isVisible={isOpen}
+        title={t("reports.chooseMember")}
+        options={options}
+        value={memberId}
+        onChange={onChange}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ filter: { maxWidth: 150 } });

@@ -1,0 +1,84 @@
+import { listReportRowsOperation } from "@ringnote/domains/reports/operations";
+import type { ReactElement } from "react";
+import { t } from "../../../i18n";
+import { formatNumber, joinDetails } from "../../../i18n/formatters";
+import { EmptyState } from "../../components/EmptyState";
+import { ErrorState } from "../../components/ErrorState";
+import { IconButton } from "../../components/IconButton";
+import { ListScaffold } from "../../components/ListScaffold";
+import { RowGroupItem } from "../../components/RowGroup";
+import { SectionTitle } from "../../components/SectionTitle";
+import { SkeletonRows } from "../../components/Skeleton";
+import { showErrorSnackbar } from "../../components/Snackbar";
+import { StackHeader } from "../../components/StackHeader";
+import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+import { useShareCsv } from "../../hooks/useShareCsv";
+import type { RootScreenProps } from "../../navigation/types";
+import { toRowsTable } from "./reportCsv";
+import { ReportRowItem } from "./ReportRowItem";
+
+export const ReportRowsScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<"ReportRows">): ReactElement => {
+  const { query } = route.params;
+  const listName = t(`reports.lists.${query.list}`);
+  const title = route.params.title ?? listName;
+  const { openUrl } = useRuntime().adapters;
+  const { workspace } = useMembership();
+  const shareCsv = useShareCsv();
+  const { data, error, refetch } = useOperationQuery(listReportRowsOperation, query);
+  const { rows = [], totalCount = 0 } = data ?? {};
+
+  const counts = { shown: formatNumber(rows.length), total: formatNumber(totalCount) };
+  const countLabel = t(
+    rows.length < totalCount ? "reports.rows.truncated" : "reports.rows.total",
+    counts,
+  );
+
+  const renderPlaceholder = (): ReactElement => {
+    if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+    const action = { label: t("reports.rows.emptyAction"), onPress: navigation.goBack };
+    return <EmptyState icon="chart-box-outline" title={t("reports.rows.empty")} action={action} />;
+  };
+
+  return (
+    <ListScaffold
+      header={
+        <StackHeader
+          title={title}
+          action={
+            rows.length > 0 && (
+              <IconButton
+                icon="share-variant-outline"
+                label={t("reports.share")}
+                onPress={() => shareCsv(title, toRowsTable(rows))}
+              />
+            )
+          }
+        />
+      }
+      data={rows}
+      onRefresh={refetch}
+      ListHeaderComponent={
+        rows.length > 0 ? (
+          <SectionTitle isInList title={joinDetails(title !== listName && listName, countLabel)} />
+        ) : null
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <ReportRowItem
+            row={item}
+            scope={{ periodDays: query.periodDays, memberId: query.memberId }}
+            openInCrm={(recordId) =>
+              openUrl(`${workspace.crmInstanceUrl}/${recordId}`).catch(showErrorSnackbar)
+            }
+          />
+        </RowGroupItem>
+      )}
+    />
+  );
+};

@@ -1,0 +1,134 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { canViewTeam } from "@ringnote/domains/accounts/member";
+import { getReportOperation } from "@ringnote/domains/reports/operations";
+import type { PeriodDays, ReportScope } from "@ringnote/domains/reports/period";
+import type { Report } from "@ringnote/domains/reports/report";
+import { useCallback, useState, type ReactElement } from "react";
+import { t } from "../../../i18n";
+import { getErrorMessage } from "../../../i18n/getErrorMessage";
+import { formatRelativeTime } from "../../../i18n/formatters";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { PeriodControl } from "../../components/charts/PeriodControl";
+import { DetailScaffold } from "../../components/DetailScaffold";
+import { ErrorState } from "../../components/ErrorState";
+import { OfflineBanner } from "../../components/OfflineBanner";
+import { SkeletonCards } from "../../components/Skeleton";
+import { TabHeader } from "../../components/TabHeader";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+import { useShareCsv } from "../../hooks/useShareCsv";
+import { AccountsCard } from "./AccountsCard";
+import { ActivityCard } from "./ActivityCard";
+import { AttentionSection } from "./AttentionSection";
+import { formatDateRange } from "./formatComparison";
+import { HeadlineStats } from "./HeadlineStats";
+import { LeadsCard } from "./LeadsCard";
+import { MemberFilter } from "./MemberFilter";
+import { MembersCard } from "./MembersCard";
+import { PipelineCard } from "./PipelineCard";
+import type { RowsTarget } from "./reportCard";
+import { toReportTable } from "./reportCsv";
+import { ResponsesCard } from "./ResponsesCard";
+
+const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }): ReactElement => {
+  const navigation = useNavigation();
+  const shareCsv = useShareCsv();
+  const { periodDays } = scope;
+  const openMembers = (): void => navigation.navigate("MemberActivity", { periodDays });
+  const openRows = ({ title, ...query }: RowsTarget): void =>
+    navigation.navigate("ReportRows", { title, query: { ...scope, ...query } });
+  const cardProps = { report, periodDays, openRows };
+
+  return (
+    <>
+      <AttentionSection {...cardProps} openMembers={openMembers} />
+      <HeadlineStats {...cardProps} />
+      <ActivityCard {...cardProps} />
+      {report.activity.members.length > 1 && (
+        <MembersCard {...cardProps} openMembers={openMembers} />
+      )}
+      <PipelineCard {...cardProps} />
+      <ResponsesCard {...cardProps} />
+      <AccountsCard {...cardProps} />
+      <LeadsCard {...cardProps} />
+      <Button
+        variant="secondary"
+        icon="share-variant-outline"
+        label={t("reports.share")}
+        onPress={() => shareCsv(t("common.tabs.Reports"), toReportTable(report))}
+      />
+    </>
+  );
+};
+
+export const ReportsScreen = (): ReactElement => {
+  const { queryClient } = useRuntime();
+  const { member } = useMembership();
+  const isOffline = useIsOffline();
+  const now = useCurrentTime();
+  const [periodDays, setPeriodDays] = useState<PeriodDays>(7);
+  const [chosenMemberId, setChosenMemberId] = useState<string | null>(null);
+  const scope = { periodDays, memberId: canViewTeam(member) ? chosenMemberId : member.id };
+  const {
+    data: report,
+    dataUpdatedAt,
+    error,
+    refetch,
+  } = useOperationQuery(getReportOperation, scope, { keepOffline: true });
+
+  // A tab stays mounted, so its figures would otherwise stay as they were at the first visit.
+  useFocusEffect(
+    useCallback(
+      () =>
+        void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
+      [queryClient],
+    ),
+  );
+
+  const age = t("reports.updated", { age: formatRelativeTime(Math.min(dataUpdatedAt, now), now) });
+
+  return (
+    <DetailScaffold
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+      header={
+        <TabHeader
+          title={t("common.tabs.Reports")}
+          subtitle={
+            report
+              ? formatDateRange(report.period.current)
+              : t("reports.lastDays", { count: periodDays })
+          }
+          action={
+            canViewTeam(member) && (
+              <MemberFilter memberId={chosenMemberId} onChange={setChosenMemberId} />
+            )
+          }
+        >
+          <PeriodControl value={periodDays} onChange={setPeriodDays} />
+        </TabHeader>
+      }
+    >
+      {report && isOffline && <OfflineBanner message={age} />}
+      {report && error && !isOffline && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title={age}
+          message={getErrorMessage(error)}
+          action={{ label: t("common.retry"), onPress: refetch }}
+        />
+      )}
+      {report && <ReportCards report={report} scope={scope} />}
+      {!report &&
+        (error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonCards bodyHeight={104} />
+        ))}
+    </DetailScaffold>
+  );
+};

@@ -1,0 +1,49 @@
+import type { DateRange } from "@ringnote/domains/reports/period";
+import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
+import { t } from "../../../i18n";
+import {
+  formatDate,
+  formatDuration,
+  formatNumber,
+  formatRoundedDuration,
+} from "../../../i18n/formatters";
+import type { ColorName } from "../../theme/colors";
+
+export type Comparison = { detail: string; detailColor?: ColorName };
+
+export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
+  firstDate === lastDate
+    ? formatDate(firstDate)
+    : t("reports.dateRange", { first: formatDate(firstDate), last: formatDate(lastDate) });
+
+/** "↑ 6", "↓ 2", "New", or null without a change. */
+export const formatChange = (value: number, previousValue: number): string | null => {
+  if (value === previousValue) return null;
+  if (previousValue === 0) return t("reports.change.new");
+  const direction = value > previousValue ? "up" : "down";
+  return t(`reports.change.${direction}`, { value: formatNumber(Math.abs(value - previousValue)) });
+};
+
+/** "↑ 12% on previous 7 days", for a figure where more is better. */
+export const compareWithPrevious = (
+  value: number,
+  previousValue: number | null,
+  periodDays: number,
+): Comparison => {
+  if (!previousValue) return { detail: t("reports.comparison.none") };
+  const percentage = Math.round((value / previousValue - 1) * 100);
+  if (percentage === 0) return { detail: t("reports.comparison.same", { count: periodDays }) };
+  const change = t(percentage > 0 ? "reports.change.up" : "reports.change.down", {
+    value: t("reports.change.percent", { value: formatNumber(Math.abs(percentage)) }),
+  });
+  return {
+    detail: t("reports.comparison.changed", { change, count: periodDays }),
+    detailColor: percentage > 0 ? "success" : "warning",
+  };
+};
+
+/** "1 h 40 min", and whole hours or days from ten hours up. */
+export const formatResponseTime = (durationMs: number): string =>
+  durationMs < 10 * HOUR_MS
+    ? formatDuration(durationMs / SECOND_MS)
+    : formatRoundedDuration(durationMs);
