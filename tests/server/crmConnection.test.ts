@@ -1,7 +1,11 @@
 import type { FieldDefinition } from "@ringnote/dev/fakes/salesforce/fieldDefinitions";
 import { authorizeSalesforce, createTeamOrg } from "@ringnote/dev/seed/connectSalesforce";
 import { createApplicant } from "@ringnote/dev/seed/createTeam";
-import { joinWorkspaceOperation } from "@ringnote/domains/accounts/operations";
+import {
+  deleteAccountOperation,
+  joinWorkspaceOperation,
+  removeMemberOperation,
+} from "@ringnote/domains/accounts/operations";
 import { startAuthorizationOperation } from "@ringnote/domains/connections/operations";
 import {
   checkCrmSetupOperation,
@@ -14,6 +18,7 @@ import {
 } from "@ringnote/domains/crmConnection/operations";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { readMember, readWorkspace } from "@ringnote/functions/core/documents";
+import { getCrmOrgReference } from "@ringnote/functions/features/crmConnection/crmOrg";
 import { getSalesforceClient } from "@ringnote/functions/features/crmConnection/salesforceClient";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../support/createTestServer";
@@ -82,6 +87,19 @@ describe("connection", () => {
       isConnected: false,
       problem: null,
     });
+  });
+
+  test("deleting the workspace revokes the grant and deletes the org document", async ({
+    server,
+    team,
+    crm,
+  }) => {
+    for (const { id: memberId } of team.members.filter(({ role }) => role !== "admin")) {
+      await server.call(removeMemberOperation, team.admin, { memberId });
+    }
+    await server.call(deleteAccountOperation, team.admin, {});
+    expect(crm.org.getGrantCount()).toBe(0);
+    expect((await getCrmOrgReference(server.context, team.workspaceId).get()).exists).toBe(false);
   });
 });
 

@@ -1,4 +1,5 @@
 import { registerDevice } from "@ringnote/dev/seed/registerDevice";
+import { deleteMyDataOperation } from "@ringnote/domains/accounts/operations";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import {
   getDeviceCollection,
@@ -103,4 +104,11 @@ test("a push in quiet hours is delivered when they end", async ({ server, team }
   server.setTime(Date.parse("2027-03-02T07:00-08:00"));
   await server.runJobs("sendDuePushes");
   expect(server.fakes.fcm.listDeliveries()).toHaveLength(1);
+});
+
+test("Delete my data deletes the member's receipts", async ({ server, team }) => {
+  await registerDevice(server, team.rep);
+  await sendPush(server.context, team.rep, MESSAGE);
+  await server.call(deleteMyDataOperation, team.rep, {});
+  expect((await getPushCollection(server.context, team.workspaceId).get()).size).toBe(0);
 });

@@ -3,6 +3,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
+import { deleteCrmConnection } from "../crmConnection/salesforceConnector";
 import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
 import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
 
@@ -18,6 +19,7 @@ const deleteMemberDocuments = async (
   }
   for (const deleteData of MEMBER_DATA_DELETERS) await deleteData(context, member);
   if (scopes.includes("workspace")) {
+    await deleteCrmConnection(context, member.workspaceId);
     await context.firestore.recursiveDelete(
       getWorkspaceCollection(context).doc(member.workspaceId),
     );

@@ -12,7 +12,7 @@ import {
 import { readIdentity } from "../../providers/salesforce/users";
 import type { Connector } from "../connections/connector";
 import { deleteCredential, storeCredential } from "../credentials/credentialStore";
-import { refreshCrmData } from "../crmRecords/refreshCrmData";
+import { deleteCrmData, refreshCrmData } from "../crmRecords/refreshCrmData";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { getSchemaProblem } from "./checkCrmSetup";
 import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "./crmOrg";
@@ -73,4 +73,14 @@ export const disconnectCrm = async (context: ServerContext, workspaceId: string)
     .doc(workspaceId)
     .update({ crmConnected: false, crmProblem: null });
   await deleteCredential(context, getCrmCredentialKey(workspaceId));
+};
+
+/** Revokes the grant and deletes what is stored about the org, before the workspace is deleted. */
+export const deleteCrmConnection = async (
+  context: ServerContext,
+  workspaceId: string,
+): Promise<void> => {
+  await getCrmOrgReference(context, workspaceId).delete();
+  await deleteCredential(context, getCrmCredentialKey(workspaceId));
+  await deleteCrmData(context, workspaceId);
 };

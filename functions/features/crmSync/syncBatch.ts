@@ -33,14 +33,16 @@ export const syncBatch = async (
   workspaceId: string,
   lease: Lease,
 ): Promise<void> => {
-  const [{ docs: snapshots }, initialState] = await Promise.all([
-    getDueQuery(context, workspaceId).limit(MAX_COLLECTION_SIZE).get(),
-    readConnectionState(context, workspaceId),
-  ]);
+  const { docs: snapshots } = await getDueQuery(context, workspaceId)
+    .limit(MAX_COLLECTION_SIZE)
+    .get();
   if (snapshots.length === 0) return;
 
   const due = snapshots.map((snapshot) => snapshot.data());
-  const participation = await readParticipation(context, workspaceId, due);
+  const [participation, initialState] = await Promise.all([
+    readParticipation(context, workspaceId, due),
+    readConnectionState(context, workspaceId),
+  ]);
   const kept = due.filter((stored) => !isExpired(stored, findMember(participation, stored)));
   const [toMatch, others] = partition(kept, needsMatch);
   const candidates = [

@@ -4,12 +4,11 @@ import {
 } from "@ringnote/domains/crmConnection/operations";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { describe, expect } from "vitest";
-import { EMAIL_DETAILS, MEETING_DETAILS, test, toParticipants } from "../support/syncFixtures";
+import { EMAIL_DETAILS, MEETING_DETAILS, test, toParticipants } from "../../support/syncFixtures";
 
 const CANCELLED = { meeting: { ...MEETING_DETAILS, status: "cancelled" } } as const;
 const WITHDRAWN = { meeting: { ...MEETING_DETAILS, status: "withdrawn" } } as const;
 const START = Date.parse("2035-03-01T17:00Z");
-
 const allDay = (firstDate: string, lastDate: string) => ({
   meeting: { ...MEETING_DETAILS, allDay: { firstDate, lastDate } },
 });

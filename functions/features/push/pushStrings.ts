@@ -1,0 +1,21 @@
+import type { Alert, AlertKind } from "@ringnote/domains/alerts/alert";
+import type { PushMessage } from "./pushDocuments";
+
+/** A lock screen can show this text, so it never quotes a message or a summary. */
+type PushText = Pick<PushMessage, "title" | "body">;
+
+const ALERT_TITLES: Record<AlertKind, string> = {
+  intent_to_buy: "Intent to buy",
+  termination_risk: "Termination risk",
+  ready_to_sign: "Ready to sign",
+  opportunity_at_risk: "Opportunity at risk",
+  competitor_mention: "Competitor mention",
+};
+
+export const getAlertPushText = (alert: Alert): PushText => {
+  const subject = alert.risk ? alert.opportunityName : alert.recordName;
+  return {
+    title: ALERT_TITLES[alert.kind],
+    body: [subject, alert.company].filter(Boolean).join(" · "),
+  };
+};
