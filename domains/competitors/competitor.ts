@@ -1,4 +1,4 @@
-import { array, object, string, type InferType } from "yup";
+import { array, object, string, type InferType, type ValidationError } from "yup";
 import { foldSearchText } from "../crm/searchText";
 import type { CompetitorNames } from "../signals/signal";
 
@@ -15,11 +15,27 @@ const nameSchema = string()
     excludeEmptyString: true,
   });
 
-export const competitorNamesSchema = object({
+const aliasesSchema = array(nameSchema).max(MAX_ALIAS_COUNT, "competitors.validation.tooManyAliases").required();
+
+export const competitorNamesSchema = object({ name: nameSchema, aliases: aliasesSchema });
+
+/** The form has one field for all aliases. */
+export const splitAliases = (text: string): string[] =>
+  text
+    .split(/[,;\n]/)
+    .map((alias) => alias.trim())
+    .filter((alias) => alias !== "");
+
+export const competitorFormSchema = object({
   name: nameSchema,
-  aliases: array(nameSchema)
-    .max(MAX_ALIAS_COUNT, "competitors.validation.tooManyAliases")
-    .required(),
+  aliasText: string()
+    .defined()
+    .test("aliases", (text, { createError }) =>
+      aliasesSchema.validate(splitAliases(text)).then(
+        () => true,
+        (error: ValidationError) => createError({ message: error.message }),
+      ),
+    ),
 });
 
 export type TrackedCompetitor = InferType<typeof competitorNamesSchema> & { id: string };

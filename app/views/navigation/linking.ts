@@ -30,9 +30,13 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
 
     Suggestions: "suggestions",
 
+    HandledAlerts: "alerts/handled",
     AlertDetail: "alerts/:alertId",
     Competitors: { path: "competitors", parse: { periodDays: Number } },
     CompetitorDetail: { path: "competitors/:competitorId", parse: { periodDays: Number } },
     TrackedCompetitors: "team/competitors",
+    CompetitorForm: "team/competitors/edit",
+
+    ReportDetail: { path: "reports/:section", parse: { periodDays: Number } },
   },
 };

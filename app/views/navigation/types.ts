@@ -53,9 +53,12 @@ export type RootStackParamList = {
 
   // Alerts and competitors
   AlertDetail: { alertId: string };
+  HandledAlerts: undefined;
   Competitors: { periodDays?: number; memberId?: string } | undefined;
   CompetitorDetail: { competitorId: string; periodDays?: number; memberId?: string };
   TrackedCompetitors: undefined;
+  /** Without `competitorId`, the form adds a competitor. */
+  CompetitorForm: { competitorId?: string } | undefined;
 
   // Reports
   ReportRows: { query: ReportRowsQuery; title?: string };

@@ -1,5 +1,23 @@
-export const AlertsTabScreen = (): null => null;
+import { AlertDetailScreen } from "../../screens/alerts/AlertDetailScreen";
+import { HandledAlertsScreen } from "../../screens/alerts/HandledAlertsScreen";
+import { useOpenAlerts } from "../../screens/alerts/useAlerts";
+import { CompetitorDetailScreen } from "../../screens/competitors/CompetitorDetailScreen";
+import { CompetitorFormScreen } from "../../screens/competitors/CompetitorFormScreen";
+import { CompetitorsScreen } from "../../screens/competitors/CompetitorsScreen";
+import { TrackedCompetitorsScreen } from "../../screens/competitors/TrackedCompetitorsScreen";
+import { RootStack } from "../RootStack";
 
-export const useAlertsBadgeCount = (): number => 0;
+export { AlertsScreen as AlertsTabScreen } from "../../screens/alerts/AlertsScreen";
 
-export const alertRoutes = <></>;
+export const useAlertsBadgeCount = (): number => useOpenAlerts().items?.length ?? 0;
+
+export const alertRoutes = (
+  <>
+    <RootStack.Screen name="AlertDetail" component={AlertDetailScreen} />
+    <RootStack.Screen name="HandledAlerts" component={HandledAlertsScreen} />
+    <RootStack.Screen name="Competitors" component={CompetitorsScreen} />
+    <RootStack.Screen name="CompetitorDetail" component={CompetitorDetailScreen} />
+    <RootStack.Screen name="TrackedCompetitors" component={TrackedCompetitorsScreen} />
+    <RootStack.Screen name="CompetitorForm" component={CompetitorFormScreen} />
+  </>
+);

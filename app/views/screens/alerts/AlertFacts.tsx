@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Alert } from "@ringnote/domains/alerts/alert";
+import { getAlertStatus } from "@ringnote/domains/alerts/alertStatus";
+import { findCompetitor } from "@ringnote/domains/competitors/competitor";
+import type { ReactElement } from "react";
+import { t } from "../../../i18n";
+import { formatDate, formatDayAndTime, joinDetails } from "../../../i18n/formatters";
+import { Avatar } from "../../components/Avatar";
+import { Row } from "../../components/Row";
+import { RowGroup } from "../../components/RowGroup";
+import { SectionTitle } from "../../components/SectionTitle";
+import { useCompetitorSettings } from "../competitors/useCompetitorSettings";
+import { describeStatus } from "./alertText";
+import { useOwnerName } from "./useOwnerName";
+
+type AlertFactsProps = { alert: Alert; now: number };
+
+/** The screens that an alert leads to. */
+export const AlertLinks = ({ alert, now }: AlertFactsProps): ReactElement | null => {
+  const navigation = useNavigation();
+  const competitors = useCompetitorSettings()?.competitors ?? [];
+  const competitor = findCompetitor(competitors, alert.competitor ?? "");
+  const { interactionId, recordId, recordName } = alert;
+  if (!interactionId && !recordId) return null;
+
+  return (
+    <RowGroup>
+      {interactionId && (
+        <Row
+          leading={<Avatar icon="message-text-outline" tone="primary" />}
+          title={t("alerts.detail.source")}
+          subtitle={formatDayAndTime(alert.createdAt, now)}
+          onPress={() => navigation.navigate("InteractionDetail", { interactionId })}
+        />
+      )}
+      {recordId && recordName && (
+        <Row
+          leading={<Avatar name={recordName} />}
+          title={recordName}
+          subtitle={joinDetails(alert.company, alert.opportunityName)}
+          onPress={() => navigation.navigate("Record", { recordId })}
+        />
+      )}
+      {competitor && (
+        <Row
+          leading={<Avatar icon="sword-cross" tone="tertiary" />}
+          title={competitor.name}
+          subtitle={t("alerts.detail.competitorHint")}
+          onPress={() => navigation.navigate("CompetitorDetail", { competitorId: competitor.id })}
+        />
+      )}
+    </RowGroup>
+  );
+};
+
+export const AlertFacts = ({ alert, now }: AlertFactsProps): ReactElement => {
+  const ownerName = useOwnerName(alert);
+  const ownerStatus = describeStatus(getAlertStatus(alert, null, alert.memberId, now));
+  const { risk } = alert;
+  const confidence = t("alerts.detail.percentage", { value: Math.round(alert.confidence * 100) });
+  const facts = [
+    [t("alerts.detail.account"), risk && alert.company],
+    [t("alerts.detail.stage"), risk?.stage],
+    [t("alerts.detail.closeDate"), risk && formatDate(risk.closeDate, now)],
+    [t("alerts.detail.inactiveSince"), risk && formatDate(risk.inactiveSince, now)],
+    [t("alerts.detail.confidence"), risk ? null : confidence],
+    [t("alerts.detail.owner"), ownerName],
+    [t("alerts.detail.ownerStatus"), ownerName && (ownerStatus ?? t("alerts.detail.ownerOpen"))],
+  ] as const;
+
+  return (
+    <>
+      <SectionTitle title={t("alerts.detail.details")} />
+      <RowGroup>
+        {facts.map(([title, value]) =>
+          value ? <Row key={title} title={title} value={value} /> : null,
+        )}
+      </RowGroup>
+    </>
+  );
+};

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { ALERT_KINDS, type AlertKind } from "@ringnote/domains/alerts/alert";
+import { useState, type ReactElement } from "react";
+import { t } from "../../../i18n";
+import { ChipGroup } from "../../components/ChipGroup";
+import { EmptyState } from "../../components/EmptyState";
+import { IconButton } from "../../components/IconButton";
+import { TabHeader } from "../../components/TabHeader";
+import { AlertListScaffold } from "./AlertListScaffold";
+import { useOpenAlerts } from "./useAlerts";
+
+const FILTERS = ["all", "buying", "risks", "competitors"] as const;
+type Filter = (typeof FILTERS)[number];
+
+const FILTER_KINDS: Record<Filter, readonly AlertKind[]> = {
+  all: ALERT_KINDS,
+  buying: ["intent_to_buy", "ready_to_sign"],
+  risks: ["termination_risk", "opportunity_at_risk"],
+  competitors: ["competitor_mention"],
+};
+
+const describeCount = (count: number): string =>
+  count === 0 ? t("alerts.nothingOpen") : t("alerts.openCount", { count });
+
+export const AlertsScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const { items, loadOlder } = useOpenAlerts();
+  const [filter, setFilter] = useState<Filter>("all");
+  const openHandled = (): void => navigation.navigate("HandledAlerts");
+  const hasOtherAlerts = filter !== "all" && !!items?.length;
+
+  return (
+    <AlertListScaffold
+      header={
+        <TabHeader
+          title={t("alerts.title")}
+          subtitle={items ? describeCount(items.length) : t("common.loading")}
+          action={
+            <IconButton
+              isOutlined
+              icon="archive-check-outline"
+              label={t("alerts.handled.title")}
+              onPress={openHandled}
+            />
+          }
+        >
+          <ChipGroup
+            accessibilityLabel={t("alerts.filterLabel")}
+            options={FILTERS.map((value) => ({ value, label: t(`alerts.filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </TabHeader>
+      }
+      items={items?.filter(({ alert }) => FILTER_KINDS[filter].includes(alert.kind))}
+      loadOlder={loadOlder}
+      emptyState={
+        <EmptyState
+          icon="check-circle-outline"
+          tone="success"
+          title={t("alerts.empty.title")}
+          message={t(hasOtherAlerts ? "alerts.empty.filtered" : "alerts.empty.all")}
+          action={
+            hasOtherAlerts
+              ? { label: t("alerts.empty.showAll"), onPress: () => setFilter("all") }
+              : { label: t("alerts.handled.open"), onPress: openHandled }
+          }
+        />
+      }
+    />
+  );
+};

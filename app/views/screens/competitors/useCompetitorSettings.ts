@@ -1,0 +1,13 @@
+import type { CompetitorSettings } from "@ringnote/domains/competitors/competitor";
+import { getCompetitorSettingsPath } from "@ringnote/domains/shared/paths";
+import { useLiveDocument } from "../../hooks/useLiveQuery";
+import { useMembership } from "../../hooks/useSession";
+
+const EMPTY_SETTINGS: CompetitorSettings = { competitors: [], recount: null };
+
+/** Returns undefined until the settings have loaded. */
+export const useCompetitorSettings = (): CompetitorSettings | undefined => {
+  const { workspace } = useMembership();
+  const settings = useLiveDocument<CompetitorSettings>(getCompetitorSettingsPath(workspace.id));
+  return settings === null ? EMPTY_SETTINGS : settings;
+};
