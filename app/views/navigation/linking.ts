@@ -36,7 +36,5 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
     CompetitorDetail: { path: "competitors/:competitorId", parse: { periodDays: Number } },
     TrackedCompetitors: "team/competitors",
     CompetitorForm: "team/competitors/edit",
-
-    ReportDetail: { path: "reports/:section", parse: { periodDays: Number } },
   },
 };

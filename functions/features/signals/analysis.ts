@@ -24,6 +24,8 @@ export type Analysis = {
   canRaiseAlerts?: boolean;
   memberIds?: string[];
   failedAttemptCount?: number;
+  /** After a failure, no request goes to the model before this instant. */
+  modelRetryAt?: number;
   /** By the hash of the analysed text. */
   modelResults?: Record<string, ModelResult>;
   /** Alerts that were raised or suppressed. Neither is raised later. */

@@ -67,13 +67,13 @@ const readPass = async (
   return { workspaceId, snapshot, analysis, sources, competitors };
 };
 
-/** Stores the model's result for `source`, or returns when to try again. */
+/** Stores the model's result for `source`, or the time of the next attempt. */
 const requestModelResult = async (
   context: ServerContext,
   languageModel: LanguageModelSettings,
   { snapshot, analysis, competitors }: Pass,
   { message, hash }: Source,
-): Promise<number | null> => {
+): Promise<void> => {
   let signals: MessageSignal[];
   try {
     signals = await analyzeMessage(languageModel, message, competitors);
@@ -82,16 +82,16 @@ const requestModelResult = async (
     context.logger.warn("Analysis failed", { failedAttemptCount, ...describeError(error) });
     const retryAt = getNextAttemptAt(failedAttemptCount, context.getTime());
     if (retryAt !== null) {
-      await snapshot.ref.update({ failedAttemptCount });
       const retryAfterMs = error instanceof ProviderThrottledError ? error.retryAfterMs : null;
-      return Math.max(retryAt, context.getTime() + (retryAfterMs ?? 0));
+      const modelRetryAt = Math.max(retryAt, context.getTime() + (retryAfterMs ?? 0));
+      await snapshot.ref.update({ failedAttemptCount, modelRetryAt });
+      return;
     }
     // After the last attempt the built-in analyzer answers, so that no message is skipped.
     signals = await analyzeMessage(null, message, competitors);
   }
   const result: ModelResult = { signals, trackedSpellings: competitors.flatMap(listSpellings) };
   await snapshot.ref.update({ [`modelResults.${hash}`]: result });
-  return null;
 };
 
 /**
@@ -153,14 +153,14 @@ export const processAnalysis = async (
   const { languageModel } = context.settings;
   const lease = { workspaceId, name: `analysis_${activityKey}`, durationMs: LEASE_DURATION_MS };
   await runWithLease(context, lease, async ({ getRemainingMs }) => {
-    let retryAt: number | null = null;
     while (getRemainingMs() > MODEL_TIMEOUT_MS) {
       const pass = await readPass(context, workspaceId, activityKey);
       if (!pass) return;
-      const unanalyzed = pass.sources.find(({ hash }) => !pass.analysis.modelResults?.[hash]);
-      if (languageModel && unanalyzed && retryAt === null) {
-        retryAt = await requestModelResult(context, languageModel, pass, unanalyzed);
-      } else if (await applyPass(context, pass, retryAt)) {
+      const { modelResults = {}, modelRetryAt = 0 } = pass.analysis;
+      const unanalyzed = languageModel && pass.sources.find(({ hash }) => !modelResults[hash]);
+      if (unanalyzed && modelRetryAt <= context.getTime()) {
+        await requestModelResult(context, languageModel, pass, unanalyzed);
+      } else if (await applyPass(context, pass, unanalyzed ? modelRetryAt : null)) {
         return;
       }
     }

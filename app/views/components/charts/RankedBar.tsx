@@ -15,7 +15,9 @@ type RankedBarProps = {
   /** The length of the bar, from 0 to 1. */
   fraction: number;
   color?: ColorName;
-  onPress: () => void;
+  /** Shown below the bar. */
+  caption?: string;
+  onPress?: () => void;
 };
 
 /** One row of a ranking. */
@@ -25,19 +27,28 @@ export const RankedBar = ({
   detail,
   fraction,
   color,
+  caption,
   onPress,
-}: RankedBarProps): ReactElement => (
-  <Touchable aria-label={joinDetails(label, value, detail)} onPress={onPress} style={styles.row}>
-    <View style={styles.line}>
-      <AppText numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
-      {detail ? <AppText variant="caption">{detail}</AppText> : null}
-      <AppText variant="rowTitle">{value}</AppText>
-    </View>
-    <ProgressBar fraction={fraction} color={color} />
-  </Touchable>
-);
+}: RankedBarProps): ReactElement => {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      aria-label={onPress && joinDetails(label, value, detail, caption)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <AppText numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {detail ? <AppText variant="caption">{detail}</AppText> : null}
+        <AppText variant="rowTitle">{value}</AppText>
+      </View>
+      <ProgressBar fraction={fraction} color={color} />
+      {caption ? <AppText variant="caption">{caption}</AppText> : null}
+    </Container>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_TARGET, justifyContent: "center", gap: SPACING.xs },

@@ -19,6 +19,7 @@ import { SyncHealthScreen } from "../../screens/team/SyncHealthScreen";
 import { TeamMemberScreen } from "../../screens/team/TeamMemberScreen";
 import { TeamScreen } from "../../screens/team/TeamScreen";
 import { RootStack } from "../RootStack";
+import { competitorAdminRoutes } from "./alertRoutes";
 
 export { MoreScreen as MoreTabScreen } from "../../screens/more/MoreScreen";
 
@@ -55,5 +56,6 @@ export const adminRoutes = (
     <RootStack.Screen name="SyncHealth" component={SyncHealthScreen} />
     <RootStack.Screen name="TeamMember" component={TeamMemberScreen} />
     <RootStack.Screen name="Team" component={TeamScreen} />
+    {competitorAdminRoutes}
   </>
 );

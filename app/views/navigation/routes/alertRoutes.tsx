@@ -17,6 +17,11 @@ export const alertRoutes = (
     <RootStack.Screen name="HandledAlerts" component={HandledAlertsScreen} />
     <RootStack.Screen name="Competitors" component={CompetitorsScreen} />
     <RootStack.Screen name="CompetitorDetail" component={CompetitorDetailScreen} />
+  </>
+);
+
+export const competitorAdminRoutes = (
+  <>
     <RootStack.Screen name="TrackedCompetitors" component={TrackedCompetitorsScreen} />
     <RootStack.Screen name="CompetitorForm" component={CompetitorFormScreen} />
   </>

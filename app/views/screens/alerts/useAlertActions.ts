@@ -1,7 +1,13 @@
 import type { Alert, AlertView } from "@ringnote/domains/alerts/alert";
-import { markAlertWrongOperation, restoreAlertOperation } from "@ringnote/domains/alerts/operations";
+import {
+  markAlertWrongOperation,
+  restoreAlertOperation,
+} from "@ringnote/domains/alerts/operations";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { getMemberCollectionPath, getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import {
+  getMemberCollectionPath,
+  getWorkspaceCollectionPath,
+} from "@ringnote/domains/shared/paths";
 import { doc, setDoc, updateDoc } from "firebase/firestore";
 import { t } from "../../../i18n";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
@@ -32,7 +38,10 @@ export const useAlertActions = (): AlertActions => {
   const restoreMutation = useOperationMutation(restoreAlertOperation, COUNT_OPERATIONS);
 
   // The write is not awaited: listeners show it at once, and offline it stays pending.
-  const writeStatus = ({ id, memberId, workspaceId, createdAt }: Alert, status: ViewStatus): void => {
+  const writeStatus = (
+    { id, memberId, workspaceId, createdAt }: Alert,
+    status: ViewStatus,
+  ): void => {
     const { firestore } = adapters.firebase;
     const write =
       memberId === member.id
@@ -40,7 +49,7 @@ export const useAlertActions = (): AlertActions => {
         : setDoc(doc(firestore, getMemberCollectionPath(member.id, "alertViews"), id), {
             ...status,
             alertId: id,
-            updatedAt: Math.max(Date.now(), createdAt),
+            updatedAt: Math.max(adapters.getTime(), createdAt),
           });
     write.catch(showErrorSnackbar);
   };
@@ -60,7 +69,8 @@ export const useAlertActions = (): AlertActions => {
 
   return {
     acknowledge: (item) => changeStatus(item, { state: "acknowledged", snoozeUntil: null }),
-    snooze: (item) => changeStatus(item, { state: "snoozed", snoozeUntil: Date.now() + DAY_MS }),
+    snooze: (item) =>
+      changeStatus(item, { state: "snoozed", snoozeUntil: adapters.getTime() + DAY_MS }),
     reopen: (item) =>
       item.status.state === "wrong"
         ? restore(item.alert)

@@ -5,7 +5,7 @@ import { t } from "../../../i18n";
 import { formatMoney, formatNumber, joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { RankedBarRow } from "../../components/charts/RankedBarRow";
+import { RankedBar } from "../../components/charts/RankedBar";
 import { TextButton } from "../../components/TextButton";
 import { SPACING } from "../../theme/metrics";
 
@@ -35,7 +35,7 @@ const ExpandableCard = ({ title, rows }: ExpandableCardProps): ReactElement | nu
 
 const renderRanking = (items: RankedItem[]): ReactElement[] =>
   items.map(({ id, name, count }) => (
-    <RankedBarRow
+    <RankedBar
       key={id}
       color="tertiary"
       label={name}

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { PeriodControl } from "../../components/charts/PeriodControl";
-import { MemberFilter } from "../../components/charts/MemberFilter";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { ErrorState } from "../../components/ErrorState";
 import { IconButton } from "../../components/IconButton";
@@ -19,8 +18,10 @@ import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
+import { useShareCsv } from "../../hooks/useShareCsv";
 import type { RootScreenProps } from "../../navigation/types";
-import { buildQuoteFile } from "./buildQuoteFile";
+import { toQuoteTable } from "./quoteCsv";
+import { MemberFilter } from "../reports/MemberFilter";
 import { CompetitorBanner } from "./CompetitorBanner";
 import { CompetitorBreakdown } from "./CompetitorBreakdown";
 import { CompetitorOverview } from "./CompetitorOverview";
@@ -32,7 +33,8 @@ export const CompetitorDetailScreen = ({
   route,
 }: RootScreenProps<"CompetitorDetail">): ReactElement => {
   const { competitorId } = route.params;
-  const { adapters, queryClient } = useRuntime();
+  const shareCsv = useShareCsv();
+  const { queryClient } = useRuntime();
   const { member } = useMembership();
   const [reportScope, changeScope] = useReportScope(route.params);
   const scope = { ...reportScope, competitorId };
@@ -46,10 +48,13 @@ export const CompetitorDetailScreen = ({
     if (exportMutation.isPending) return;
     const query = { ...scope, side: null, limit: MAX_QUOTE_COUNT };
     const { quotes } = await exportMutation.mutateAsync(query);
-    await adapters.shareFile(buildQuoteFile(detail, quotes, member.timezone));
+    shareCsv(detail.name, toQuoteTable(quotes, member.timezone));
   };
   const refresh = (): Promise<unknown> =>
-    Promise.all([refetch(), queryClient.invalidateQueries({ queryKey: [listQuotesOperation.name] })]);
+    Promise.all([
+      refetch(),
+      queryClient.invalidateQueries({ queryKey: [listQuotesOperation.name] }),
+    ]);
 
   const shareButton = data && (
     <IconButton
@@ -63,7 +68,10 @@ export const CompetitorDetailScreen = ({
       title={tracked?.name ?? data?.name ?? t("competitors.detail.fallbackTitle")}
       action={shareButton}
     >
-      <PeriodControl value={scope.periodDays} onChange={(periodDays) => changeScope({ periodDays })} />
+      <PeriodControl
+        value={scope.periodDays}
+        onChange={(periodDays) => changeScope({ periodDays })}
+      />
     </StackHeader>
   );
 
@@ -77,8 +85,11 @@ export const CompetitorDetailScreen = ({
   return (
     <DetailScaffold header={header} onRefresh={refresh}>
       <CompetitorBanner />
-      {scope.memberId !== null && (
-        <MemberFilter value={scope.memberId} onChange={(memberId) => changeScope({ memberId })} />
+      {canViewTeam(member) && scope.memberId !== null && (
+        <MemberFilter
+          memberId={scope.memberId}
+          onChange={(memberId) => changeScope({ memberId })}
+        />
       )}
       <CompetitorOverview detail={data} periodDays={scope.periodDays} />
       <QuoteSection key={JSON.stringify(scope)} detail={data} scope={scope} />

@@ -1,39 +1,44 @@
 import type { CompetitorDetail } from "@ringnote/domains/competitors/competitorReport";
 import type { PeriodDays } from "@ringnote/domains/reports/period";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatCompactMoney, formatDate, formatNumber, formatWeekday } from "../../../i18n/formatters";
+import {
+  formatCompactMoney,
+  formatDate,
+  formatNumber,
+  formatWeekday,
+} from "../../../i18n/formatters";
 import { Card } from "../../components/Card";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
-import type { ColorName } from "../../theme/colors";
-import { describeChange, getChange } from "./describeChange";
+import { formatDateRange, type Comparison } from "../reports/formatComparison";
 
 type CompetitorOverviewProps = { detail: CompetitorDetail; periodDays: PeriodDays };
 
-const toChartBar = (
-  { firstDate, lastDate, count }: CompetitorDetail["trend"][number],
-  isDaily: boolean,
-): ChartBar =>
-  isDaily
-    ? { label: formatWeekday(lastDate), values: [count] }
-    : {
-        // Without the year, which would not fit below a bar.
-        label: formatDate(lastDate, Date.parse(`${lastDate}T12:00`)),
-        description: t("competitors.detail.range", {
-          firstDate: formatDate(firstDate),
-          lastDate: formatDate(lastDate),
-        }),
-        values: [count],
-      };
+const toChartBar = (bucket: CompetitorDetail["trend"][number], isDaily: boolean): ChartBar => ({
+  // A date is formatted relative to itself, because a year would not fit below a bar.
+  label: isDaily
+    ? formatWeekday(bucket.lastDate)
+    : formatDate(bucket.lastDate, parseISO(bucket.lastDate).getTime()),
+  values: [bucket.count],
+  description: t("competitors.detail.bar", { range: formatDateRange(bucket), count: bucket.count }),
+});
 
 /** More mentions of a competitor are a warning. */
-const getChangeColor = (change: number): ColorName | undefined => {
-  if (change === 0) return undefined;
-  return change > 0 ? "warning" : "success";
+const compareMentions = (detail: CompetitorDetail, days: PeriodDays): Comparison => {
+  const change = detail.customerCount - detail.previousCustomerCount;
+  if (change === 0) return { detail: t("competitors.change.same", { days }) };
+  const values = { days, value: formatNumber(Math.abs(change)) };
+  return change > 0
+    ? { detail: t("competitors.change.up", values), detailColor: "warning" }
+    : { detail: t("competitors.change.down", values), detailColor: "success" };
 };
 
-export const CompetitorOverview = ({ detail, periodDays }: CompetitorOverviewProps): ReactElement => {
+export const CompetitorOverview = ({
+  detail,
+  periodDays,
+}: CompetitorOverviewProps): ReactElement => {
   const { pipeline, trend } = detail;
   const isDaily = trend.length === periodDays;
   return (
@@ -42,8 +47,7 @@ export const CompetitorOverview = ({ detail, periodDays }: CompetitorOverviewPro
         <StatCard
           label={t("competitors.detail.mentions")}
           value={formatNumber(detail.customerCount)}
-          caption={describeChange(detail, periodDays)}
-          captionColor={getChangeColor(getChange(detail))}
+          {...compareMentions(detail, periodDays)}
         />
         <StatCard
           label={t("competitors.detail.pipeline")}
@@ -52,7 +56,7 @@ export const CompetitorOverview = ({ detail, periodDays }: CompetitorOverviewPro
               ? formatCompactMoney(pipeline.amount, pipeline.currencyCode)
               : t("competitors.detail.noPipeline")
           }
-          caption={t("competitors.detail.opportunityCount", {
+          detail={t("competitors.detail.opportunityCount", {
             count: pipeline?.opportunities.length ?? 0,
           })}
         />

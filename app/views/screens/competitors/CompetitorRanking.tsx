@@ -4,8 +4,8 @@ import type { ReportScope } from "@ringnote/domains/reports/period";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
-import { RankedBarRow } from "../../components/charts/RankedBarRow";
-import { describeChange, describeChangeBriefly } from "./describeChange";
+import { RankedBar } from "../../components/charts/RankedBar";
+import { formatChange } from "../reports/formatComparison";
 
 type CompetitorRankingProps = {
   /** In descending order of `customerCount`. */
@@ -20,26 +20,21 @@ export const CompetitorRanking = ({
   hasSideCounts = false,
 }: CompetitorRankingProps): ReactElement => {
   const navigation = useNavigation();
-  const maxCount = competitors[0]?.customerCount ?? 0;
+  const maxCount = Math.max(1, competitors[0]?.customerCount ?? 0);
   return (
     <>
       {competitors.map((competitor) => {
-        const { id, name, customerCount, teamCount } = competitor;
+        const { id, name, customerCount, teamCount, previousCustomerCount } = competitor;
         const sideCounts = t("competitors.sideCounts", { customerCount, teamCount });
         return (
-          <RankedBarRow
+          <RankedBar
             key={id}
             color="tertiary"
             label={name}
             value={formatNumber(customerCount)}
             fraction={customerCount / maxCount}
-            note={describeChangeBriefly(competitor)}
+            detail={formatChange(customerCount, previousCustomerCount)}
             caption={hasSideCounts ? sideCounts : undefined}
-            accessibilityLabel={t("competitors.rowLabel", {
-              name,
-              count: customerCount,
-              change: describeChange(competitor, periodDays),
-            })}
             onPress={() =>
               navigation.navigate("CompetitorDetail", {
                 competitorId: id,

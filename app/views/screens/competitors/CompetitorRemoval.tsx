@@ -81,7 +81,10 @@ export const CompetitorRemoval = ({
         onChange={(targetId) => void mergeInto(targetId).catch(showErrorSnackbar)}
         onDismiss={() => setIsChoosingTarget(false)}
       />
-      <BusyOverlay isVisible={mergeMutation.isPending || removeMutation.isPending} />
+      <BusyOverlay
+        label={t("competitors.form.busy")}
+        isVisible={mergeMutation.isPending || removeMutation.isPending}
+      />
     </>
   );
 };

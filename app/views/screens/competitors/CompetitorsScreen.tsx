@@ -1,10 +1,10 @@
+import { canViewTeam } from "@ringnote/domains/accounts/member";
 import { getCompetitorReportOperation } from "@ringnote/domains/competitors/operations";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { MemberFilter } from "../../components/charts/MemberFilter";
 import { PeriodControl } from "../../components/charts/PeriodControl";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
@@ -17,6 +17,7 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { SPACING } from "../../theme/metrics";
+import { MemberFilter } from "../reports/MemberFilter";
 import { CompetitorBanner } from "./CompetitorBanner";
 import { CompetitorRanking } from "./CompetitorRanking";
 import { useReportScope } from "./useReportScope";
@@ -25,7 +26,8 @@ export const CompetitorsScreen = ({
   route,
   navigation,
 }: RootScreenProps<"Competitors">): ReactElement => {
-  const isAdmin = useMembership().member.role === "admin";
+  const { member } = useMembership();
+  const isAdmin = member.role === "admin";
   const [scope, changeScope] = useReportScope(route.params);
   const { data, error, refetch } = useOperationQuery(getCompetitorReportOperation, scope, {
     keepOffline: true,
@@ -68,9 +70,9 @@ export const CompetitorsScreen = ({
     );
   };
 
-  const memberFilter = (
+  const memberFilter = canViewTeam(member) && (
     <View style={styles.memberFilter}>
-      <MemberFilter value={scope.memberId} onChange={(memberId) => changeScope({ memberId })} />
+      <MemberFilter memberId={scope.memberId} onChange={(memberId) => changeScope({ memberId })} />
     </View>
   );
   return (

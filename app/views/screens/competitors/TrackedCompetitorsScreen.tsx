@@ -18,7 +18,6 @@ import { StackHeader } from "../../components/StackHeader";
 import { TextButton } from "../../components/TextButton";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { CompetitorBanner } from "./CompetitorBanner";
 import { COUNT_OPERATIONS } from "./countOperations";
@@ -26,7 +25,10 @@ import { useCompetitorSettings } from "./useCompetitorSettings";
 
 const UntrackedNames = (): ReactElement | null => {
   const { data: names = [] } = useOperationQuery(listUntrackedNamesOperation, {});
-  const { mutateAsync, isPending } = useOperationMutation(saveCompetitorOperation, COUNT_OPERATIONS);
+  const { mutateAsync, isPending } = useOperationMutation(
+    saveCompetitorOperation,
+    COUNT_OPERATIONS,
+  );
   if (names.length === 0) return null;
 
   const trackName = (name: string): void =>
@@ -63,7 +65,6 @@ const UntrackedNames = (): ReactElement | null => {
 export const TrackedCompetitorsScreen = ({
   navigation,
 }: RootScreenProps<"TrackedCompetitors">): ReactElement => {
-  const isAdmin = useMembership().member.role === "admin";
   const competitors = useCompetitorSettings()?.competitors;
   const openForm = (competitorId?: string): void =>
     navigation.navigate("CompetitorForm", competitorId ? { competitorId } : undefined);
@@ -76,7 +77,7 @@ export const TrackedCompetitorsScreen = ({
           icon="sword-cross"
           tone="tertiary"
           title={t("competitors.empty.untrackedTitle")}
-          message={t(`competitors.empty.${isAdmin ? "untrackedAdmin" : "untrackedMember"}`)}
+          message={t("competitors.empty.untrackedAdmin")}
         />
       );
     }
@@ -94,7 +95,7 @@ export const TrackedCompetitorsScreen = ({
                   ? t("competitors.tracked.noAliases")
                   : t("competitors.tracked.aliases", { aliases: aliases.join(", ") })
               }
-              onPress={isAdmin ? () => openForm(id) : undefined}
+              onPress={() => openForm(id)}
             />
           ))}
         </RowGroup>
@@ -106,14 +107,16 @@ export const TrackedCompetitorsScreen = ({
     <DetailScaffold
       header={<StackHeader title={t("competitors.tracked.title")} />}
       floatingButton={
-        isAdmin && (
-          <FloatingButton icon="plus" label={t("competitors.tracked.add")} onPress={() => openForm()} />
-        )
+        <FloatingButton
+          icon="plus"
+          label={t("competitors.tracked.add")}
+          onPress={() => openForm()}
+        />
       }
     >
       <CompetitorBanner />
       {renderCompetitors()}
-      {isAdmin && <UntrackedNames />}
+      <UntrackedNames />
     </DetailScaffold>
   );
 };

@@ -21,6 +21,7 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import { useShareCsv } from "../../hooks/useShareCsv";
+import { TopCompetitorsCard } from "../competitors/TopCompetitorsCard";
 import { AccountsCard } from "./AccountsCard";
 import { ActivityCard } from "./ActivityCard";
 import { AttentionSection } from "./AttentionSection";
@@ -51,6 +52,7 @@ const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }):
       {report.activity.members.length > 1 && (
         <MembersCard {...cardProps} openMembers={openMembers} />
       )}
+      <TopCompetitorsCard {...scope} />
       <PipelineCard {...cardProps} />
       <ResponsesCard {...cardProps} />
       <AccountsCard {...cardProps} />

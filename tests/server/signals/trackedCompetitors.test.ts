@@ -1,0 +1,99 @@
+import {
+  listUntrackedNamesOperation,
+  markMentionOperation,
+  mergeCompetitorsOperation,
+  removeCompetitorOperation,
+  saveCompetitorOperation,
+} from "@ringnote/domains/competitors/operations";
+import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
+import { expect } from "vitest";
+import { test } from "./signalFixtures";
+
+const NEW_COMPETITOR = { id: null, name: "Veltrix", aliases: [] };
+const MERGE = { sourceId: "corvane", targetId: "brightpath" };
+
+test("adding a competitor recounts stored messages without a request or an alert", async ({
+  server,
+  team,
+  signals,
+}) => {
+  await signals.receive("Veltrix quoted less.", {
+    startedAt: server.context.getTime() - 80 * DAY_MS,
+  });
+  await server.call(saveCompetitorOperation, team.admin, NEW_COMPETITOR);
+  expect(await signals.readCounts(team.admin, { periodDays: 90 })).toEqual({ Veltrix: 1 });
+  expect(signals.model.listRequests()).toHaveLength(1);
+  expect(await signals.listAlerts()).toEqual([]);
+});
+
+test("the schedule resumes a recount over several pages", async ({ server, team, signals }) => {
+  await signals.receive("Veltrix quoted less.", { startedAt: server.context.getTime() - DAY_MS });
+  await Promise.all(Array.from({ length: 200 }, () => signals.store("", { kind: "call" })));
+  await getCompetitorSettingsReference(server.context, team.workspaceId).set({
+    competitors: [{ ...NEW_COMPETITOR, id: "veltrix" }],
+    recount: { names: ["Veltrix"], cursor: null, checkedCount: 0 },
+  });
+  await server.takeChanges();
+  await server.runJobs("resumeRecounts");
+  expect(await signals.readCounts()).toEqual({ Veltrix: 1 });
+});
+
+test("a merge counts a message that names both once", async ({ server, team, signals }) => {
+  await signals.receive("Brightpath and Corvane called.");
+  await signals.receive("Corvane called.");
+  await server.call(mergeCompetitorsOperation, team.admin, MERGE);
+  expect(await signals.readCounts()).toEqual({ Brightpath: 2 });
+});
+
+test("a mention that is marked wrong stays wrong after a merge", async ({
+  server,
+  team,
+  signals,
+}) => {
+  await signals.receive("Corvane called.");
+  const mentionId = (await signals.listMentions())[0]!.id;
+  await server.call(markMentionOperation, team.rep, { mentionId, isWrong: true });
+  await server.call(mergeCompetitorsOperation, team.admin, MERGE);
+  expect(await signals.readCounts()).toEqual({});
+});
+
+test("removing a competitor deletes its alerts", async ({ server, team, signals }) => {
+  await signals.receive("Corvane called.");
+  await server.call(removeCompetitorOperation, team.admin, { id: "corvane" });
+  expect(await signals.listAlerts()).toEqual([]);
+});
+
+test("a name that the model finds is offered until it is tracked", async ({
+  server,
+  team,
+  signals,
+}) => {
+  const listNames = () => server.call(listUntrackedNamesOperation, team.admin, {});
+  await signals.receive("Quotaline sent an offer.");
+  expect(await listNames()).toMatchObject([{ name: "Quotaline", count: 1 }]);
+
+  await server.call(saveCompetitorOperation, team.admin, { ...NEW_COMPETITOR, name: "Quotaline" });
+  expect(await listNames()).toEqual([]);
+  expect(await signals.readCounts()).toEqual({ Quotaline: 1 });
+});
+
+test("an alias of another competitor is refused in any letter case", async ({
+  server,
+  team,
+  signals: _signals,
+}) => {
+  const input = { ...NEW_COMPETITOR, aliases: [" bp  suite "] };
+  await expect(server.call(saveCompetitorOperation, team.admin, input)).rejects.toMatchObject({
+    reason: "competitor_name_taken",
+    values: { competitorName: "Brightpath" },
+  });
+});
+
+test("a manager cannot change the list", async ({ server, team }) => {
+  await expect(
+    server.call(saveCompetitorOperation, team.manager, NEW_COMPETITOR),
+  ).rejects.toMatchObject({
+    reason: "forbidden",
+  });
+});
