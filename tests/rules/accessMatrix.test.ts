@@ -12,6 +12,7 @@ import {
   ACTORS,
   createRulesEnvironment,
   isAllowed,
+  RULES,
   type Actor,
   type RulesEnvironment,
 } from "./rulesEnvironment";
@@ -45,6 +46,15 @@ const findAllowedActors = async (action: Action, buildFixture: AccessRow["buildF
   }
   return allowedActors;
 };
+
+it("has a row for each collection that the rules name", () => {
+  const collections = [...RULES.matchAll(/match \/(\w+)\/\{\w+\} /g)].map(([, name]) => name);
+  const coveredCollections = ACCESS_TABLE.map(({ buildFixture }) =>
+    buildFixture("owner").path.split("/").at(-2),
+  );
+
+  expect(new Set(coveredCollections)).toEqual(new Set(collections));
+});
 
 describe.each(ACCESS_TABLE)("$name", ({ buildFixture, allowed }) => {
   for (const action of ACTIONS) {

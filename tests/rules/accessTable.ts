@@ -161,13 +161,19 @@ export const ACCESS_TABLE: AccessRow[] = [
   },
 ];
 
+const listPaths = (prefix: string, collections: string): string[] =>
+  collections.split(/\s+/).map((collection) => `${prefix}${collection}/owner`);
+
 const SERVER_ONLY_PATHS = [
-  "deletionRequests/owner",
-  "inviteCodes/K7QM2XHD",
-  "rateLimits/join_owner",
-  `${WORKSPACE_PATH}/crmAccounts/document`,
-  `${WORKSPACE_PATH}/crmRecords/document`,
-  `${WORKSPACE_PATH}/leases/document`,
+  ...listPaths("", "crmIndexes crmOrgs deletionRequests inviteCodes oauthStates rateLimits"),
+  ...listPaths("members/owner/", "crmAccess crmCreateRequests"),
+  ...listPaths(
+    `${WORKSPACE_PATH}/`,
+    `alertSuppressions analyses connectionCursors credentials crmAccounts crmRecordAliases crmRecords
+    leadLists leases ledgerChanges ledgers meetingReminders mentions mentionWeeks pipelineDays pushes
+    reportState`,
+  ),
+  `${WORKSPACE_PATH}/settings/crmDefaults`,
 ];
 
 /** Each document names its owner and workspace, so that a rule which trusts those is detected. */

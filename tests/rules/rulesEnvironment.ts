@@ -24,6 +24,7 @@ export const ACTORS = [
 ] as const;
 export type Actor = (typeof ACTORS)[number];
 
+export const RULES = readFileSync(new URL("../../firestore.rules", import.meta.url), "utf8");
 export const WORKSPACE_ID = "fernhill";
 export const WORKSPACE_PATH = `workspaces/${WORKSPACE_ID}`;
 export const CAPTURE_AFTER = 1_000_000;
@@ -62,7 +63,7 @@ export const createRulesEnvironment = async () => {
   const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
   const environment = await initializeTestEnvironment({
     projectId,
-    firestore: { rules: readFileSync(new URL("../../firestore.rules", import.meta.url), "utf8") },
+    firestore: { rules: RULES },
   });
 
   const createClient = (actor: Actor) =>

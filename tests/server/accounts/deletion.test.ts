@@ -1,0 +1,149 @@
+import {
+  deleteAccountOperation,
+  deleteMyDataOperation,
+  removeMemberOperation,
+} from "@ringnote/domains/accounts/operations";
+import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { connectAccount } from "@ringnote/dev/seed/connectAccount";
+import { disconnectAccountOperation } from "@ringnote/domains/connections/operations";
+import { requestDataDeletion } from "@ringnote/functions/features/accounts/requestDeletion";
+import type { CollectionReference } from "firebase-admin/firestore";
+import { describe, expect } from "vitest";
+import type { TestServer } from "../../support/createTestServer";
+import { CONTENT_MARKER, runNextMinute, test } from "./memberActivity";
+
+type StoredDocument = { collection: string; text: string };
+
+const readCollections = async (collections: CollectionReference[]): Promise<StoredDocument[]> => {
+  // `listDocuments` also returns the deleted parent of a remaining subcollection.
+  const references = (
+    await Promise.all(collections.map((collection) => collection.listDocuments()))
+  ).flat();
+  const documentLists = await Promise.all(
+    references.map(async (reference) => {
+      const data = (await reference.get()).data();
+      const descendants = await readCollections(await reference.listCollections());
+      const text = `${reference.path} ${JSON.stringify(data)}`.toLowerCase();
+      return data ? [{ collection: reference.parent.id, text }, ...descendants] : descendants;
+    }),
+  );
+  return documentLists.flat();
+};
+
+/** Scans the whole database. Returns the collections in which a path or a field has one of `texts`. */
+const findCollections = async ({ context }: TestServer, texts: string[]) => {
+  const documents = await readCollections(await context.firestore.listCollections());
+  const matches = documents.filter(({ text }) =>
+    texts.some((candidate) => text.includes(candidate.toLowerCase())),
+  );
+  return [...new Set(matches.map(({ collection }) => collection))].sort();
+};
+
+describe("Delete my data", () => {
+  test("leaves no document that quotes, cites or counts the member's interactions", async ({
+    server,
+    team,
+    activity,
+  }) => {
+    const traces = [CONTENT_MARKER, ...activity.interactionIds];
+    expect(await findCollections(server, traces)).toEqual(
+      expect.arrayContaining(["alerts", "interactions", "mentions", "suggestions"]),
+    );
+
+    await server.call(deleteMyDataOperation, team.rep, {});
+    await runNextMinute(server);
+
+    expect(await findCollections(server, traces)).toEqual([]);
+    expect(await findCollections(server, [team.rep.id])).toEqual([
+      "connectionCursors",
+      "connections",
+      "credentials",
+      "devices",
+      "members",
+    ]);
+  });
+
+  test("leaves Salesforce untouched", async ({ server, team, crm, activity: _activity }) => {
+    const listActivities = () =>
+      structuredClone([...crm.org.listRecords("Task"), ...crm.org.listRecords("Event")]);
+    const activities = listActivities();
+
+    await server.call(deleteMyDataOperation, team.rep, {});
+    await runNextMinute(server);
+
+    expect(activities).not.toEqual([]);
+    expect(listActivities()).toEqual(activities);
+  });
+
+  test("imports nothing again after a reconnection", async ({
+    server,
+    team,
+    activity: _activity,
+  }) => {
+    await server.call(deleteMyDataOperation, team.rep, {});
+
+    await server.call(disconnectAccountOperation, team.rep, { services: ["mail", "calendar"] });
+    await connectAccount(server, team.rep, "google");
+    await runNextMinute(server);
+
+    expect(await findCollections(server, [CONTENT_MARKER])).toEqual([]);
+  });
+
+  test("is completed by the schedule after an interruption", async ({
+    server,
+    team,
+    activity: _activity,
+  }) => {
+    await requestDataDeletion(server.context, team.rep);
+
+    server.advanceTime(2 * MINUTE_MS);
+    await server.runJobs("resumeDeletions");
+
+    expect(await findCollections(server, [CONTENT_MARKER, "deletionRequests/"])).toEqual([]);
+  });
+
+  test("keeps a teammate's interactions", async ({ server, team, sync }) => {
+    const id = await sync.log({ memberId: team.secondRep.id });
+
+    await server.call(deleteMyDataOperation, team.rep, {});
+
+    expect(await sync.read(id)).toMatchObject({ syncState: "synced" });
+  });
+});
+
+test("removing a member leaves no document about them", async ({
+  server,
+  team,
+  activity: _activity,
+}) => {
+  await server.call(removeMemberOperation, team.admin, { memberId: team.rep.id });
+  await runNextMinute(server);
+
+  expect(await findCollections(server, [CONTENT_MARKER, team.rep.id, team.rep.email])).toEqual([]);
+});
+
+describe("Delete account", () => {
+  test("deletes the login", async ({ server, team }) => {
+    await server.call(deleteAccountOperation, team.rep, {});
+
+    await expect(server.context.auth.getUser(team.rep.id)).rejects.toMatchObject({
+      code: "auth/user-not-found",
+    });
+  });
+
+  test("of the last member deletes the workspace and revokes its Salesforce grant", async ({
+    server,
+    team,
+    crm,
+    activity: _activity,
+  }) => {
+    for (const member of [team.rep, team.secondRep, team.thirdRep, team.manager, team.admin]) {
+      await server.call(deleteAccountOperation, member, {});
+    }
+    server.advanceTime(DAY_MS);
+    await server.runJobs();
+
+    expect(await findCollections(server, [team.workspaceId])).toEqual([]);
+    expect(crm.org.getGrantCount()).toBe(0);
+  });
+});
