@@ -7,6 +7,7 @@ import type { MemberDataDeleter } from "../../core/feature";
 import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { deleteCalendarCursor } from "../calendar/deleteCalendarCursor";
 import { deleteConnections } from "../connections/disconnectAccount";
+import { deleteDailySummaryDate } from "../reports/dailySummary";
 import { deleteSignalData } from "../signals/deleteSignalData";
 
 /** Returns a deleter of the documents in `collection` whose `memberId` is the member's id. */
@@ -44,6 +45,7 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
 
   // Reports and risk
   createCollectionDeleter("ledgers"),
+  createCollectionDeleter("ledgers"),
   createCollectionDeleter("ledgerChanges"),
 ];
 
@@ -53,4 +55,6 @@ export const MEMBERSHIP_DELETERS: MemberDataDeleter[] = [
   deleteConnections,
 
   createCollectionDeleter("feedback"),
+  createCollectionDeleter("leadLists"),
+  deleteDailySummaryDate,
 ];

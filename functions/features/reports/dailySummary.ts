@@ -4,8 +4,11 @@ import { isBusinessDay } from "@ringnote/domains/reports/businessDays";
 import { getPeriod } from "@ringnote/domains/reports/period";
 import { traceResponses } from "@ringnote/domains/reports/responses";
 import { getLocalDate, getLocalTime, isTimeInRange } from "@ringnote/domains/shared/localTime";
+import { FieldValue } from "firebase-admin/firestore";
+import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, readDocument } from "../../core/documents";
+import type { MemberDataDeleter } from "../../core/feature";
 import { sendPush } from "../push/sendPush";
 import { describeAttention } from "./describeAttention";
 import { readOpenLeads } from "./leadStore";
@@ -59,4 +62,9 @@ export const sendDailySummaries = async (
     }
     await stateReference.set({ [member.id]: today }, { merge: true });
   }
+};
+
+export const deleteDailySummaryDate: MemberDataDeleter = async (context, { id, workspaceId }) => {
+  const reference = getStateCollection(context, workspaceId).doc("dailySummary");
+  await tryConditionalWrite(reference.update({ [id]: FieldValue.delete() }));
 };

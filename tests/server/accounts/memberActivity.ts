@@ -2,6 +2,7 @@ import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
 import type { Team } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
+import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
 import { registerDevice } from "@ringnote/dev/seed/registerDevice";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection, readDocuments } from "@ringnote/functions/core/documents";
@@ -27,10 +28,20 @@ const deliverEmails = (server: TestServer, { rep }: Team) => {
   }
 };
 
-/** Runs the schedule for the next minute, and everything that it triggers. */
-export const runNextMinute = (server: TestServer) => {
+const createMeeting = ({ context, fakes }: TestServer, { rep }: Team) =>
+  fakes.google.calendar.createMeeting({
+    title: `Review of ${CONTENT_MARKER}`,
+    organizer: toFakePerson(rep),
+    attendees: [CUSTOMERS.mei],
+    time: createTimedRange(context.getTime() - 120 * MINUTE_MS, 30),
+    timeZone: rep.timezone,
+  });
+
+/** Delivers the pending triggers, then runs the schedule for the next minute. */
+export const runNextMinute = async (server: TestServer) => {
+  await server.runTriggers();
   server.advanceTime(MINUTE_MS);
-  return server.runJobs();
+  await server.runJobs();
 };
 
 /** `activity` gives the rep data in every feature, through the production code. */
@@ -42,6 +53,7 @@ export const test = syncTest.extend<{ activity: { interactionIds: string[] } }>(
     await connectAccount(server, team.rep, "google");
     await sync.log({ summary: `They are also evaluating Corvane for ${CONTENT_MARKER}.` });
     deliverEmails(server, team);
+    createMeeting(server, team);
     await runNextMinute(server);
     await runNextMinute(server);
 

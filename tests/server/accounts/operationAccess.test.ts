@@ -29,7 +29,8 @@ const EXPECTED_ACCESS: { callers: readonly Caller[]; operations: string }[] = [
       crmSearch searchAccounts lookUpPhoneNumbers listOwnRecords getRecordDetail crmCreateRecord
       removeFromCrm approveSuggestion dismissSuggestion
       getAnalyzer markAlertWrong restoreAlert
-      getCompetitorReport getCompetitorDetail listQuotes markMention`,
+      getCompetitorReport getCompetitorDetail listQuotes markMention
+      getBrief getReport listReportRows`,
   },
   {
     callers: ["admin"],
