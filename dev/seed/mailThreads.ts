@@ -24,6 +24,9 @@ const defineThread = (
 /** Not in Salesforce. Two threads make her a suggestion. */
 const NEW_PROSPECT = { name: "Walsh, Erin", address: "erin.walsh@cobaltmarine.example" };
 
+/** Not in Salesforce either, but the domain is a known account's: suggested as a contact. */
+const NEW_COLLEAGUE = { name: "Daniel Osei", address: "daniel.osei@larkfield.example" };
+
 /** Tessel and Pinecrest have no recent mail, which keeps their opportunities at risk. */
 export const MAIL_THREADS: MailThread[] = [
   defineThread(
@@ -134,6 +137,20 @@ export const MAIL_THREADS: MailThread[] = [
     "The drivers preferred your app to Dealwright in the trial.",
     "Great news. I will send the rollout plan.",
   ),
+  {
+    owner: "rep",
+    correspondent: NEW_COLLEAGUE,
+    subject: "Depot list",
+    ageHours: 70,
+    texts: ["Priya asked me to send you the addresses of the three new depots."],
+  },
+  {
+    owner: "rep",
+    correspondent: NEW_COLLEAGUE,
+    subject: "Training dates",
+    ageHours: 26,
+    texts: ["Which weeks in March are open for dispatcher training?"],
+  },
   {
     owner: "rep",
     correspondent: NEW_PROSPECT,

@@ -11,7 +11,7 @@ import { ActivityTabScreen } from "./routes/activityRoutes";
 import { AlertsTabScreen, useAlertsBadgeCount } from "./routes/alertRoutes";
 import { BriefingTabScreen } from "./routes/briefingRoutes";
 import { ReportsTabScreen } from "./routes/reportRoutes";
-import { useSuggestionsBadgeCount } from "./routes/suggestionRoutes";
+import { useSuggestionsBadge } from "./routes/suggestionRoutes";
 import type { TabParamList } from "./types";
 import { useOpenedPath } from "./useOpenedPath";
 
@@ -37,7 +37,7 @@ export const MainTabs = (): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const alertsBadge = formatBadge(useAlertsBadgeCount());
-  const moreBadge = formatBadge(useSuggestionsBadgeCount());
+  const moreBadge = useSuggestionsBadge();
   useOpenedPath();
   return (
     <Tabs.Navigator

@@ -29,6 +29,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
     Brief: "briefs/:interactionId",
 
     Suggestions: "suggestions",
+    EditSuggestion: "suggestions/:suggestionId",
 
     HandledAlerts: "alerts/handled",
     AlertDetail: "alerts/:alertId",

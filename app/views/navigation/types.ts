@@ -50,6 +50,7 @@ export type RootStackParamList = {
 
   // Suggestions
   Suggestions: undefined;
+  EditSuggestion: { suggestionId: string };
 
   // Alerts and competitors
   AlertDetail: { alertId: string };

@@ -1,3 +1,12 @@
-export const useSuggestionsBadgeCount = (): number => 0;
+import { EditSuggestionScreen } from "../../screens/suggestions/EditSuggestionScreen";
+import { SuggestionsScreen } from "../../screens/suggestions/SuggestionsScreen";
+import { RootStack } from "../RootStack";
 
-export const suggestionRoutes = <></>;
+export { useSuggestionsBadge } from "../../screens/suggestions/useSuggestions";
+
+export const suggestionRoutes = (
+  <>
+    <RootStack.Screen name="Suggestions" component={SuggestionsScreen} />
+    <RootStack.Screen name="EditSuggestion" component={EditSuggestionScreen} />
+  </>
+);

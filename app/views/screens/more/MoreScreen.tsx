@@ -13,7 +13,7 @@ import { TabHeader } from "../../components/TabHeader";
 import { useConnections } from "../../hooks/useConnections";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMembership } from "../../hooks/useSession";
-import { useSuggestionsBadgeCount } from "../../navigation/routes/suggestionRoutes";
+import { useSuggestionsBadge } from "../suggestions/useSuggestions";
 import { ConnectionRow } from "../settings/ConnectionRow";
 import { CrmStatusRow } from "../team/CrmStatusRow";
 import { RoleBadge } from "../team/RoleBadge";
@@ -22,7 +22,7 @@ export const MoreScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { member, workspace } = useMembership();
   const connections = useConnections();
-  const suggestionCount = useSuggestionsBadgeCount();
+  const suggestionBadge = useSuggestionsBadge();
   const isOffline = useIsOffline();
   const isAdmin = member.role === "admin";
   const openConnections = (): void => navigation.navigate("Connections");
@@ -31,7 +31,12 @@ export const MoreScreen = (): ReactElement => {
     <DetailScaffold header={<TabHeader title={t("common.tabs.More")} subtitle={workspace.name} />}>
       {isOffline && <OfflineBanner />}
       <RowGroup>
-        <Row leading={<Avatar name={member.displayName} />} title={member.displayName} subtitle={member.email} trailing={<RoleBadge role={member.role} />} />
+        <Row
+          leading={<Avatar name={member.displayName} />}
+          title={member.displayName}
+          subtitle={member.email}
+          trailing={<RoleBadge role={member.role} />}
+        />
       </RowGroup>
 
       <RowGroup>
@@ -39,19 +44,45 @@ export const MoreScreen = (): ReactElement => {
           icon="account-plus-outline"
           title={t("settings.more.suggestions")}
           subtitle={t("settings.more.suggestionsDetail")}
-          trailing={suggestionCount > 0 ? <Badge tone="primary" label={t("settings.more.suggestionCount", { count: suggestionCount })} /> : undefined}
+          trailing={
+            suggestionBadge ? (
+              <Badge
+                tone="primary"
+                label={t("settings.more.suggestionCount", { total: suggestionBadge })}
+              />
+            ) : undefined
+          }
           onPress={() => navigation.navigate("Suggestions")}
         />
-        {isAdmin && <Row icon="account-group-outline" title={t("team.title")} subtitle={t("settings.more.teamDetail")} onPress={() => navigation.navigate("Team")} />}
-        <Row icon="cog-outline" title={t("settings.title")} subtitle={t("settings.more.settingsDetail")} onPress={() => navigation.navigate("Settings")} />
+        {isAdmin && (
+          <Row
+            icon="account-group-outline"
+            title={t("team.title")}
+            subtitle={t("settings.more.teamDetail")}
+            onPress={() => navigation.navigate("Team")}
+          />
+        )}
+        <Row
+          icon="cog-outline"
+          title={t("settings.title")}
+          subtitle={t("settings.more.settingsDetail")}
+          onPress={() => navigation.navigate("Settings")}
+        />
       </RowGroup>
 
       <SectionTitle title={t("connections.title")} />
       <RowGroup>
-        <CrmStatusRow onPress={isAdmin ? () => navigation.navigate("Salesforce") : openConnections} />
+        <CrmStatusRow
+          onPress={isAdmin ? () => navigation.navigate("Salesforce") : openConnections}
+        />
         {connections &&
           CONNECTION_SERVICES.map((service) => (
-            <ConnectionRow key={service} service={service} connection={connections.find((connection) => connection.service === service)} onPress={openConnections} />
+            <ConnectionRow
+              key={service}
+              service={service}
+              connection={connections.find((connection) => connection.service === service)}
+              onPress={openConnections}
+            />
           ))}
       </RowGroup>
     </DetailScaffold>

@@ -23,7 +23,13 @@ const FIELD_DEFAULTS = {
   submitBehavior: "submit",
 } as const;
 
-export const NewRecordFields = ({ form }: { form: UseFormReturn<NewRecord> }): ReactElement => {
+type NewRecordFieldsProps = {
+  form: UseFormReturn<NewRecord>;
+  /** Makes the email address read-only, and says why. */
+  fixedEmailHint?: string;
+};
+
+export const NewRecordFields = ({ form, fixedEmailHint }: NewRecordFieldsProps): ReactElement => {
   const { control, setValue, setFocus, trigger } = form;
   const [type, lastName, company, accountId] = useWatch({
     control,
@@ -90,6 +96,8 @@ export const NewRecordFields = ({ form }: { form: UseFormReturn<NewRecord> }): R
         name="email"
         label={t("records.create.email")}
         inputMode="email"
+        readOnly={fixedEmailHint !== undefined}
+        hint={fixedEmailHint}
         autoCapitalize="none"
         onSubmitEditing={() => setFocus("phone")}
       />
