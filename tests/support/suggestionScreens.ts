@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { FakeAddress } from "@ringnote/dev/fakes/mail/fakeEmail";
+import type { FakeEmail } from "@ringnote/dev/fakes/mail/fakeEmail";
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { BrowserServer } from "./browserFixtures";
@@ -10,7 +10,7 @@ export const ERIN = { name: "Walsh, Erin", address: "erin.walsh@cobaltmarine.exa
 export const importThreads = async (
   server: BrowserServer,
   member: Member,
-  senders: FakeAddress[],
+  senders: FakeEmail["from"][],
 ) => {
   for (const from of [...senders, ...senders]) {
     const receivedAt = server.context.getTime() - 60_000;
