@@ -69,10 +69,11 @@ export const createFakePhoneHistory = (
       subscribeToScanRequests: scanRequests.subscribe,
     },
     addCall: async ({ phoneNumber, type = "outgoing", durationSec = 30, ...call }) => {
+      const elapsedSec = type === "missed" || type === "rejected" ? 0 : durationSec;
       calls.push({
         phoneNumber,
         name: call.contactName ?? null,
-        timestamp: String(call.startedAt ?? getTime() - durationSec * SECOND_MS),
+        timestamp: String(call.startedAt ?? getTime() - elapsedSec * SECOND_MS),
         duration: durationSec,
         rawType: CALL_TYPES[type],
         phoneAccountId: call.sim?.id ?? "1",
