@@ -1,6 +1,6 @@
 import { isHeld, isPromptDue } from "@ringnote/domains/capture/summaryPrompt";
 import { shallow } from "zustand/vanilla/shallow";
-import { mayLeavePhone, type Entry } from "../outbox/entry";
+import type { Entry } from "../outbox/entry";
 import type { ActivityRow, ActivityState, Prompt } from "./activityTypes";
 import type { MemberContext } from "./memberContext";
 import type { MemberData } from "./memberData";
@@ -44,6 +44,12 @@ const getStatus = (page: FeedPage, hasNothingYet: boolean): MemberState["status"
   if (page.status === "error") return "error";
   return hasNothingYet ? "loading" : "ready";
 };
+
+/** An unresolved entry counts, since its lookup may still find a record. */
+const isUnsynced = ({ pendingWrite, isOnServer, interaction }: Entry): boolean =>
+  isOnServer
+    ? pendingWrite !== null
+    : interaction.matchState !== "unmatched" && interaction.syncState !== "ignored";
 
 const getPromptRowId = (prompt: Prompt | null): string | null =>
   prompt?.type === "row" ? prompt.row.id : null;
@@ -93,14 +99,14 @@ export const createStateSelector = (context: MemberContext, data: MemberData): S
     const rows = selectPageRows(pastRows, filter, page, isOnline);
     const isDue = (row: ActivityRow): boolean => isPromptDue(row, captureRule, now);
     const isLoading = page.status === "loading" && isOnline;
-    const awaitingRows = pastRows.filter((row) => row.kind === "call" && (isHeld(row) || isDue(row)));
+    const awaitingRows = pastRows.filter(
+      (row) => row.kind === "call" && (isHeld(row) || isDue(row)),
+    );
     const missingIds = [...feed.absentIds].filter((id) => !rowsById.has(id));
     const deletedIds = allEntries.flatMap(({ interaction }) =>
       interaction.isDeleted ? interaction.id : [],
     );
     const loggedToday = countLoggedToday(pastRows, feed.getPage("all"), member.timezone, now);
-    const isUnsynced = ({ pendingWrite, isOnServer, interaction }: Entry): boolean =>
-      pendingWrite !== null && (isOnServer || mayLeavePhone(interaction));
 
     return {
       status: getStatus(page, isLoading && rows.length === 0),

@@ -1,5 +1,6 @@
 import { logError } from "../adapters/logger";
 import type { Matcher } from "../capture/createMatcher";
+import type { Reclaimer } from "../capture/createReclaimer";
 import type { Scan, ScanTrigger } from "../capture/createScanner";
 import type { Outbox } from "../outbox/createOutbox";
 import { pruneEntries } from "../outbox/pruneEntries";
@@ -25,6 +26,7 @@ type SynchronizerParts = {
   data: MemberData;
   scan: Scan;
   matcher: Matcher;
+  reclaimer: Reclaimer;
   outbox: Outbox;
   registration: DeviceRegistration;
 };
@@ -40,7 +42,7 @@ export const runStep = async (stepName: string, step: () => Promise<unknown>): P
 
 export const createSynchronizer = (
   context: MemberContext,
-  { data, scan, matcher, outbox, registration }: SynchronizerParts,
+  { data, scan, matcher, reclaimer, outbox, registration }: SynchronizerParts,
 ): Synchronizer => {
   const flushEntries = (skipBackoff: boolean): Promise<void> =>
     runStep("Outbox flush", () => outbox.flush({ skipBackoff }));
@@ -61,10 +63,12 @@ export const createSynchronizer = (
     ]);
   };
 
-  const prune = (): Promise<void> =>
-    runStep("Entry pruning", () =>
+  const cleanUpEntries = async (): Promise<void> => {
+    await runStep("Overdue upload check", reclaimer.checkOverdueUploads);
+    await runStep("Entry pruning", () =>
       pruneEntries(context, data.entries, (id) => data.drafts.get(id) !== null),
     );
+  };
 
   const pullOwnRecords = (): Promise<void> => runStep("Record pull", data.ownRecordPull.runIfDue);
 
@@ -77,7 +81,7 @@ export const createSynchronizer = (
         await scan("system");
       });
       await upload(false);
-      await prune();
+      await cleanUpEntries();
     },
     synchronize: async (trigger) => {
       await runStep("Scan", () => scan(trigger));
@@ -86,7 +90,7 @@ export const createSynchronizer = (
         pullOwnRecords(),
         runStep("Device registration", registration.register),
       ]);
-      await prune();
+      await cleanUpEntries();
     },
     rematch: async () => {
       await Promise.all([lookUpAndFlush(true), pullOwnRecords()]);

@@ -1,4 +1,5 @@
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { isEqual } from "es-toolkit/predicate";
 import { onSnapshot, type Query } from "firebase/firestore";
 import type { Unsubscribe } from "../adapters/adapters";
 import { listenWithRetry, type ConnectivityStore } from "../runtime/connectivity";
@@ -10,17 +11,8 @@ export type DocumentSources = {
   set: (sourceName: string, documents: Interaction[]) => void;
 };
 
-/** Firestore returns fields in no particular order. */
-const serializeDocument = (document: Interaction): string =>
-  JSON.stringify(document, (_field, value: unknown) =>
-    value && typeof value === "object" && !Array.isArray(value)
-      ? Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1))
-      : value,
-  );
-
 export const createDocumentSources = (): DocumentSources => {
   const documentsById = new Map<string, Interaction>();
-  const serializedById = new Map<string, string>();
   const idsBySource = new Map<string, Set<string>>();
 
   return {
@@ -31,15 +23,12 @@ export const createDocumentSources = (): DocumentSources => {
       else idsBySource.set(sourceName, new Set(documents.map(({ id }) => id)));
 
       for (const document of documents) {
-        const serialized = serializeDocument(document);
-        if (serialized === serializedById.get(document.id)) continue;
-        documentsById.set(document.id, document);
-        serializedById.set(document.id, serialized);
+        if (!isEqual(document, documentsById.get(document.id)))
+          documentsById.set(document.id, document);
       }
       for (const id of previousIds) {
         if ([...idsBySource.values()].some((ids) => ids.has(id))) continue;
         documentsById.delete(id);
-        serializedById.delete(id);
       }
     },
   };

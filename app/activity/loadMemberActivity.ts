@@ -4,6 +4,7 @@ import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { StoreApi } from "zustand/vanilla";
 import type { Unsubscribe } from "../adapters/adapters";
 import { createMatcher } from "../capture/createMatcher";
+import { createReclaimer } from "../capture/createReclaimer";
 import { createScanner } from "../capture/createScanner";
 import { createOutbox } from "../outbox/createOutbox";
 import type { ActivityState, MemberActions } from "./activityTypes";
@@ -46,10 +47,18 @@ export const loadMemberActivity = async (
 
   const selector = createStateSelector(context, data);
   const matcher = createMatcher(context, entries, records, data.choices);
+  const reclaimer = createReclaimer(context, entries, records, data.choices);
   const scan = createScanner(context, { ...data, matcher }, sessionStartedAt);
   const outbox = createOutbox(context, entries, selector.expectDocument);
   const registration = createDeviceRegistration(context);
-  const synchronizer = createSynchronizer(context, { data, scan, matcher, outbox, registration });
+  const synchronizer = createSynchronizer(context, {
+    data,
+    scan,
+    matcher,
+    reclaimer,
+    outbox,
+    registration,
+  });
   const notifications = createPromptNotifications(context, entries);
   const rowActions = createRowActions(context, data);
   let stopExclusionListener: Unsubscribe | null = null;
@@ -59,8 +68,8 @@ export const loadMemberActivity = async (
     stopExclusionListener ??= data.exclusions.listen();
   };
 
-  const reclaimUnmatched = async (): Promise<void> => {
-    const reclaimedCount = await matcher.reclaimUnmatched([...feed.documentsById.values()]);
+  const applyVerdicts = async (): Promise<void> => {
+    const reclaimedCount = await reclaimer.applyVerdicts([...feed.documentsById.values()]);
     if (reclaimedCount > 0) await outbox.flush();
   };
 
@@ -88,7 +97,7 @@ export const loadMemberActivity = async (
     synchronizer,
     publish: () => {
       store.setState(selector.select);
-      if (feed.isLive()) void runStep("Reclaim of unmatched uploads", reclaimUnmatched);
+      if (feed.isLive()) void runStep("Match verdict update", applyVerdicts);
       return runStep("Notification update", () =>
         notifications.update(() => store.getState().rowsAwaitingSummary),
       );

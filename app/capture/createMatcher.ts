@@ -5,15 +5,10 @@ import {
 } from "@ringnote/domains/crm/operations";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { Mutex } from "async-mutex";
+import { chunk, uniq } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import type { MemberContext } from "../activity/memberContext";
-import {
-  ENTRY_DEFAULTS,
-  isFromPhone,
-  isOnlyOnPhone,
-  queueWrite,
-  type Entry,
-  type EntryStore,
-} from "../outbox/entry";
+import { isOnlyOnPhone, queueWrite, type Entry, type EntryStore } from "../outbox/entry";
 import { createMatchedFields, matchRecords, pickMatchFields } from "./matchFields";
 import type { RecordCache } from "./recordCache";
 import type { RecordChoices } from "./recordChoices";
@@ -23,8 +18,6 @@ export type Matcher = {
   matchOffline: (phoneE164: string | null) => Partial<Interaction>;
   /** Looks up the unresolved entries, and with `includeUnmatched` also the unmatched ones. */
   lookUpEntries: (options: { includeUnmatched: boolean }) => Promise<void>;
-  /** Moves the uploads that the server could not match back to the phone, and counts them. */
-  reclaimUnmatched: (documents: Interaction[]) => Promise<number>;
 };
 
 /** These numbers are personal by the member's own statement, so they are never sent. */
@@ -39,30 +32,9 @@ const needsLookup = (entry: Entry, includeUnmatched: boolean): boolean => {
 
 const applyRecords = (entry: Entry, records: CrmRecord[]): Entry => {
   const fields = matchRecords(records);
-  if (JSON.stringify(fields) === JSON.stringify(pickMatchFields(entry.interaction))) return entry;
+  if (isEqual(fields, pickMatchFields(entry.interaction))) return entry;
   return queueWrite({ ...entry, interaction: { ...entry.interaction, ...fields } });
 };
-
-/** The server's verdict counts once it has processed the phone's latest write. */
-const isReclaimable = (document: Interaction, entry: Entry | null): boolean =>
-  isFromPhone(document) &&
-  document.matchState === "unmatched" &&
-  document.nextAttemptAt === null &&
-  (!entry ||
-    (entry.isOnServer && !entry.pendingWrite && document.revision >= entry.interaction.revision));
-
-/** The pending write deletes the document, which happens only after the copy is stored. */
-const reclaimDocument = (document: Interaction, entry: Entry | null): Entry => ({
-  ...(entry ?? { ...ENTRY_DEFAULTS, isEdited: document.summary !== null }),
-  interaction: {
-    ...document,
-    syncState: document.syncState === "ignored" ? "ignored" : "pending",
-    chosenRecordId: null,
-    chosenOpportunityId: null,
-  },
-  isOnServer: false,
-  pendingWrite: { changes: {}, failedAttemptCount: 0, nextAttemptAt: 0 },
-});
 
 export const createMatcher = (
   context: MemberContext,
@@ -101,30 +73,15 @@ export const createMatcher = (
 
     lookUpEntries: ({ includeUnmatched }) =>
       mutex.runExclusive(async () => {
-        if (!context.canReachServer()) return;
+        const hasRecordIndex = context.getMembership().workspace.crmInstanceUrl !== null;
+        if (!hasRecordIndex || !context.canReachServer()) return;
         const numbers = entries
           .getAll()
           .filter((entry) => needsLookup(entry, includeUnmatched))
           .flatMap(({ interaction }) => interaction.counterpartE164 ?? []);
-        const distinctNumbers = [...new Set(numbers)];
-        for (let index = 0; index < distinctNumbers.length; index += MAX_LOOKUP_NUMBER_COUNT) {
-          const batch = distinctNumbers.slice(index, index + MAX_LOOKUP_NUMBER_COUNT);
+        for (const batch of chunk(uniq(numbers), MAX_LOOKUP_NUMBER_COUNT)) {
           await lookUpNumbers(batch, includeUnmatched);
         }
       }),
-
-    reclaimUnmatched: async (documents) => {
-      const returned = documents.filter((document) => isReclaimable(document, entries.get(document.id)));
-      for (const document of returned) {
-        await entries.update(document.id, (entry) =>
-          isReclaimable(document, entry) ? reclaimDocument(document, entry) : entry,
-        );
-        // What the phone knew about this number is out of date.
-        if (!document.counterpartE164) continue;
-        await choices.set(document.counterpartE164, null);
-        await cache.addUsedRecords([], [document.counterpartE164]);
-      }
-      return returned.length;
-    },
   };
 };

@@ -1,12 +1,14 @@
+import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import { getNextAttemptAt } from "@ringnote/domains/interactions/backoff";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
+import { chunk } from "es-toolkit/array";
 import { doc, type FirestoreError } from "firebase/firestore";
 import { getInteractionCollection, type MemberContext } from "../activity/memberContext";
 import { logError } from "../adapters/logger";
 import { commitTransaction } from "./commitTransaction";
-import { isFromPhone, type Entry, type EntryStore } from "./entry";
+import type { Entry, EntryStore } from "./entry";
 import { planWrite } from "./planWrite";
 
 const BATCH_SIZE = 100;
@@ -79,7 +81,8 @@ export const createOutbox = (
       await uploadBatch(ids.slice(middleIndex));
       return;
     }
-    for (const id of ids) await entries.update(id, (entry) => entry && countFailure(entry, getTime()));
+    for (const id of ids)
+      await entries.update(id, (entry) => entry && countFailure(entry, getTime()));
   };
 
   const uploadBatch = async (ids: string[]): Promise<void> => {
@@ -104,8 +107,8 @@ export const createOutbox = (
           .filter((entry) => isDue(entry, getTime(), skipBackoff))
           .sort((first, second) => second.interaction.updatedAt - first.interaction.updatedAt)
           .map(({ interaction }) => interaction.id);
-        for (let index = 0; index < dueIds.length; index += BATCH_SIZE) {
-          if (context.canReachServer()) await uploadBatch(dueIds.slice(index, index + BATCH_SIZE));
+        for (const ids of chunk(dueIds, BATCH_SIZE)) {
+          if (context.canReachServer()) await uploadBatch(ids);
         }
       }),
   };

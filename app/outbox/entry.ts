@@ -1,4 +1,5 @@
 import type { IgnoreReason } from "@ringnote/domains/capture/ignoreReason";
+import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import type { StoredCollection } from "../storage/storedCollection";
 
@@ -31,6 +32,8 @@ export type Entry = {
   interaction: Interaction;
   /** True once the server has acknowledged the document. */
   isOnServer: boolean;
+  /** True once the phone has seen the server accept its latest version. */
+  isMatchConfirmed: boolean;
   /** Each edit replaces this object, so its identity tells which edit an upload carried. */
   pendingWrite: PendingWrite | null;
   /** The call-log or SMS row that the entry accounts for. */
@@ -46,6 +49,7 @@ export type EntryStore = StoredCollection<Entry>;
 
 export const ENTRY_DEFAULTS: Omit<Entry, "interaction"> = {
   isOnServer: false,
+  isMatchConfirmed: false,
   pendingWrite: null,
   deviceRow: null,
   deviceLabel: null,
@@ -54,9 +58,6 @@ export const ENTRY_DEFAULTS: Omit<Entry, "interaction"> = {
   promptState: "new",
 };
 
-export const isFromPhone = ({ source }: Interaction): boolean =>
-  source === "device" || source === "manual";
-
 /** Unmatched and ignored calls and texts are personal until the member logs them. */
 export const mayLeavePhone = (interaction: Interaction): boolean =>
   interaction.matchState === "matched" && interaction.syncState !== "ignored";
@@ -64,12 +65,20 @@ export const mayLeavePhone = (interaction: Interaction): boolean =>
 /** A pending write may have reached the server without being acknowledged. */
 export const isOnlyOnPhone = (entry: Entry): boolean => !entry.isOnServer && !entry.pendingWrite;
 
+/** True for an upload that the server may still return as unmatched. */
+export const awaitsMatchConfirmation = (entry: Entry): boolean =>
+  entry.isOnServer &&
+  !entry.pendingWrite &&
+  !entry.isMatchConfirmed &&
+  isFromPhone(entry.interaction);
+
 /** Adds `changes` to the entry's pending write, unless the entry stays on the phone. */
 export const queueWrite = (entry: Entry, changes: InteractionChanges = {}): Entry =>
   isOnlyOnPhone(entry) && !mayLeavePhone(entry.interaction)
     ? entry
     : {
         ...entry,
+        isMatchConfirmed: false,
         pendingWrite: {
           changes: { ...entry.pendingWrite?.changes, ...changes },
           failedAttemptCount: 0,

@@ -4,6 +4,8 @@ import {
   type NewInteractionFields,
 } from "@ringnote/domains/interactions/interaction";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
+import { omitBy } from "es-toolkit/object";
+import { isEqual } from "es-toolkit/predicate";
 import { createShapeSchema, type Shape } from "../storage/shapeSchema";
 import type { CollectionFormat } from "../storage/storedCollection";
 import { ENTRY_DEFAULTS, type Entry } from "./entry";
@@ -26,12 +28,7 @@ export const STORED_INTERACTION_SHAPE: Shape = {
 };
 
 const omitDefaults = <Value extends object>(value: Value, defaults: Value): Partial<Value> =>
-  Object.fromEntries(
-    Object.entries(value).filter(
-      ([field, fieldValue]) =>
-        JSON.stringify(fieldValue) !== JSON.stringify(defaults[field as keyof Value]),
-    ),
-  ) as Partial<Value>;
+  omitBy(value, (fieldValue, field) => isEqual(fieldValue, defaults[field as keyof Value]));
 
 export const decodeInteraction = (stored: StoredInteraction): Interaction =>
   createInteraction(stored, stored.capturedAt);

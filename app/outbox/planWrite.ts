@@ -1,9 +1,10 @@
+import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import {
   DUE_IMMEDIATELY,
   SERVER_FIELD_DEFAULTS,
   type Interaction,
 } from "@ringnote/domains/interactions/interaction";
-import { isFromPhone, mayLeavePhone, type Entry } from "./entry";
+import { mayLeavePhone, type Entry } from "./entry";
 
 /** `revision` is that of the document after the write, or null when there is no document. */
 export type WritePlan = { revision: number | null } & (

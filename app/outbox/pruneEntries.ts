@@ -2,7 +2,13 @@ import { SCAN_OVERLAP_MS } from "@ringnote/domains/capture/scanWindow";
 import { isHeld } from "@ringnote/domains/capture/summaryPrompt";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { MemberContext } from "../activity/memberContext";
-import { isOnlyOnPhone, toTombstone, type Entry, type EntryStore } from "./entry";
+import {
+  awaitsMatchConfirmation,
+  isOnlyOnPhone,
+  toTombstone,
+  type Entry,
+  type EntryStore,
+} from "./entry";
 
 const LOCAL_RETENTION_MS = 30 * DAY_MS;
 /** Kept whatever their age, so that a clock jump cannot erase the record of recent rows. */
@@ -14,6 +20,10 @@ const getTimestamp = ({ deviceRow, interaction }: Entry): number =>
 /** A settled entry only keeps a scan from capturing its row again. */
 const isSettled = ({ pendingWrite, isOnServer, interaction }: Entry): boolean =>
   !pendingWrite && (isOnServer || interaction.isDeleted) && !isHeld(interaction);
+
+/** An upload without a verdict can still become the only copy. */
+const getRetentionMs = (entry: Entry): number =>
+  awaitsMatchConfirmation(entry) ? LOCAL_RETENTION_MS : SCAN_OVERLAP_MS + DAY_MS;
 
 /** Bounds the storage. Queued and edited entries, and those with a draft, are never removed. */
 export const pruneEntries = async (
@@ -52,6 +62,6 @@ export const pruneEntries = async (
     .filter(isSettled)
     .sort((first, second) => getTimestamp(second) - getTimestamp(first))
     .slice(MIN_SETTLED_ENTRY_COUNT)
-    .filter((entry) => getTimestamp(entry) < now - SCAN_OVERLAP_MS - DAY_MS);
+    .filter((entry) => getTimestamp(entry) < now - getRetentionMs(entry));
   for (const entry of removableEntries) await replaceEntry(entry, null);
 };

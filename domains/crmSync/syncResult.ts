@@ -17,7 +17,7 @@ export type SyncResult = Partial<Interaction> | "delete";
 const MAX_DEFERRAL_MS = 30 * MINUTE_MS;
 
 /** The phone takes an unmatched call or text back. One that it leaves is deleted after this. */
-const UNMATCHED_RETENTION_MS = DAY_MS;
+export const UNMATCHED_RETENTION_MS = DAY_MS;
 
 const WAITING = {
   syncState: "pending",

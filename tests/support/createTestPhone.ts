@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { createFakeDevice, type FakeDeviceOptions } from "@ringnote/dev/device/createFakeDevice";
 import { createFakeNetwork } from "@ringnote/dev/device/createFakeNetwork";
 import type { Member } from "@ringnote/domains/accounts/member";
@@ -16,8 +18,15 @@ import { startCallableServer } from "./startCallableServer";
 
 const WAIT_OPTIONS = { timeout: 60_000, interval: 20 };
 
+/** The emulator enforces no rules on a project until they are loaded for it. */
+const loadRules = async (projectId: string) => {
+  const rules = readFileSync("firestore.rules", "utf8");
+  await (await initializeTestEnvironment({ projectId, firestore: { rules } })).cleanup();
+};
+
 /** Runs the production runtime in Node, on a fake device, against the project of `server`. */
 export const createTestPhone = async (server: TestServer, options: FakeDeviceOptions = {}) => {
+  await loadRules(server.projectId);
   let member: Member | null = null;
   let runtime: Runtime | null = null;
   let clockOffsetMs = 0;
