@@ -19,3 +19,16 @@ export const getAlertPushText = (alert: Alert): PushText => {
     body: [subject, alert.company].filter(Boolean).join(" · "),
   };
 };
+
+export const getRiskSummaryPushText = (opportunityCount: number): PushText => ({
+  title:
+    opportunityCount === 1
+      ? "1 opportunity is at risk"
+      : `${opportunityCount} opportunities are at risk`,
+  body: "Ringnote has checked your open pipeline in Salesforce.",
+});
+
+export const getDailySummaryPushText = (attentionPhrases: string[]): PushText => ({
+  title: "Needs attention today",
+  body: attentionPhrases.join(" · "),
+});

@@ -9,6 +9,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, readDocument } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
+import { getDailySummaryPushText } from "../push/pushStrings";
 import { sendPush } from "../push/sendPush";
 import { describeAttention } from "./describeAttention";
 import { readOpenLeads } from "./leadStore";
@@ -50,14 +51,13 @@ export const sendDailySummaries = async (
       leads.filter(({ memberId }) => isVisible(memberId)),
     );
     const today = period.current.lastDate;
-    const body = describeAttention(attention, member.id).join(" · ");
-    if (body) {
+    const phrases = describeAttention(attention, member.id);
+    if (phrases.length > 0) {
       await sendPush(context, member, {
         kind: "daily_summary",
         key: `dailySummary_${today}`,
         path: "reports",
-        title: "Needs attention today",
-        body,
+        ...getDailySummaryPushText(phrases),
       });
     }
     await stateReference.set({ [member.id]: today }, { merge: true });

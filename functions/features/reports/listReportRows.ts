@@ -21,10 +21,10 @@ const readOpportunityRows = async (
   query: ReportRowsQuery,
 ): Promise<ReportRow[]> => {
   const collection = getOpportunityCollection(context, caller.workspaceId);
-  const [members, opportunities] = await Promise.all([
-    readScopeMembers(context, caller, query),
-    readDocuments(query.stage ? collection.where("stage", "==", query.stage) : collection),
-  ]);
+  const members = await readScopeMembers(context, caller, query);
+  const opportunities = await readDocuments(
+    query.stage ? collection.where("stage", "==", query.stage) : collection,
+  );
   return listOpportunityRows(members, opportunities);
 };
 

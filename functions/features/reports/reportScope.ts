@@ -34,9 +34,11 @@ export const readReportInput = async (
 ): Promise<ReportInput> => {
   const now = context.getTime();
   const period = getPeriod(scope.periodDays, now, caller.timezone);
-  const [members, entries] = await Promise.all([
-    readScopeMembers(context, caller, scope),
-    readLedgerEntries(context, caller.workspaceId, getHistoryStart(period, now)),
-  ]);
+  const members = await readScopeMembers(context, caller, scope);
+  const entries = await readLedgerEntries(
+    context,
+    caller.workspaceId,
+    getHistoryStart(period, now),
+  );
   return { now, period, members, entries };
 };

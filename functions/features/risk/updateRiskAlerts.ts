@@ -8,6 +8,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, getAlertCollection, readDocument } from "../../core/documents";
 import { raiseAlert } from "../alerts/raiseAlert";
+import { getRiskSummaryPushText } from "../push/pushStrings";
 import { sendPush } from "../push/sendPush";
 import { findRisks, type OpportunityFinding } from "./findRisks";
 
@@ -81,8 +82,7 @@ const pushFirstSummary = async (
     kind: "opportunity_at_risk",
     key: `riskSummary_${member.workspaceId}`,
     path: "alerts",
-    title: count === 1 ? "1 opportunity is at risk" : `${count} opportunities are at risk`,
-    body: "Ringnote has checked your open pipeline in Salesforce.",
+    ...getRiskSummaryPushText(count),
   });
 };
 

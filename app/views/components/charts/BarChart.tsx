@@ -31,7 +31,7 @@ type BarChartProps = { bars: ChartBar[]; series: ChartSeries[] };
 
 /** Returns the smallest round, even number that is at least `value`. */
 const roundUpAxis = (value: number): number => {
-  const unit = 10 ** Math.floor(Math.log10(Math.max(value / 2, 1)));
+  const unit = Math.ceil(10 ** Math.floor(Math.log10(Math.max(value / 2, 1))) / 2);
   return 2 * unit * Math.max(Math.ceil(value / 2 / unit), 1);
 };
 

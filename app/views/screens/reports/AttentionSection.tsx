@@ -51,7 +51,7 @@ export const AttentionSection = ({ report, openRows, openMembers }: Props): Reac
                   : t("reports.attention.slowMember", { name: displayName })
               }
               subtitle={t("reports.attention.slowDetail", {
-                weekCount,
+                count: weekCount,
                 average: formatNumber(Math.ceil(weeklyAverage)),
               })}
               onPress={() =>
