@@ -8,6 +8,7 @@ import { t } from ".";
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 const dateFormat = new Intl.DateTimeFormat(undefined, { month: "short", day: "numeric" });
 const dateWithYearFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "short" });
 const longWeekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
 const numberFormat = new Intl.NumberFormat();
@@ -26,6 +27,9 @@ export const formatDate = (date: number | string, now: number = Date.now()): str
   const parsedDate = typeof date === "string" ? parseISO(date) : date;
   return (isSameYear(parsedDate, now) ? dateFormat : dateWithYearFormat).format(parsedDate);
 };
+
+/** "January 2027" */
+export const formatMonth = (instant: number): string => monthFormat.format(instant);
 
 /** "Tue". `date` is an instant or `yyyy-MM-dd`. */
 export const formatWeekday = (date: number | string): string =>

@@ -196,6 +196,7 @@ test("on iOS, a dialed call is logged with the duration that the rep corrects", 
   await openEmptyActivity(phone, team.rep, { platform: "ios" });
 
   await dialRecord(phone, priya.name, 3.5 * MINUTE_MS);
+  await expect(getTextField(page, "Summary")).toBeFocused();
   await expect(getTextField(page, "Duration in minutes")).toHaveValue("4");
   await getTextField(page, "Duration in minutes").fill("2,5");
   await saveSummary(page, SUMMARY);

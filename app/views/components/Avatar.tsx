@@ -17,7 +17,10 @@ const getInitials = (name: string): string => {
 };
 
 const getNameTone = (name: string): Tone => {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...name].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1009,
+    0,
+  );
   return NAME_TONES[checksum % NAME_TONES.length] ?? "primary";
 };
 

@@ -1,15 +1,26 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
 import { RADIUS, SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { AppText } from "./AppText";
+import { useSheetMotion } from "./useSheetMotion";
 
 type BottomSheetProps = {
   isVisible: boolean;
-  /** Called for a tap on the backdrop and for Android back. */
+  /** Called for a tap on the backdrop, a downward drag of the handle and Android back. */
   onDismiss: () => void;
+  /** Called when the sheet's window exists, before which Android cannot show the keyboard. */
+  onShow?: () => void;
   title?: string;
   children: ReactNode;
   /** Stays above the keyboard while `children` scroll. */
@@ -20,12 +31,14 @@ type BottomSheetProps = {
 export const BottomSheet = ({
   isVisible,
   onDismiss,
+  onShow,
   title,
   children,
   footer,
 }: BottomSheetProps): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { translateY, dragHandlers } = useSheetMotion(isVisible, onDismiss);
   return (
     <Modal
       visible={isVisible}
@@ -34,6 +47,7 @@ export const BottomSheet = ({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -46,13 +60,16 @@ export const BottomSheet = ({
           onPress={() => onDismiss()}
           style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
         />
-        <View
+        <Animated.View
           style={[
             styles.sheet,
+            { transform: [{ translateY }] },
             { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.lg },
           ]}
         >
-          <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+          <View {...dragHandlers}>
+            <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+          </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {title !== undefined && (
               <AppText variant="heading" role="heading">
@@ -62,7 +79,7 @@ export const BottomSheet = ({
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -34,7 +34,7 @@ export const Chip = ({
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.target, isExpanded && styles.expandedTarget]}
+      style={[styles.target, isExpanded ? styles.expandedTarget : styles.compactTarget]}
     >
       <View style={[styles.chip, isExpanded && styles.expandedChip, chipColors]}>
         <AppText variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
@@ -47,7 +47,8 @@ export const Chip = ({
 };
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET, maxWidth: 200, justifyContent: "center" },
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: "center" },
+  compactTarget: { maxWidth: 200 },
   expandedTarget: { flexGrow: 1 },
   chip: {
     flexDirection: "row",
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.full,
   },
-  expandedChip: { minHeight: 40, paddingHorizontal: 6 },
+  expandedChip: { minHeight: 40, paddingHorizontal: 2 },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Calendar } from "react-native-calendars";
 import { useAppTheme } from "../theme/theme";
 import { FONT_FAMILIES } from "../theme/typography";
-import { Icon } from "./Icon";
+import { DayPickerHeader } from "./DayPickerHeader";
 
 /** Every date is `yyyy-MM-dd`. */
 type DayPickerProps = {
@@ -22,24 +22,18 @@ export const DayPicker = ({ date, minDate, maxDate, onChange }: DayPickerProps):
       minDate={minDate}
       maxDate={maxDate}
       markedDates={{ [date]: { selected: true } }}
-      enableSwipeMonths
+      hideExtraDays
       disableAllTouchEventsForDisabledDays
       onDayPress={({ dateString }) => onChange(dateString)}
-      renderArrow={(direction) => (
-        <Icon name={direction === "left" ? "chevron-left" : "chevron-right"} color="primary" />
-      )}
+      customHeader={DayPickerHeader}
       theme={{
         calendarBackground: colors.surface,
-        monthTextColor: colors.onSurface,
-        textSectionTitleColor: colors.onSurfaceVariant,
         dayTextColor: colors.onSurface,
         textDisabledColor: colors.outline,
         todayTextColor: colors.primary,
         selectedDayBackgroundColor: colors.primary,
         selectedDayTextColor: colors.onPrimary,
-        textMonthFontFamily: FONT_FAMILIES.semiBold,
         textDayFontFamily: FONT_FAMILIES.regular,
-        textDayHeaderFontFamily: FONT_FAMILIES.regular,
         textDayFontSize: 15,
       }}
     />

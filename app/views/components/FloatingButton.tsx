@@ -1,16 +1,23 @@
-import type { ReactElement } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../theme/metrics";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
+import { useIsSnackbarVisible } from "./Snackbar";
 
 type FloatingButtonProps = { icon: IconName; label: string; onPress: () => void };
 
-export const FloatingButton = (buttonProps: FloatingButtonProps): ReactElement => (
-  <View style={styles.container}>
-    <Button {...buttonProps} />
-  </View>
-);
+export const FloatingButton = (buttonProps: FloatingButtonProps): ReactElement => {
+  // The snackbar has a fixed position, which is where the button is on a screen with a tab bar.
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isRaised = useIsSnackbarVisible() && hasTabBar;
+  return (
+    <View style={[styles.container, isRaised && styles.raised]}>
+      <Button {...buttonProps} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   container: {
@@ -20,4 +27,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: "0 4px 14px rgba(0, 0, 0, 0.24)",
   },
+  raised: { bottom: 92 },
 });

@@ -37,7 +37,13 @@ export const RowGroup = ({ children }: { children: ReactNode }): ReactElement =>
 };
 
 const styles = StyleSheet.create({
-  item: { borderWidth: 1, borderTopWidth: 0, overflow: "hidden" },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  // Every segment has the same height, because FlashList ignores a change of one point.
+  item: { borderWidth: 1, borderTopWidth: 0, paddingTop: 1, overflow: "hidden" },
+  first: {
+    borderTopWidth: 1,
+    paddingTop: 0,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

@@ -27,6 +27,9 @@ export const showSnackbar = (message: string, options: { onUndo?: () => void } =
 
 export const showErrorSnackbar = (error: unknown): void => showSnackbar(getErrorMessage(error));
 
+export const useIsSnackbarVisible = (): boolean =>
+  useSnackbarStore(({ message }) => message !== null);
+
 const hideSnackbar = (): void => useSnackbarStore.setState({ message: null });
 
 export const SnackbarHost = (): ReactElement | null => {

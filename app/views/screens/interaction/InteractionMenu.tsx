@@ -36,9 +36,10 @@ export const InteractionMenu = ({ row }: { row: ActivityRow }): ReactElement => 
       confirmLabel: t("activity.detail.deleteConfirm"),
       isDestructive: true,
     });
-    if (!isConfirmed || !(await tryLocalWrite(activity.deleteLocally(row.id)))) return;
+    if (!isConfirmed) return;
     navigation.goBack();
-    showSnackbar(t("activity.detail.deleted"));
+    if (await tryLocalWrite(activity.deleteLocally(row.id)))
+      showSnackbar(t("activity.detail.deleted"));
   };
 
   const removeFromCrm = async (): Promise<void> => {

@@ -86,5 +86,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   dropdown: { width: 160 },
-  picker: { ...TEXT_STYLES.body, minHeight: CONTROL_HEIGHT - 2, borderWidth: 0 },
+  picker: {
+    ...TEXT_STYLES.body,
+    minHeight: CONTROL_HEIGHT - 2,
+    borderWidth: 0,
+    textAlign: "right",
+  },
 });

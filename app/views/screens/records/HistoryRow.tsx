@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { HistoryEntry } from "@ringnote/domains/crm/recordDetail";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { formatDay, formatDuration, joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
-import { Row } from "../../components/Row";
+import { Touchable } from "../../components/Touchable";
+import { SPACING } from "../../theme/metrics";
 import { getDirectionLabel, getInteractionIcon } from "../activity/describeRow";
 
 export const HistoryRow = ({ entry }: { entry: HistoryEntry }): ReactElement => {
@@ -17,24 +19,45 @@ export const HistoryRow = ({ entry }: { entry: HistoryEntry }): ReactElement => 
     entry.ownerName,
     entry.source === "salesforce" && t("records.detail.enteredInCrm"),
   );
+  const content = (
+    <View style={styles.row}>
+      <Avatar
+        size={36}
+        tone={direction === "missed" ? "error" : "neutral"}
+        icon={kind === "task" ? "checkbox-marked-outline" : getInteractionIcon(kind, direction)}
+      />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.text}>
+            {entry.subject || t(`activity.kinds.${kind}`)}
+          </AppText>
+          <AppText variant="caption">{formatDay(entry.occurredAt)}</AppText>
+        </View>
+        {details ? <AppText variant="secondary">{details}</AppText> : null}
+        {entry.summary ? (
+          <AppText variant="secondary" color="onSurface" numberOfLines={3} style={styles.summary}>
+            {entry.summary}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+  if (!interactionId) return content;
   return (
-    <Row
-      leading={
-        <Avatar
-          size={36}
-          tone={direction === "missed" ? "error" : "neutral"}
-          icon={kind === "task" ? "checkbox-marked-outline" : getInteractionIcon(kind, direction)}
-        />
-      }
-      title={entry.subject || t(`activity.kinds.${kind}`)}
-      subtitle={[details, entry.summary].filter(Boolean).join("\n")}
-      subtitleLineCount={3}
-      trailing={<AppText variant="caption">{formatDay(entry.occurredAt)}</AppText>}
-      onPress={
-        interactionId
-          ? () => navigation.navigate("InteractionDetail", { interactionId })
-          : undefined
-      }
-    />
+    <Touchable onPress={() => navigation.navigate("InteractionDetail", { interactionId })}>
+      {content}
+    </Touchable>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 13,
+  },
+  text: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  summary: { marginTop: SPACING.xs },
+});

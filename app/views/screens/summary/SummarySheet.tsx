@@ -1,7 +1,7 @@
 import type { InteractionKind } from "@ringnote/domains/interactions/interaction";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
@@ -49,6 +49,7 @@ export const SummarySheet = ({
   onDismiss,
   onDenyCall,
 }: SummarySheetProps): ReactElement => {
+  const summaryInputRef = useRef<TextInput>(null);
   const {
     mutate: runAnswer,
     isPending,
@@ -59,6 +60,7 @@ export const SummarySheet = ({
   return (
     <BottomSheet
       isVisible
+      onShow={() => summaryInputRef.current?.focus()}
       onDismiss={() => runAnswer(onDismiss)}
       footer={
         <>
@@ -101,7 +103,7 @@ export const SummarySheet = ({
       <SummaryField
         kind={kind}
         isLabelHidden
-        autoFocus
+        ref={summaryInputRef}
         hint={hint}
         value={input.summary}
         onChangeText={(summary) => updateInput({ summary })}
