@@ -51,7 +51,7 @@ test("acceptance check 2: a 5-second call is Ignored and stays out of Salesforce
 
   await phone.device.addCall({ phoneNumber: priya.phone, durationSec: 5 });
   // The later call's Task shows that a sync has run since the short call.
-  await phone.device.addCall({ phoneNumber: CUSTOMERS.mei.phone, type: "missed" });
+  await phone.device.addCall({ phoneNumber: CUSTOMERS.mei.phone, type: "missed", durationSec: 0 });
 
   await expect(getActivityRow(page, CUSTOMERS.mei.name)).toContainText("Synced");
   await expect(getActivityRow(page, priya.name)).toContainText(/Too short to log.*Ignored/);

@@ -28,7 +28,7 @@ test("acceptance check 4: creating a lead logs the unknown number's calls agains
   page,
   crm,
 }) => {
-  await phone.device.addCall({ phoneNumber: UNKNOWN_NUMBER.e164, type: "missed" });
+  await phone.device.addCall({ phoneNumber: UNKNOWN_NUMBER.e164, type: "missed", durationSec: 0 });
   await openNewRecordForm(phone);
 
   await fillLead(page);

@@ -23,7 +23,7 @@ const SystemPicker = ({ kind, value, onChange }: OutcomePickerProps): ReactEleme
   return (
     <Picker<Outcome | "none">
       mode="dropdown"
-      aria-label={t("activity.summary.outcome")}
+      accessibilityLabel={t("activity.summary.outcome")}
       selectedValue={value ?? "none"}
       onValueChange={(selection) => onChange(selection === "none" ? null : selection)}
       dropdownIconColor={colors.onSurface}
