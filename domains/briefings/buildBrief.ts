@@ -1,15 +1,23 @@
 import { orderBy, uniqBy } from "es-toolkit";
 import type { Alert } from "../alerts/alert";
 import { getRecordName } from "../crm/crmRecord";
-import type { RecordDetail } from "../crm/recordDetail";
+import type { HistoryEntry, RecordDetail } from "../crm/recordDetail";
 import type { Interaction } from "../interactions/interaction";
+import { truncateText } from "../shared/truncateText";
 import { toAgendaMeeting, type Brief, type BriefAttendee } from "./brief";
 
 export const MAX_HISTORY_COUNT = 5;
 const MAX_OPPORTUNITY_COUNT = 5;
 const MAX_ALERT_COUNT = 3;
+const MAX_SUMMARY_PREVIEW_LENGTH = 300;
 
 const getId = ({ id }: { id: string }): string => id;
+
+/** A brief shows the start of a summary, and the phone stores many briefs. */
+const shortenSummary = (entry: HistoryEntry): HistoryEntry => ({
+  ...entry,
+  summary: entry.summary && truncateText(entry.summary, MAX_SUMMARY_PREVIEW_LENGTH),
+});
 
 /** The matched records first, among them one that the member chose, then the other guests. */
 const listAttendees = ({ participants }: Interaction, details: RecordDetail[]): BriefAttendee[] => {
@@ -60,7 +68,9 @@ export const buildBrief = (
   return {
     meeting: toAgendaMeeting(meeting),
     attendees: listAttendees(meeting, details),
-    history: orderBy(history, ["occurredAt"], ["desc"]).slice(0, MAX_HISTORY_COUNT),
+    history: orderBy(history, ["occurredAt"], ["desc"])
+      .slice(0, MAX_HISTORY_COUNT)
+      .map(shortenSummary),
     isHistoryComplete: details.every(({ isHistoryComplete }) => isHistoryComplete),
     opportunities: orderBy(
       opportunities,

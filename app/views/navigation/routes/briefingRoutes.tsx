@@ -1,3 +1,6 @@
-export const BriefingTabScreen = (): null => null;
+import { BriefScreen } from "../../screens/briefing/BriefScreen";
+import { RootStack } from "../RootStack";
 
-export const briefingRoutes = <></>;
+export { BriefingScreen as BriefingTabScreen } from "../../screens/briefing/BriefingScreen";
+
+export const briefingRoutes = <RootStack.Screen name="Brief" component={BriefScreen} />;

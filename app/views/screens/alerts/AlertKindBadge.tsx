@@ -5,7 +5,7 @@ import { Badge } from "../../components/Badge";
 import type { IconName } from "../../components/Icon";
 import type { Tone } from "../../theme/colors";
 
-const APPEARANCES: Record<AlertKind, { tone: Tone; icon: IconName }> = {
+export const ALERT_APPEARANCES: Record<AlertKind, { tone: Tone; icon: IconName }> = {
   intent_to_buy: { tone: "success", icon: "cart-outline" },
   ready_to_sign: { tone: "success", icon: "draw-pen" },
   termination_risk: { tone: "error", icon: "alert-octagon-outline" },
@@ -14,5 +14,5 @@ const APPEARANCES: Record<AlertKind, { tone: Tone; icon: IconName }> = {
 };
 
 export const AlertKindBadge = ({ kind }: { kind: AlertKind }): ReactElement => (
-  <Badge label={t(`alerts.kinds.${kind}`)} {...APPEARANCES[kind]} />
+  <Badge label={t(`alerts.kinds.${kind}`)} {...ALERT_APPEARANCES[kind]} />
 );

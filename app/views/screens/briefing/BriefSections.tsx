@@ -1,0 +1,140 @@
+import { useNavigation } from "@react-navigation/native";
+import type { AgendaMeeting, Brief, BriefAttendee } from "@ringnote/domains/briefings/brief";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { t } from "../../../i18n";
+import { joinDetails } from "../../../i18n/formatters";
+import { AppText } from "../../components/AppText";
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { Icon, type IconName } from "../../components/Icon";
+import { Row } from "../../components/Row";
+import { RowGroup } from "../../components/RowGroup";
+import { SectionTitle } from "../../components/SectionTitle";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { SPACING } from "../../theme/metrics";
+import { describeOpportunity } from "../records/describeOpportunity";
+import { HistoryRow } from "../records/HistoryRow";
+import { BriefAlertRow } from "./BriefAlertRow";
+import { formatLastInteraction, formatLongDate } from "./formatMeeting";
+import { MeetingHeading } from "./MeetingHeading";
+
+const Fact = ({ icon, text }: { icon: IconName; text: string }): ReactElement => (
+  <View style={styles.fact}>
+    <Icon name={icon} size={18} />
+    <AppText variant="secondary" style={styles.factText}>
+      {text}
+    </AppText>
+  </View>
+);
+
+const MeetingCard = ({ meeting, now }: { meeting: AgendaMeeting; now: number }): ReactElement => (
+  <Card>
+    <MeetingHeading meeting={meeting} now={now} />
+    <Fact
+      icon="calendar-blank-outline"
+      text={formatLongDate(meeting.allDay?.firstDate ?? meeting.startedAt)}
+    />
+    {meeting.location && <Fact icon="map-marker-outline" text={meeting.location} />}
+  </Card>
+);
+
+const AttendeeRow = ({ attendee, now }: { attendee: BriefAttendee; now: number }): ReactElement => {
+  const navigation = useNavigation();
+  const { name, email, recordId, record } = attendee;
+  if (!recordId) {
+    return (
+      <Row
+        leading={<Avatar name={name} size={36} tone="neutral" />}
+        title={name}
+        subtitle={name === email ? null : email}
+        trailing={<Badge label={t("briefing.brief.notInCrm")} />}
+      />
+    );
+  }
+  return (
+    <Row
+      leading={<Avatar name={name} size={36} />}
+      title={name}
+      subtitle={joinDetails(
+        record?.type === "lead" && t("briefing.badges.lead"),
+        record ? (record.title ?? record.company) : email,
+        formatLastInteraction(attendee, now),
+      )}
+      subtitleLineCount={2}
+      onPress={() => navigation.navigate("Record", { recordId })}
+    />
+  );
+};
+
+type SectionProps = { title: string; emptyText?: string; children: ReactNode[] };
+
+/** Without `emptyText`, a section that has no rows is left out. */
+const Section = ({ title, emptyText, children }: SectionProps): ReactElement | null => {
+  if (children.length === 0 && !emptyText) return null;
+  return (
+    <>
+      <SectionTitle title={title} />
+      {children.length > 0 ? (
+        <RowGroup>{children}</RowGroup>
+      ) : (
+        <Card>
+          <AppText color="onSurfaceVariant">{emptyText}</AppText>
+        </Card>
+      )}
+    </>
+  );
+};
+
+export const BriefSections = ({ brief }: { brief: Brief }): ReactElement => {
+  const now = useCurrentTime();
+  const hasRecords = brief.attendees.some(({ record }) => record);
+  const hasContacts = brief.attendees.some(({ record }) => record?.type === "contact");
+  return (
+    <>
+      <MeetingCard meeting={brief.meeting} now={now} />
+      <Section title={t("briefing.brief.attendees")}>
+        {brief.attendees.map((attendee) => (
+          <AttendeeRow
+            key={`${attendee.recordId}:${attendee.email}`}
+            attendee={attendee}
+            now={now}
+          />
+        ))}
+      </Section>
+      <Section title={t("briefing.brief.alerts")}>
+        {brief.alerts.map((alert) => (
+          <BriefAlertRow key={alert.id} alert={alert} now={now} />
+        ))}
+      </Section>
+      <Section
+        title={t("briefing.brief.opportunities")}
+        emptyText={hasContacts ? t("briefing.brief.noOpportunities") : undefined}
+      >
+        {brief.opportunities.map((opportunity) => (
+          <Row
+            key={opportunity.id}
+            leading={<Avatar icon="briefcase-outline" size={36} />}
+            title={opportunity.name}
+            subtitle={describeOpportunity(opportunity)}
+            subtitleLineCount={2}
+          />
+        ))}
+      </Section>
+      <Section
+        title={t("briefing.brief.history")}
+        emptyText={hasRecords ? t("briefing.brief.noHistory") : undefined}
+      >
+        {brief.history.map((entry) => (
+          <HistoryRow key={entry.id} entry={entry} />
+        ))}
+      </Section>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: "row", gap: SPACING.sm },
+  factText: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { toAgendaMeeting, type AgendaMeeting } from "@ringnote/domains/briefings/brief";
+import { getBriefOperation } from "@ringnote/domains/briefings/operations";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { useEffect, useMemo } from "react";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useMembership } from "../../hooks/useSession";
+
+const AGENDA_QUERY_KEY = ["agenda"];
+
+/** A meeting of several days that began within this time can still be running. */
+const LOOKBACK_MS = 7 * DAY_MS;
+const MAX_MEETING_COUNT = 400;
+
+/** Returns the member's meetings by start: live, else as last loaded, else undefined. */
+export const useAgenda = (startOfToday: number): AgendaMeeting[] | undefined => {
+  const { adapters, queryClient } = useRuntime();
+  const { member } = useMembership();
+  const meetingQuery = useMemo(
+    () =>
+      query(
+        collection(
+          adapters.firebase.firestore,
+          getWorkspaceCollectionPath(member.workspaceId, "interactions"),
+        ),
+        where("memberId", "==", member.id),
+        where("kind", "==", "meeting"),
+        where("startedAt", ">=", startOfToday - LOOKBACK_MS),
+        orderBy("startedAt"),
+        limit(MAX_MEETING_COUNT),
+      ),
+    [adapters, member.workspaceId, member.id, startOfToday],
+  );
+  const interactions = useLiveQuery<Interaction>(meetingQuery);
+
+  // Firestore's cache ends with the session, so the stored query cache holds the offline copy.
+  const { data: meetings } = useQuery<AgendaMeeting[]>({
+    queryKey: AGENDA_QUERY_KEY,
+    queryFn: skipToken,
+    meta: { keepOffline: true },
+    gcTime: Infinity,
+  });
+  useEffect(() => {
+    if (!interactions) return;
+    const confirmed = interactions.filter(
+      ({ meeting, isDeleted }) => meeting?.status === "confirmed" && !isDeleted,
+    );
+    queryClient.setQueryData(AGENDA_QUERY_KEY, confirmed.map(toAgendaMeeting));
+    // The brief on screen may be that of a meeting that has just changed.
+    void queryClient.invalidateQueries(
+      { queryKey: [getBriefOperation.name] },
+      { cancelRefetch: false },
+    );
+  }, [interactions, queryClient]);
+
+  return meetings;
+};
