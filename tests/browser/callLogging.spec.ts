@@ -206,6 +206,7 @@ test("on iOS, a dialed call is logged with the duration that the rep corrects", 
     .toMatchObject([
       { WhoId: crm.recordIds.priya, CallDurationInSeconds: 150, Description: SUMMARY },
     ]);
+  await expect(page.getByRole("button").filter({ hasText: SUMMARY })).toBeVisible();
 });
 
 test("on iOS, “I didn’t call” logs nothing", async ({ phone, page, team, crm: _crm }) => {

@@ -1,4 +1,4 @@
-import { useLinkTo } from "@react-navigation/native";
+import { useLinkBuilder, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { logError } from "../../adapters/logger";
 import { useActivity } from "../hooks/useActivity";
@@ -6,7 +6,9 @@ import { useRuntime } from "../hooks/useRuntime";
 
 /** Opens the screen of a tapped notification, including the one that started the app. */
 export const useOpenedPath = (): void => {
-  const linkTo = useLinkTo();
+  // `useLinkTo` dispatches to the container, which is not ready during the first effects.
+  const navigation = useNavigation();
+  const { buildAction } = useLinkBuilder();
   const { activity } = useRuntime();
   const openedPath = useActivity((state) => state.openedPath);
 
@@ -14,10 +16,10 @@ export const useOpenedPath = (): void => {
     if (openedPath === null) return;
     activity.clearOpenedPath();
     try {
-      linkTo(`/${openedPath}`);
+      navigation.dispatch(buildAction(`/${openedPath}`));
     } catch (error) {
       // A newer server can send a path that this version of the app does not have.
       logError("Notification path could not be opened", error);
     }
-  }, [activity, linkTo, openedPath]);
+  }, [activity, buildAction, navigation, openedPath]);
 };

@@ -2,7 +2,7 @@ import type { ManualEntry } from "@ringnote/domains/capture/memberInput";
 import { parseDurationMinutes } from "@ringnote/domains/capture/parseDurationMinutes";
 import { toRecordReference } from "@ringnote/domains/crm/crmRecord";
 import type { Direction } from "@ringnote/domains/interactions/interaction";
-import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { useEffect, useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Button } from "../../components/Button";
@@ -16,7 +16,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import type { RootScreenProps } from "../../navigation/types";
 import { getDirectionLabel } from "../activity/describeRow";
 import { tryLocalWrite } from "../activity/tryLocalWrite";
-import { useRecordDetail } from "../records/useRecordDetail";
+import { useRecord } from "../records/useRecord";
 import { DurationField } from "../summary/DurationField";
 import { OutcomeChips } from "../summary/OutcomeChips";
 import { SummaryField } from "../summary/SummaryField";
@@ -26,7 +26,7 @@ import { CounterpartField, type Counterpart } from "./CounterpartField";
 import { StartTimeField } from "./StartTimeField";
 
 type Kind = ManualEntry["kind"];
-type FormValues = Omit<ManualEntry, "counterpartE164" | "durationSec">;
+type FormValues = Omit<ManualEntry, "counterpartE164" | "durationSec" | "startedAt">;
 
 const KIND_OPTIONS = (["call", "text"] as const).map((value) => ({
   value,
@@ -45,26 +45,29 @@ export const LogInteractionScreen = ({
   const { activity, adapters } = useRuntime();
   const showSaveFeedback = useSaveFeedback();
   const now = useCurrentTime();
-  const initialRecord = useRecordDetail(route.params?.recordId ?? null).data?.record;
+  const initialRecord = useRecord(route.params?.recordId ?? null);
   const [counterpart, setCounterpart] = useState<Counterpart | null>(
     initialRecord
       ? { record: initialRecord, phoneE164: initialRecord.phonesE164[0] ?? null }
       : null,
   );
   const [durationText, setDurationText] = useState("");
+  const [openedAt] = useState(adapters.getTime);
+  const [chosenStart, setChosenStart] = useState<number | null>(null);
   const [saveState, setSaveState] = useState<"editing" | "saving" | "saved">("editing");
   const [values, setValues] = useState<FormValues>(() => ({
     ...CONNECTED_CALL_INPUT,
     id: adapters.createUuid(),
     kind: "call",
     direction: "outbound",
-    startedAt: adapters.getTime(),
   }));
 
-  const { kind, direction, startedAt, summary } = values;
+  const { kind, direction, summary } = values;
   const hasDuration = kind === "call" && direction !== "missed";
   const durationSec = hasDuration ? parseDurationMinutes(durationText) : 0;
-  const isInFuture = startedAt > now + MINUTE_MS;
+  // Until the member chooses a time, the call ended when the form opened.
+  const startedAt = chosenStart ?? openedAt - (durationSec ?? 0) * SECOND_MS;
+  const isInFuture = startedAt > Math.max(now, openedAt) + MINUTE_MS;
   const isValid = durationSec !== null && !isInFuture && getExcessLength(summary) === 0;
 
   useEffect(() => {
@@ -83,7 +86,7 @@ export const LogInteractionScreen = ({
   const saveEntry = async (): Promise<void> => {
     if (!counterpart || durationSec === null) return;
     const { record, phoneE164 } = counterpart;
-    const entry = { ...values, durationSec, counterpartE164: phoneE164 };
+    const entry = { ...values, startedAt, durationSec, counterpartE164: phoneE164 };
     setSaveState("saving");
     const isSaved = await tryLocalWrite(
       Promise.all([
@@ -138,7 +141,7 @@ export const LogInteractionScreen = ({
       <StartTimeField
         value={startedAt}
         error={isInFuture ? t("activity.log.inFuture") : null}
-        onChange={(instant) => updateValues({ startedAt: instant })}
+        onChange={setChosenStart}
       />
       {hasDuration && <DurationField value={durationText} onChangeText={setDurationText} />}
     </FormScaffold>

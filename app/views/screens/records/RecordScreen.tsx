@@ -25,6 +25,7 @@ import { HistoryRow } from "./HistoryRow";
 import { PersonCard } from "./PersonCard";
 import { useRecord } from "./useRecord";
 import { useRecordDetail } from "./useRecordDetail";
+import { useRefetchAfterSync } from "./useRefetchAfterSync";
 
 const RecordRelations = ({ detail }: { detail: RecordDetail }): ReactElement => (
   <>
@@ -66,6 +67,8 @@ export const RecordScreen = ({ navigation, route }: RootScreenProps<"Record">): 
   const isOffline = useIsOffline();
   const { data: detail, error, refetch } = useRecordDetail(recordId);
   const record = useRecord(recordId);
+
+  useRefetchAfterSync(recordId, refetch);
 
   useEffect(() => {
     if (!detail) return;

@@ -4,12 +4,13 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { useRecordDetail } from "./useRecordDetail";
 
 /** Returns the server's record, or the phone's copy while the server has not answered. */
-export const useRecord = (recordId: string): CrmRecord | undefined => {
+export const useRecord = (recordId: string | null): CrmRecord | undefined => {
   const { activity } = useRuntime();
   const { data: detail, error } = useRecordDetail(recordId);
   const { data: recentRecords } = useQuery({
     queryKey: ["cachedRecords", ""],
     queryFn: () => activity.searchCachedRecords(""),
+    enabled: recordId !== null,
     staleTime: 0,
   });
   if (error?.reason === "record_not_found") return undefined;
