@@ -48,13 +48,15 @@ export const createPhone = (page: Page) => {
     /** Launches the app and signs in without the sign-in screen. */
     signIn: async (
       { email }: { email: string },
-      options: PreviewOptions & { path?: string } = {},
+      { path: linkPath, ...options }: PreviewOptions & { path?: string } = {},
     ) => {
       await launch(options);
       await page.evaluate((login) => previewControls.signIn(login.email, login.password), {
         email,
         password: TEST_PASSWORD,
       });
+      // The sign-in screen replaces the page's URL, so a link is opened only afterwards.
+      if (linkPath) await launch({ ...options, path: linkPath });
     },
     setOnline: (isOnline: boolean) =>
       page.evaluate((value) => previewControls.setOnline(value), isOnline),

@@ -15,6 +15,8 @@ type RowProps = {
   leading?: ReactNode;
   /** The current value of a setting, shown before the chevron. */
   value?: string;
+  /** A status, shown before the chevron. */
+  badge?: ReactNode;
   /** Replaces the chevron that a row with `onPress` has; null removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -30,6 +32,7 @@ export const Row = ({
   leading,
   subtitleLineCount = leading ? 1 : 0,
   value,
+  badge,
   onPress,
   isDestructive = false,
   trailing = onPress && !isDestructive && <Icon name="chevron-right" size={20} />,
@@ -59,6 +62,7 @@ export const Row = ({
           {value}
         </AppText>
       )}
+      {badge ? <View style={!!trailing && styles.badge}>{badge}</View> : null}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Container>
   );
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: "45%" },
+  badge: { marginRight: -SPACING.sm },
   trailing: { alignItems: "flex-end", gap: SPACING.xs },
 });

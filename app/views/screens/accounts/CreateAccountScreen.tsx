@@ -33,7 +33,6 @@ export const CreateAccountScreen = (): ReactElement => {
   return (
     <AuthScaffold
       hasBackButton
-      icon="account-plus-outline"
       title={t("accounts.createAccount.title")}
       subtitle={t("accounts.createAccount.subtitle")}
     >

@@ -28,11 +28,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactEl
   );
 
   return (
-    <AuthScaffold
-      icon="phone-log"
-      title={t("accounts.signIn.title")}
-      subtitle={t("accounts.signIn.subtitle")}
-    >
+    <AuthScaffold title={t("accounts.signIn.title")} subtitle={t("accounts.signIn.subtitle")}>
       <EmailField
         control={control}
         name="email"

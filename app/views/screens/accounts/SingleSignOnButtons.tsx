@@ -17,9 +17,17 @@ export const SingleSignOnButtons = (): ReactElement | null => {
 
   return (
     <View style={styles.column}>
-      <AppText variant="caption" isCentered style={styles.separator}>{t("accounts.singleSignOn.or")}</AppText>
+      <AppText variant="caption" isCentered style={styles.separator}>
+        {t("accounts.singleSignOn.or")}
+      </AppText>
       {providers.map((provider) => (
-        <Button key={provider} label={t(`accounts.singleSignOn.${provider}`)} icon={provider} variant="secondary" onPress={() => mutate(provider)} />
+        <Button
+          key={provider}
+          label={t(`accounts.singleSignOn.${provider}`)}
+          icon={provider}
+          variant="secondary"
+          onPress={() => mutate(provider)}
+        />
       ))}
       {error && <InlineError message={getSignInErrorMessage(error)} />}
       {(outcome?.status === "denied" || outcome?.status === "admin_approval_required") && (

@@ -45,8 +45,17 @@ export const VerifyEmailScreen = (): ReactElement => {
     >
       {verification.data === false && <InlineError message={t("accounts.verifyEmail.notYet")} />}
       {verification.error && <InlineError message={getErrorMessage(verification.error)} />}
-      <Button label={t("accounts.verifyEmail.submit")} isLoading={verification.isPending} onPress={verification.mutate} />
-      <Button label={t("accounts.verifyEmail.resend")} variant="secondary" isLoading={resend.isPending} onPress={resendEmail} />
+      <Button
+        label={t("accounts.verifyEmail.submit")}
+        isLoading={verification.isPending}
+        onPress={verification.mutate}
+      />
+      <Button
+        label={t("accounts.verifyEmail.resend")}
+        variant="secondary"
+        isLoading={resend.isPending}
+        onPress={resendEmail}
+      />
       <AlternativeAction
         question={t("accounts.verifyEmail.wrongAddress")}
         label={t("accounts.verifyEmail.switchAccount")}

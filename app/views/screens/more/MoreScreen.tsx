@@ -44,13 +44,13 @@ export const MoreScreen = (): ReactElement => {
           icon="account-plus-outline"
           title={t("settings.more.suggestions")}
           subtitle={t("settings.more.suggestionsDetail")}
-          trailing={
-            suggestionBadge ? (
+          badge={
+            suggestionBadge && (
               <Badge
                 tone="primary"
                 label={t("settings.more.suggestionCount", { total: suggestionBadge })}
               />
-            ) : undefined
+            )
           }
           onPress={() => navigation.navigate("Suggestions")}
         />

@@ -15,13 +15,22 @@ export const AccountMenu = (): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="account-circle-outline" label={t("onboarding.workspace.account")} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="account-circle-outline"
+        label={t("onboarding.workspace.account")}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         isVisible={isOpen}
         title={email ?? undefined}
         actions={[
           { icon: "logout", title: t("settings.signOut.title"), onPress: () => signOut(auth) },
-          { icon: "account-remove-outline", title: t("settings.deleteAccount.title"), isDestructive: true, onPress: confirmAccountDeletion },
+          {
+            icon: "account-remove-outline",
+            title: t("settings.deleteAccount.title"),
+            isDestructive: true,
+            onPress: confirmAccountDeletion,
+          },
         ]}
         onDismiss={() => setIsOpen(false)}
       />

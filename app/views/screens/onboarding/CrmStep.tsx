@@ -18,9 +18,16 @@ export const CrmStep = (): ReactElement => {
   return (
     <StepScaffold
       stepNumber={2}
-      title={isAdmin ? t("onboarding.crm.title") : t("onboarding.crm.memberTitle", { workspace: workspace.name })}
+      icons={["cloud-outline", "card-account-details-outline"]}
+      title={
+        isAdmin
+          ? t("onboarding.crm.title")
+          : t("onboarding.crm.memberTitle", { workspace: workspace.name })
+      }
       subtitle={t(isAdmin ? "onboarding.crm.subtitle" : "onboarding.crm.memberSubtitle")}
-      footer={<NextStepButton nextStep="mailbox" isStepComplete={!isAdmin || state === "connected"} />}
+      footer={
+        <NextStepButton nextStep="mailbox" isStepComplete={!isAdmin || state === "connected"} />
+      }
     >
       {canConnect ? (
         <CrmConnectForm previousLoginHost={null} />
@@ -31,8 +38,16 @@ export const CrmStep = (): ReactElement => {
       )}
       {isAdmin && state === "setup" && <CrmSetupCard />}
       <RowGroup>
-        <Row icon="check-decagram-outline" title={t("onboarding.crm.points.log")} subtitle={t("onboarding.crm.points.logDetail")} />
-        <Row icon="shield-lock-outline" title={t("onboarding.crm.points.access")} subtitle={t("onboarding.crm.points.accessDetail")} />
+        <Row
+          icon="check-decagram-outline"
+          title={t("onboarding.crm.points.log")}
+          subtitle={t("onboarding.crm.points.logDetail")}
+        />
+        <Row
+          icon="shield-lock-outline"
+          title={t("onboarding.crm.points.access")}
+          subtitle={t("onboarding.crm.points.accessDetail")}
+        />
       </RowGroup>
     </StepScaffold>
   );

@@ -14,6 +14,7 @@ export const MailboxStep = (): ReactElement => {
   return (
     <StepScaffold
       stepNumber={3}
+      icons={["email-outline", "calendar-outline"]}
       title={t("onboarding.mailbox.title")}
       subtitle={t("onboarding.mailbox.subtitle")}
       onBack={() => onboarding.setStep("crm")}
@@ -21,8 +22,16 @@ export const MailboxStep = (): ReactElement => {
     >
       <AccountConnections connections={connections} />
       <RowGroup>
-        <Row icon="briefcase-outline" title={t("onboarding.mailbox.points.matched")} subtitle={t("onboarding.mailbox.points.matchedDetail")} />
-        <Row icon="lock-outline" title={t("onboarding.mailbox.points.private")} subtitle={t("onboarding.mailbox.points.privateDetail")} />
+        <Row
+          icon="briefcase-outline"
+          title={t("onboarding.mailbox.points.matched")}
+          subtitle={t("onboarding.mailbox.points.matchedDetail")}
+        />
+        <Row
+          icon="lock-outline"
+          title={t("onboarding.mailbox.points.private")}
+          subtitle={t("onboarding.mailbox.points.privateDetail")}
+        />
       </RowGroup>
     </StepScaffold>
   );

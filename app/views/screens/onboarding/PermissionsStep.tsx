@@ -11,7 +11,9 @@ import { StepScaffold } from "./StepScaffold";
 export const PermissionsStep = (): ReactElement => {
   const { adapters, onboarding } = useRuntime();
   const { permissions, allowPermission } = usePermissions();
-  const requestablePermissions = permissions.filter(({ status }) => status === "denied");
+  const requestablePermissions = permissions.filter(
+    ({ status, isNeeded }) => isNeeded && status === "denied",
+  );
 
   // The system shows one permission dialog at a time.
   const requestPermissions = async (): Promise<void> => {
@@ -21,6 +23,7 @@ export const PermissionsStep = (): ReactElement => {
   return (
     <StepScaffold
       stepNumber={4}
+      icons={["phone-outline", "bell-outline"]}
       title={t(`onboarding.permissions.title.${adapters.platform}`)}
       subtitle={t(`onboarding.permissions.subtitle.${adapters.platform}`)}
       onBack={() => onboarding.setStep("mailbox")}
@@ -30,7 +33,11 @@ export const PermissionsStep = (): ReactElement => {
         ) : (
           <ButtonRow>
             <NextStepButton nextStep="done" isStepComplete={false} />
-            <Button label={t("onboarding.permissions.allowAll")} isExpanded onPress={requestPermissions} />
+            <Button
+              label={t("onboarding.permissions.allowAll")}
+              isExpanded
+              onPress={requestPermissions}
+            />
           </ButtonRow>
         )
       }

@@ -27,10 +27,17 @@ export const WorkspaceStep = (): ReactElement => {
   return (
     <StepScaffold
       stepNumber={1}
+      icons={["account-outline", "account-tie-outline", "account-group-outline"]}
       title={t("onboarding.workspace.title")}
       subtitle={t("onboarding.workspace.subtitle")}
       action={<AccountMenu />}
-      footer={<Button label={t(`onboarding.workspace.${mode}`)} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={t(`onboarding.workspace.${mode}`)}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       {formerWorkspaceName !== null && (
         <Banner
@@ -40,14 +47,20 @@ export const WorkspaceStep = (): ReactElement => {
           message={t("onboarding.workspace.removedMessage")}
         />
       )}
-      <SegmentedControl options={MODES.map((value) => ({ value, label: t(`onboarding.workspace.modes.${value}`) }))} value={mode} onChange={setMode} />
+      <SegmentedControl
+        options={MODES.map((value) => ({ value, label: t(`onboarding.workspace.modes.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
       {mode === "join" && (
         <FormTextField
           control={join.control}
           name="code"
           label={t("onboarding.workspace.code")}
           placeholder={t("onboarding.workspace.codePlaceholder")}
-          hint={t(linkedCode ? "onboarding.workspace.codeFromLink" : "onboarding.workspace.codeHint")}
+          hint={t(
+            linkedCode ? "onboarding.workspace.codeFromLink" : "onboarding.workspace.codeHint",
+          )}
           icon="ticket-confirmation-outline"
           autoCapitalize="characters"
           autoComplete="off"
@@ -69,11 +82,15 @@ export const WorkspaceStep = (): ReactElement => {
           />
           <SectionTitle title={t("team.capture.kinds")} />
           <RowGroup>
-            {LOGGED_KIND_SWITCHES.map((row) => <FormSwitchRow key={row.name} control={create.control} {...row} />)}
+            {LOGGED_KIND_SWITCHES.map((row) => (
+              <FormSwitchRow key={row.name} control={create.control} {...row} />
+            ))}
           </RowGroup>
           <Footnote text={t("team.capture.kindsHint")} />
           <RowGroup>
-            {MAILBOX_SWITCHES.map((row) => <FormSwitchRow key={row.name} control={create.control} {...row} />)}
+            {MAILBOX_SWITCHES.map((row) => (
+              <FormSwitchRow key={row.name} control={create.control} {...row} />
+            ))}
           </RowGroup>
           <Footnote text={t("onboarding.workspace.changeLater")} />
         </>

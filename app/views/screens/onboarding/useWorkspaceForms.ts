@@ -9,7 +9,10 @@ import {
   type Profile,
 } from "@ringnote/domains/accounts/forms";
 import { formatInviteCode } from "@ringnote/domains/accounts/inviteCode";
-import { createWorkspaceOperation, joinWorkspaceOperation } from "@ringnote/domains/accounts/operations";
+import {
+  createWorkspaceOperation,
+  joinWorkspaceOperation,
+} from "@ringnote/domains/accounts/operations";
 import { useForm, type Control, type FieldValues } from "react-hook-form";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { showErrorSnackbar } from "../../components/Snackbar";
@@ -34,7 +37,9 @@ const useInitialProfile = (): Profile => {
   };
 };
 
-export const useJoinWorkspaceForm = (linkedCode: string | null): WorkspaceForm<JoinWorkspaceForm> => {
+export const useJoinWorkspaceForm = (
+  linkedCode: string | null,
+): WorkspaceForm<JoinWorkspaceForm> => {
   const profile = useInitialProfile();
   const { mutate, isPending, isSuccess } = useOperationMutation(joinWorkspaceOperation);
   const { control, handleSubmit, setError } = useForm({
@@ -42,7 +47,10 @@ export const useJoinWorkspaceForm = (linkedCode: string | null): WorkspaceForm<J
     values: { code: linkedCode ? formatInviteCode(linkedCode) : "" },
   });
   const submit = handleSubmit((form) =>
-    mutate({ ...form, ...profile }, { onError: (error) => setError("code", { message: getErrorMessage(error) }) }),
+    mutate(
+      { ...form, ...profile },
+      { onError: (error) => setError("code", { message: getErrorMessage(error) }) },
+    ),
   );
   return { control, submit, isSubmitting: isPending || isSuccess };
 };
@@ -54,6 +62,8 @@ export const useCreateWorkspaceForm = (): WorkspaceForm<NewWorkspaceForm> => {
     resolver: yupResolver(newWorkspaceFormSchema),
     defaultValues: DEFAULT_WORKSPACE_FORM,
   });
-  const submit = handleSubmit((form) => mutate({ ...form, ...profile }, { onError: showErrorSnackbar }));
+  const submit = handleSubmit((form) =>
+    mutate({ ...form, ...profile }, { onError: showErrorSnackbar }),
+  );
   return { control, submit, isSubmitting: isPending || isSuccess };
 };

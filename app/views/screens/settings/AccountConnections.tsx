@@ -1,5 +1,8 @@
 import { CONNECTION_SERVICES, type Connection } from "@ringnote/domains/connections/connection";
-import { disconnectAccountOperation, syncNowOperation } from "@ringnote/domains/connections/operations";
+import {
+  disconnectAccountOperation,
+  syncNowOperation,
+} from "@ringnote/domains/connections/operations";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { ActionSheet, type SheetAction } from "../../components/ActionSheet";
@@ -31,11 +34,18 @@ export const AccountConnections = ({ connections }: AccountConnectionsProps): Re
   const [selected, setSelected] = useState<Connection | null>(null);
 
   if (!connections) {
-    return isOffline ? <OfflineBanner message={t("connections.offline")} /> : <SkeletonRows rowCount={2} />;
+    return isOffline ? (
+      <OfflineBanner message={t("connections.offline")} />
+    ) : (
+      <SkeletonRows rowCount={2} />
+    );
   }
 
   const syncNow = (): Promise<void> =>
-    callOperation(syncNowOperation, {}).then(() => showSnackbar(t("connections.syncStarted")), showErrorSnackbar);
+    callOperation(syncNowOperation, {}).then(
+      () => showSnackbar(t("connections.syncStarted")),
+      showErrorSnackbar,
+    );
 
   const disconnectService = async ({ service, accountEmail }: Connection): Promise<void> => {
     const isConfirmed = await confirmAction({
@@ -45,35 +55,74 @@ export const AccountConnections = ({ connections }: AccountConnectionsProps): Re
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await callOperation(disconnectAccountOperation, { services: [service] }).catch(showErrorSnackbar);
+    await callOperation(disconnectAccountOperation, { services: [service] }).catch(
+      showErrorSnackbar,
+    );
   };
 
   const listActions = (connection: Connection): SheetAction[] => [
     connection.status === "active"
       ? { icon: "sync", title: t("connections.syncNow"), onPress: syncNow }
-      : { icon: "link-variant", title: t("connections.reconnect"), onPress: () => authorization.mutate({ provider: connection.provider }) },
-    { icon: "link-variant-off", title: t("connections.disconnect"), isDestructive: true, onPress: () => disconnectService(connection) },
+      : {
+          icon: "link-variant",
+          title: t("connections.reconnect"),
+          onPress: () => authorization.mutate({ provider: connection.provider }),
+        },
+    {
+      icon: "link-variant-off",
+      title: t("connections.disconnect"),
+      isDestructive: true,
+      onPress: () => disconnectService(connection),
+    },
   ];
 
   const activeCount = connections.filter(({ status }) => status === "active").length;
-  const accounts = [...new Set(connections.map(({ accountEmail }) => accountEmail))];
+  // The mailbox and the calendar share one grant, and so one account.
+  const [firstConnection] = connections;
   return (
     <>
       <ConsentFeedback authorization={authorization} />
-      {connections.length > 0 && (
+      {firstConnection && (
         <RowGroup>
           {CONNECTION_SERVICES.map((service) => {
             const connection = connections.find((candidate) => candidate.service === service);
-            return <ConnectionRow key={service} service={service} connection={connection} onPress={connection && (() => setSelected(connection))} />;
+            return (
+              <ConnectionRow
+                key={service}
+                service={service}
+                connection={connection}
+                onPress={connection && (() => setSelected(connection))}
+              />
+            );
           })}
         </RowGroup>
       )}
-      {accounts.length > 0 && <Footnote text={t("connections.connectedAs", { accounts: accounts.join(", ") })} />}
-      {activeCount < CONNECTION_SERVICES.length &&
+      {firstConnection && (
+        <Footnote text={t("connections.connectedAs", { account: firstConnection.accountEmail })} />
+      )}
+      {firstConnection && activeCount < CONNECTION_SERVICES.length && (
+        <Button
+          label={t(`connections.reconnectProvider.${firstConnection.provider}`)}
+          icon={firstConnection.provider}
+          variant="tonal"
+          onPress={() => authorization.mutate({ provider: firstConnection.provider })}
+        />
+      )}
+      {!firstConnection &&
         providers.map((provider) => (
-          <Button key={provider} label={t(`connections.connect.${provider}`)} icon={provider} variant="secondary" onPress={() => authorization.mutate({ provider })} />
+          <Button
+            key={provider}
+            label={t(`connections.connect.${provider}`)}
+            icon={provider}
+            variant="secondary"
+            onPress={() => authorization.mutate({ provider })}
+          />
         ))}
-      {accounts.length === 0 && <Footnote text={t(providers.length > 0 ? "connections.readOnly" : "connections.noProviders")} />}
+      {!firstConnection && (
+        <Footnote
+          text={t(providers.length > 0 ? "connections.readOnly" : "connections.noProviders")}
+        />
+      )}
       <ActionSheet
         isVisible={selected !== null}
         title={selected?.accountEmail}

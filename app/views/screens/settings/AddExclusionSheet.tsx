@@ -34,7 +34,11 @@ export const AddExclusionSheet = (sheetProps: AddExclusionSheetProps): ReactElem
   });
 
   return (
-    <BottomSheet {...sheetProps} title={t("settings.exclusions.sheetTitle")} footer={<Button label={t("settings.exclusions.submit")} onPress={submitForm} />}>
+    <BottomSheet
+      {...sheetProps}
+      title={t("settings.exclusions.sheetTitle")}
+      footer={<Button label={t("settings.exclusions.submit")} onPress={submitForm} />}
+    >
       <FormTextField
         control={control}
         name="party"

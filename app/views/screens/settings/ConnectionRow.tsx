@@ -16,30 +16,50 @@ type ConnectionRowProps = {
 
 type Summary = { status: "connected" | "importing" | "revoked"; tone: Tone; detail: string };
 
-const summarizeConnection = ({ status, importedCount, lastSyncedAt }: Connection, now: number): Summary => {
-  if (status === "revoked") return { status, tone: "error", detail: t("connections.detail.revoked") };
+const summarizeConnection = (
+  { status, importedCount, lastSyncedAt }: Connection,
+  now: number,
+): Summary => {
+  if (status === "revoked")
+    return { status, tone: "error", detail: t("connections.detail.revoked") };
   if (importedCount !== null) {
-    return { status: "importing", tone: "primary", detail: t("connections.detail.importing", { count: importedCount }) };
+    return {
+      status: "importing",
+      tone: "primary",
+      detail: t("connections.detail.importing", { count: importedCount }),
+    };
   }
   const detail =
     lastSyncedAt === null
       ? t("connections.detail.firstSync")
-      : t("connections.detail.synced", { time: formatRelativeTime(Math.min(lastSyncedAt, now), now) });
+      : t("connections.detail.synced", {
+          time: formatRelativeTime(Math.min(lastSyncedAt, now), now),
+        });
   return { status: "connected", tone: "success", detail };
 };
 
-export const ConnectionRow = ({ service, connection, onPress }: ConnectionRowProps): ReactElement => {
+export const ConnectionRow = ({
+  service,
+  connection,
+  onPress,
+}: ConnectionRowProps): ReactElement => {
   const now = useCurrentTime();
   const { status, tone, detail } = connection
     ? summarizeConnection(connection, now)
-    : ({ status: "notConnected", tone: "neutral", detail: t(`connections.detail.${service}`) } as const);
+    : ({
+        status: "notConnected",
+        tone: "neutral",
+        detail: t(`connections.detail.${service}`),
+      } as const);
   return (
     <Row
-      leading={<Avatar icon={service === "mail" ? "email-outline" : "calendar-outline"} tone="primary" />}
+      leading={
+        <Avatar icon={service === "mail" ? "email-outline" : "calendar-outline"} tone="primary" />
+      }
       title={t(`connections.services.${service}`)}
       subtitle={detail}
       subtitleLineCount={2}
-      trailing={<Badge label={t(`connections.status.${status}`)} tone={tone} />}
+      badge={<Badge label={t(`connections.status.${status}`)} tone={tone} />}
       onPress={onPress}
     />
   );

@@ -18,7 +18,10 @@ export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">
   const isAdmin = useMembership().member.role === "admin";
   const connections = useConnections();
   return (
-    <DetailScaffold header={<StackHeader title={t("connections.title")} />} onRefresh={() => callOperation(syncNowOperation, {})}>
+    <DetailScaffold
+      header={<StackHeader title={t("connections.title")} />}
+      onRefresh={() => callOperation(syncNowOperation, {})}
+    >
       <SectionTitle title={t("connections.sections.personal")} />
       <AccountConnections connections={connections} />
       <SectionTitle title={t("connections.sections.team")} />

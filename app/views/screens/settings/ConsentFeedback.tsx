@@ -7,7 +7,10 @@ import { showErrorSnackbar } from "../../components/Snackbar";
 import type { AuthorizationOutcome, useAuthorization } from "../../hooks/useAuthorization";
 import { useRuntime } from "../../hooks/useRuntime";
 
-const describeOutcome = (outcome: AuthorizationOutcome, shareApprovalUrl: (url: string) => void): BannerProps | null => {
+const describeOutcome = (
+  outcome: AuthorizationOutcome,
+  shareApprovalUrl: (url: string) => void,
+): BannerProps | null => {
   switch (outcome.status) {
     case "connected":
       return null;
@@ -33,7 +36,12 @@ const describeOutcome = (outcome: AuthorizationOutcome, shareApprovalUrl: (url: 
         icon: "shield-account-outline",
         title: t("connections.consent.approvalTitle"),
         message: t("connections.consent.approvalMessage"),
-        action: approvalUrl ? { label: t("connections.consent.approvalShare"), onPress: () => shareApprovalUrl(approvalUrl) } : undefined,
+        action: approvalUrl
+          ? {
+              label: t("connections.consent.approvalShare"),
+              onPress: () => shareApprovalUrl(approvalUrl),
+            }
+          : undefined,
       };
     }
   }
@@ -47,13 +55,22 @@ export const ConsentFeedback = ({ authorization }: ConsentFeedbackProps): ReactE
   const { data: outcome, error, isPending } = authorization;
 
   const shareApprovalUrl = (url: string): Promise<void> =>
-    adapters.shareText(t("connections.consent.approvalShareText", { url })).catch(showErrorSnackbar);
+    adapters
+      .shareText(t("connections.consent.approvalShareText", { url }))
+      .catch(showErrorSnackbar);
 
   const banner = outcome && describeOutcome(outcome, shareApprovalUrl);
   return (
     <>
       {banner && <Banner {...banner} />}
-      {error && <Banner tone="error" icon="alert-circle-outline" title={t("connections.consent.failedTitle")} message={getErrorMessage(error)} />}
+      {error && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          title={t("connections.consent.failedTitle")}
+          message={getErrorMessage(error)}
+        />
+      )}
       {isPending && <BusyOverlay isVisible label={t("connections.consent.busy")} />}
     </>
   );

@@ -20,12 +20,17 @@ import { useMembership } from "../../hooks/useSession";
 import { SPACING } from "../../theme/metrics";
 import { AddExclusionSheet } from "./AddExclusionSheet";
 
-const TYPE_ICONS: Record<Exclusion["type"], IconName> = { phone: "phone-outline", email: "email-outline", domain: "web" };
+const TYPE_ICONS: Record<Exclusion["type"], IconName> = {
+  phone: "phone-outline",
+  email: "email-outline",
+  domain: "web",
+};
 
 const ExclusionRow = ({ exclusion }: { exclusion: Exclusion }): ReactElement => {
   const { activity } = useRuntime();
   const { region } = useMembership().member;
-  const value = exclusion.type === "phone" ? formatPhoneNumber(exclusion.value, region) : exclusion.value;
+  const value =
+    exclusion.type === "phone" ? formatPhoneNumber(exclusion.value, region) : exclusion.value;
 
   const removeExclusion = (): Promise<void> =>
     activity.removeExclusion(exclusion.value).then(
@@ -41,7 +46,14 @@ const ExclusionRow = ({ exclusion }: { exclusion: Exclusion }): ReactElement => 
       leading={<Avatar icon={TYPE_ICONS[exclusion.type]} />}
       title={value}
       subtitle={exclusion.label}
-      trailing={<IconButton icon="close" color="onSurfaceVariant" label={t("settings.exclusions.remove", { value })} onPress={removeExclusion} />}
+      trailing={
+        <IconButton
+          icon="close"
+          color="onSurfaceVariant"
+          label={t("settings.exclusions.remove", { value })}
+          onPress={removeExclusion}
+        />
+      }
     />
   );
 };
@@ -53,7 +65,13 @@ export const ExclusionsScreen = (): ReactElement => {
     <>
       <ListScaffold
         header={<StackHeader title={t("settings.exclusions.title")} />}
-        floatingButton={<FloatingButton icon="plus" label={t("settings.exclusions.add")} onPress={() => setIsAdding(true)} />}
+        floatingButton={
+          <FloatingButton
+            icon="plus"
+            label={t("settings.exclusions.add")}
+            onPress={() => setIsAdding(true)}
+          />
+        }
         data={exclusions}
         keyExtractor={({ value }) => value}
         renderItem={({ item, index }) => (
@@ -62,9 +80,19 @@ export const ExclusionsScreen = (): ReactElement => {
           </RowGroupItem>
         )}
         ListHeaderComponent={
-          exclusions.length > 0 ? <AppText variant="secondary" style={styles.intro}>{t("settings.exclusions.intro")}</AppText> : null
+          exclusions.length > 0 ? (
+            <AppText variant="secondary" style={styles.intro}>
+              {t("settings.exclusions.intro")}
+            </AppText>
+          ) : null
         }
-        ListEmptyComponent={<EmptyState icon="phone-off-outline" title={t("settings.exclusions.emptyTitle")} message={t("settings.exclusions.emptyMessage")} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="phone-off-outline"
+            title={t("settings.exclusions.emptyTitle")}
+            message={t("settings.exclusions.emptyMessage")}
+          />
+        }
       />
       <AddExclusionSheet isVisible={isAdding} onDismiss={() => setIsAdding(false)} />
     </>

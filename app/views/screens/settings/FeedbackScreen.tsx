@@ -29,14 +29,26 @@ export const FeedbackScreen = ({ navigation }: RootScreenProps<"Feedback">): Rea
   const isSent = formState.isSubmitSuccessful;
 
   const submitForm = handleSubmit((form) =>
-    activity.sendFeedback(form.text).then(adapters.playHaptic, (error: unknown) => setError("text", { message: getErrorMessage(error) })),
+    activity
+      .sendFeedback(form.text)
+      .then(adapters.playHaptic, (error: unknown) =>
+        setError("text", { message: getErrorMessage(error) }),
+      ),
   );
 
   return (
     <FormScaffold
       header={<StackHeader title={t("settings.feedback.title")} />}
       hasUnsavedChanges={!isSent && text.trim() !== ""}
-      footer={!isSent && <Button label={t("settings.feedback.send")} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        !isSent && (
+          <Button
+            label={t("settings.feedback.send")}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        )
+      }
     >
       {isSent ? (
         <EmptyState
@@ -52,7 +64,10 @@ export const FeedbackScreen = ({ navigation }: RootScreenProps<"Feedback">): Rea
           name="text"
           label={t("settings.feedback.label")}
           placeholder={t("settings.feedback.placeholder")}
-          hint={t("settings.feedback.count", { length: formatNumber(text.length), limit: formatNumber(MAX_FEEDBACK_LENGTH) })}
+          hint={t("settings.feedback.count", {
+            length: formatNumber(text.length),
+            limit: formatNumber(MAX_FEEDBACK_LENGTH),
+          })}
           multiline
           autoFocus
           style={styles.input}

@@ -20,11 +20,15 @@ export const NotificationsScreen = (): ReactElement => {
   const { mutedNotifications, quietHoursEnabled } = useMembership().member;
   const updateProfile = useUpdateProfile();
   const { permissions, allowPermission } = usePermissions();
-  const isPermissionMissing = permissions.some(({ name, status }) => name === "notifications" && status !== "granted");
+  const isPermissionMissing = permissions.some(
+    ({ name, status }) => name === "notifications" && status !== "granted",
+  );
 
   const setKindEnabled = (kind: NotificationKind, isEnabled: boolean): void => {
     const otherKinds = difference(mutedNotifications, [kind]);
-    updateProfile({ mutedNotifications: isEnabled ? otherKinds : [...otherKinds, kind] }).catch(showErrorSnackbar);
+    updateProfile({ mutedNotifications: isEnabled ? otherKinds : [...otherKinds, kind] }).catch(
+      showErrorSnackbar,
+    );
   };
 
   const renderKindRow = (kind: NotificationKind): ReactElement => (
@@ -44,7 +48,10 @@ export const NotificationsScreen = (): ReactElement => {
           icon="bell-off-outline"
           title={t("settings.notifications.offTitle")}
           message={t("settings.notifications.offMessage")}
-          action={{ label: t("settings.notifications.turnOn"), onPress: () => allowPermission("notifications") }}
+          action={{
+            label: t("settings.notifications.turnOn"),
+            onPress: () => allowPermission("notifications"),
+          }}
         />
       )}
       <SectionTitle title={t("settings.notifications.alerts")} />
@@ -57,7 +64,9 @@ export const NotificationsScreen = (): ReactElement => {
           title={t("settings.notifications.quietHours")}
           subtitle={t("settings.notifications.quietHoursDetail")}
           value={quietHoursEnabled}
-          onChange={(isEnabled) => updateProfile({ quietHoursEnabled: isEnabled }).catch(showErrorSnackbar)}
+          onChange={(isEnabled) =>
+            updateProfile({ quietHoursEnabled: isEnabled }).catch(showErrorSnackbar)
+          }
         />
       </RowGroup>
     </DetailScaffold>

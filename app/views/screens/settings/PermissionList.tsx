@@ -36,20 +36,32 @@ export const PermissionList = (): ReactElement => {
   return (
     <>
       <RowGroup>
-        {permissions.map(({ name, status }) => {
+        {permissions.map(({ name, status, isNeeded }) => {
           const title = t(`onboarding.permissions.names.${name}`);
-          const actionLabel = t(status === "blocked" ? "onboarding.permissions.openSettings" : "onboarding.permissions.allow");
+          const actionLabel = t(
+            status === "blocked"
+              ? "onboarding.permissions.openSettings"
+              : "onboarding.permissions.allow",
+          );
           return (
             <Row
               key={name}
               icon={PERMISSION_ICONS[name]}
               title={title}
-              subtitle={t(`onboarding.permissions.details.${name}`)}
+              subtitle={
+                isNeeded
+                  ? t(`onboarding.permissions.details.${name}`)
+                  : t("onboarding.permissions.notNeeded")
+              }
               trailing={
                 status === "granted" ? (
                   <Badge tone="success" icon="check" label={t("onboarding.permissions.allowed")} />
                 ) : (
-                  <TextButton label={actionLabel} accessibilityLabel={`${actionLabel}, ${title}`} onPress={() => allowPermission(name)} />
+                  <TextButton
+                    label={actionLabel}
+                    accessibilityLabel={`${actionLabel}, ${title}`}
+                    onPress={() => allowPermission(name)}
+                  />
                 )
               }
             />
@@ -60,10 +72,19 @@ export const PermissionList = (): ReactElement => {
       <SectionTitle title={t("onboarding.permissions.howItWorks")} />
       <RowGroup>
         {PRIVACY_POINTS[adapters.platform].map(({ name, icon }) => (
-          <Row key={name} icon={icon} title={t(`onboarding.permissions.points.${name}`)} subtitle={t(`onboarding.permissions.points.${name}Detail`)} />
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`onboarding.permissions.points.${name}`)}
+            subtitle={t(`onboarding.permissions.points.${name}Detail`)}
+          />
         ))}
         {adapters.platform === "android" && (
-          <Row icon="message-off-outline" title={t("onboarding.permissions.rcs")} subtitle={t("onboarding.permissions.rcsDetail")} />
+          <Row
+            icon="message-off-outline"
+            title={t("onboarding.permissions.rcs")}
+            subtitle={t("onboarding.permissions.rcsDetail")}
+          />
         )}
         {adapters.platform === "android" && (
           <Row

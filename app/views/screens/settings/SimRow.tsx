@@ -14,7 +14,10 @@ export const SimRow = (): ReactElement => {
 
   const options = [
     { value: null, label: t("settings.sim.all") },
-    ...sims.map(({ id, name }, index) => ({ value: id, label: name ?? t("settings.sim.unnamed", { number: index + 1 }) })),
+    ...sims.map(({ id, name }, index) => ({
+      value: id,
+      label: name ?? t("settings.sim.unnamed", { number: index + 1 }),
+    })),
   ];
   return (
     <>

@@ -30,7 +30,9 @@ export const listTimezoneOptions = (currentTimezone: string): Option<string>[] =
     .map((timezone) => ({
       value: timezone,
       label: getTimezoneName(timezone),
-      description: getCountriesForTimezone(timezone).map(({ name }) => name).join(", "),
+      description: getCountriesForTimezone(timezone)
+        .map(({ name }) => name)
+        .join(", "),
     }))
     .sort(compareLabels);
 };

@@ -1,4 +1,7 @@
-import { deleteAccountOperation, deleteMyDataOperation } from "@ringnote/domains/accounts/operations";
+import {
+  deleteAccountOperation,
+  deleteMyDataOperation,
+} from "@ringnote/domains/accounts/operations";
 import { signOut } from "firebase/auth";
 import { useState } from "react";
 import { removeLocalData } from "../../../accounts/localData";
@@ -38,7 +41,10 @@ export const useAccountActions = (): AccountActions => {
     const { unsyncedCount } = activity.store.getState();
     const isConfirmed = await confirmAction({
       title: t("settings.signOut.confirmTitle"),
-      message: unsyncedCount > 0 ? t("settings.signOut.unsynced", { count: unsyncedCount }) : t("settings.signOut.message"),
+      message:
+        unsyncedCount > 0
+          ? t("settings.signOut.unsynced", { count: unsyncedCount })
+          : t("settings.signOut.message"),
       confirmLabel: t("settings.signOut.title"),
     });
     if (!isConfirmed) return;

@@ -4,26 +4,42 @@ import { useActivity } from "../../hooks/useActivity";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 
+type Permission = {
+  name: PermissionName;
+  status: PermissionStatus;
+  /** False while the workspace does not log the kind that the permission reads. */
+  isNeeded: boolean;
+};
+
 type Permissions = {
-  /** The permissions that this phone has and that the workspace's capture rule needs. */
-  permissions: { name: PermissionName; status: PermissionStatus }[];
+  /** The permissions that this platform and build have. */
+  permissions: Permission[];
   /** Requests the permission, or opens the system settings when it is blocked. */
   allowPermission: (name: PermissionName) => Promise<unknown>;
 };
 
-const PERMISSION_NAMES: PermissionName[] = ["calls", "sms", "notifications"];
-
 export const usePermissions = (): Permissions => {
   const { activity, adapters } = useRuntime();
-  const { captureRule } = useMembership();
+  const { logCalls, logTexts } = useMembership().captureRule;
   const statuses = useActivity((state) => state.permissions);
-  const isNeeded = { calls: captureRule.logCalls, sms: captureRule.logTexts, notifications: true };
+  const permissions: Permission[] = statuses
+    ? [
+        { name: "calls", status: statuses.calls, isNeeded: logCalls },
+        { name: "sms", status: statuses.sms, isNeeded: logTexts },
+        { name: "notifications", status: statuses.notifications, isNeeded: true },
+      ]
+    : [];
+
+  const allowPermission = (name: PermissionName): Promise<unknown> => {
+    const isBlocked = statuses?.[name] === "blocked";
+    const request = isBlocked
+      ? adapters.permissions.openSettings()
+      : activity.requestPermission(name);
+    return request.catch(showErrorSnackbar);
+  };
 
   return {
-    permissions: PERMISSION_NAMES.map((name) => ({ name, status: statuses?.[name] ?? "unavailable" })).filter(
-      ({ name, status }) => isNeeded[name] && status !== "unavailable",
-    ),
-    allowPermission: (name) =>
-      (statuses?.[name] === "blocked" ? adapters.permissions.openSettings() : activity.requestPermission(name)).catch(showErrorSnackbar),
+    permissions: permissions.filter(({ status }) => status !== "unavailable"),
+    allowPermission,
   };
 };

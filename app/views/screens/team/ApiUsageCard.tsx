@@ -12,8 +12,13 @@ const WARNING_FRACTION = 0.8;
 
 export const ApiUsageCard = ({ usage: { used, limit } }: { usage: ApiUsage }): ReactElement => (
   <Card title={t("team.health.apiUsage")} style={styles.card}>
-    <AppText>{t("team.health.apiUsageValue", { used: formatNumber(used), limit: formatNumber(limit) })}</AppText>
-    <ProgressBar fraction={used / limit} color={used / limit < WARNING_FRACTION ? "primary" : "warning"} />
+    <AppText>
+      {t("team.health.apiUsageValue", { used: formatNumber(used), limit: formatNumber(limit) })}
+    </AppText>
+    <ProgressBar
+      fraction={used / limit}
+      color={used / limit < WARNING_FRACTION ? "primary" : "warning"}
+    />
     <AppText variant="caption">{t("team.health.apiUsageDetail")}</AppText>
   </Card>
 );

@@ -15,7 +15,11 @@ const FIELD_NAMES = ["hoursStart", "hoursEnd"] as const;
 /** The date is arbitrary, but has no daylight-saving change that could shift `HH:mm`. */
 const toDate = (timeOfDay: string): Date => parseISO(`2027-01-01T${timeOfDay}`);
 
-export const BusinessHoursFields = ({ control }: { control: Control<CaptureRuleForm> }): ReactElement => {
+export const BusinessHoursFields = ({
+  control,
+}: {
+  control: Control<CaptureRuleForm>;
+}): ReactElement => {
   const fields = {
     hoursStart: useController({ control, name: "hoursStart" }).field,
     hoursEnd: useController({ control, name: "hoursEnd" }).field,

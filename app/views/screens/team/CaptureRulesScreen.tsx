@@ -1,6 +1,13 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { captureRuleFormSchema, toCaptureRule, toCaptureRuleForm } from "@ringnote/domains/accounts/captureRuleForm";
-import { updateCaptureRuleOperation, updateWorkspaceOperation } from "@ringnote/domains/accounts/operations";
+import {
+  captureRuleFormSchema,
+  toCaptureRule,
+  toCaptureRuleForm,
+} from "@ringnote/domains/accounts/captureRuleForm";
+import {
+  updateCaptureRuleOperation,
+  updateWorkspaceOperation,
+} from "@ringnote/domains/accounts/operations";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { t } from "../../../i18n";
@@ -46,27 +53,63 @@ export const CaptureRulesScreen = (): ReactElement => {
     <FormScaffold
       header={<StackHeader title={t("team.capture.title")} />}
       hasUnsavedChanges={formState.isDirty}
-      footer={<Button label={t("common.save")} isDisabled={!formState.isDirty} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t("common.save")}
+          isDisabled={!formState.isDirty}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <SectionTitle title={t("team.capture.kinds")} />
       <RowGroup>
-        {LOGGED_KIND_SWITCHES.map((row) => <FormSwitchRow key={row.name} control={control} {...row} />)}
+        {LOGGED_KIND_SWITCHES.map((row) => (
+          <FormSwitchRow key={row.name} control={control} {...row} />
+        ))}
       </RowGroup>
       <Footnote text={t("team.capture.kindsHint")} />
 
       <SectionTitle title={t("team.capture.calls")} />
       <RowGroup>
-        <FormSwitchRow control={control} name="ignorePersonalNumbers" title={t("team.capture.ignorePersonalNumbers")} subtitle={t("team.capture.ignorePersonalNumbersDetail")} />
-        <FormSwitchRow control={control} name="businessHoursOnly" title={t("team.capture.businessHoursOnly")} subtitle={t("team.capture.businessHoursOnlyDetail")} />
+        <FormSwitchRow
+          control={control}
+          name="ignorePersonalNumbers"
+          title={t("team.capture.ignorePersonalNumbers")}
+          subtitle={t("team.capture.ignorePersonalNumbersDetail")}
+        />
+        <FormSwitchRow
+          control={control}
+          name="businessHoursOnly"
+          title={t("team.capture.businessHoursOnly")}
+          subtitle={t("team.capture.businessHoursOnlyDetail")}
+        />
         {isBusinessHoursOnly && <BusinessHoursFields control={control} />}
       </RowGroup>
-      <FormTextField control={control} name="minCallSeconds" label={t("team.capture.minCallSeconds")} hint={t("team.capture.minCallSecondsHint")} inputMode="numeric" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="minCallSeconds"
+        label={t("team.capture.minCallSeconds")}
+        hint={t("team.capture.minCallSecondsHint")}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
 
       <SectionTitle title={t("team.capture.mail")} />
       <RowGroup>
-        {MAILBOX_SWITCHES.map((row) => <FormSwitchRow key={row.name} control={control} {...row} />)}
+        {MAILBOX_SWITCHES.map((row) => (
+          <FormSwitchRow key={row.name} control={control} {...row} />
+        ))}
       </RowGroup>
-      <FormTextField control={control} name="internalDomains" label={t("team.capture.internalDomains")} hint={t("team.capture.internalDomainsHint")} autoCapitalize="none" autoCorrect={false} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="internalDomains"
+        label={t("team.capture.internalDomains")}
+        hint={t("team.capture.internalDomainsHint")}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
     </FormScaffold>
   );
 };

@@ -1,4 +1,8 @@
-import { parseLoginHost, PRODUCTION_LOGIN_HOST, SANDBOX_LOGIN_HOST } from "@ringnote/domains/crmConnection/loginHost";
+import {
+  parseLoginHost,
+  PRODUCTION_LOGIN_HOST,
+  SANDBOX_LOGIN_HOST,
+} from "@ringnote/domains/crmConnection/loginHost";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Button } from "../../components/Button";
@@ -24,9 +28,15 @@ type CrmConnectFormProps = {
 export const CrmConnectForm = ({ previousLoginHost }: CrmConnectFormProps): ReactElement => {
   const authorization = useAuthorization();
   const [environment, setEnvironment] = useState(getEnvironment(previousLoginHost));
-  const [myDomain, setMyDomain] = useState(environment === "myDomain" ? (previousLoginHost ?? "") : "");
+  const [myDomain, setMyDomain] = useState(
+    environment === "myDomain" ? (previousLoginHost ?? "") : "",
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const loginHost = { production: PRODUCTION_LOGIN_HOST, sandbox: SANDBOX_LOGIN_HOST, myDomain: parseLoginHost(myDomain) }[environment];
+  const loginHost = {
+    production: PRODUCTION_LOGIN_HOST,
+    sandbox: SANDBOX_LOGIN_HOST,
+    myDomain: parseLoginHost(myDomain),
+  }[environment];
 
   const connectCrm = (): void => {
     setHasSubmitted(true);
@@ -36,10 +46,16 @@ export const CrmConnectForm = ({ previousLoginHost }: CrmConnectFormProps): Reac
   return (
     <>
       <ConsentFeedback authorization={authorization} />
-      <Field label={t("team.crm.environment")} hint={previousLoginHost ? t("team.crm.reconnectHint") : undefined}>
+      <Field
+        label={t("team.crm.environment")}
+        hint={previousLoginHost ? t("team.crm.reconnectHint") : undefined}
+      >
         <SegmentedControl
           accessibilityLabel={t("team.crm.environment")}
-          options={ENVIRONMENTS.map((value) => ({ value, label: t(`team.crm.environments.${value}`) }))}
+          options={ENVIRONMENTS.map((value) => ({
+            value,
+            label: t(`team.crm.environments.${value}`),
+          }))}
           value={environment}
           onChange={setEnvironment}
         />
@@ -58,7 +74,11 @@ export const CrmConnectForm = ({ previousLoginHost }: CrmConnectFormProps): Reac
           onSubmitEditing={connectCrm}
         />
       )}
-      <Button label={t(previousLoginHost ? "team.crm.reconnect" : "team.crm.connect")} icon="cloud-outline" onPress={connectCrm} />
+      <Button
+        label={t(previousLoginHost ? "team.crm.reconnect" : "team.crm.connect")}
+        icon="cloud-outline"
+        onPress={connectCrm}
+      />
     </>
   );
 };

@@ -5,23 +5,25 @@ import {
   saveCrmDefaultsOperation,
 } from "@ringnote/domains/crmConnection/operations";
 import { CRM_RECORD_TYPES } from "@ringnote/domains/crm/crmRecord";
-import { Fragment, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { FormScaffold } from "../../components/FormScaffold";
 import { FormTextField } from "../../components/FormTextField";
 import { OptionSheet } from "../../components/OptionSheet";
 import { QueryContent } from "../../components/QueryContent";
-import { SectionTitle } from "../../components/SectionTitle";
 import { SelectField } from "../../components/SelectField";
 import { SkeletonCards } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { SPACING } from "../../theme/metrics";
 
 const MAX_VALUE_LENGTH = 255;
 const NUMERIC_FIELD_TYPES = ["int", "double", "currency", "percent"];
@@ -115,8 +117,7 @@ export const CrmDefaultsScreen = (): ReactElement => {
             <>
               <AppText color="onSurfaceVariant">{t("team.defaults.intro")}</AppText>
               {CRM_RECORD_TYPES.filter((type) => fieldsByType[type].length > 0).map((type) => (
-                <Fragment key={type}>
-                  <SectionTitle title={t(`team.defaults.${type}`)} />
+                <Card key={type} title={t(`team.defaults.${type}`)} style={styles.card}>
                   {fieldsByType[type].map((crmField) => (
                     <DefaultField
                       key={crmField.name}
@@ -125,7 +126,7 @@ export const CrmDefaultsScreen = (): ReactElement => {
                       crmField={crmField}
                     />
                   ))}
-                </Fragment>
+                </Card>
               ))}
             </>
           ) : (
@@ -141,3 +142,5 @@ export const CrmDefaultsScreen = (): ReactElement => {
     </FormScaffold>
   );
 };
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

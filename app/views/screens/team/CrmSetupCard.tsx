@@ -1,5 +1,8 @@
 import { EXTERNAL_ID_FIELD, PERMISSION_SET_NAME } from "@ringnote/domains/crmConnection/crmStatus";
-import { checkCrmSetupOperation, getCrmStatusOperation } from "@ringnote/domains/crmConnection/operations";
+import {
+  checkCrmSetupOperation,
+  getCrmStatusOperation,
+} from "@ringnote/domains/crmConnection/operations";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
@@ -16,7 +19,9 @@ import { SPACING } from "../../theme/metrics";
 const SetupStep = ({ icon, text }: { icon: IconName; text: string }): ReactElement => (
   <View style={styles.step}>
     <Icon name={icon} color="primary" />
-    <AppText selectable style={styles.stepText}>{text}</AppText>
+    <AppText selectable style={styles.stepText}>
+      {text}
+    </AppText>
   </View>
 );
 
@@ -27,7 +32,13 @@ export const CrmSetupCard = (): ReactElement => {
   const check = useOperationMutation(checkCrmSetupOperation, [getCrmStatusOperation]);
 
   const checkSetup = (): Promise<void> =>
-    check.mutateAsync({}).then(({ problem }) => showSnackbar(t(problem ? "team.crm.setup.stillMissing" : "team.crm.setup.ready")), showErrorSnackbar);
+    check
+      .mutateAsync({})
+      .then(
+        ({ problem }) =>
+          showSnackbar(t(problem ? "team.crm.setup.stillMissing" : "team.crm.setup.ready")),
+        showErrorSnackbar,
+      );
 
   return (
     <Card title={t("team.crm.setup.title")} style={styles.card}>
@@ -36,12 +47,28 @@ export const CrmSetupCard = (): ReactElement => {
       ) : (
         <>
           <AppText variant="secondary">{t("team.crm.setup.reason")}</AppText>
-          <SetupStep icon="numeric-1-circle-outline" text={t("team.crm.setup.field", { field: EXTERNAL_ID_FIELD })} />
-          <SetupStep icon="numeric-2-circle-outline" text={t("team.crm.setup.access", { permissionSet: PERMISSION_SET_NAME })} />
+          <SetupStep
+            icon="numeric-1-circle-outline"
+            text={t("team.crm.setup.field", { field: EXTERNAL_ID_FIELD })}
+          />
+          <SetupStep
+            icon="numeric-2-circle-outline"
+            text={t("team.crm.setup.access", { permissionSet: PERMISSION_SET_NAME })}
+          />
         </>
       )}
-      {missingFields.length > 0 && <AppText variant="caption">{t("team.crm.setup.missing", { fields: missingFields.join(", ") })}</AppText>}
-      <Button label={t("team.crm.setup.check")} variant="tonal" icon="refresh" isLoading={check.isPending} onPress={checkSetup} />
+      {missingFields.length > 0 && (
+        <AppText variant="caption">
+          {t("team.crm.setup.missing", { fields: missingFields.join(", ") })}
+        </AppText>
+      )}
+      <Button
+        label={t("team.crm.setup.check")}
+        variant="tonal"
+        icon="refresh"
+        isLoading={check.isPending}
+        onPress={checkSetup}
+      />
     </Card>
   );
 };

@@ -23,19 +23,14 @@ export const getCrmState = ({ crmConnected, crmProblem }: Workspace): CrmState =
 };
 
 export const CrmStatusRow = ({ onPress }: { onPress?: () => void }): ReactElement => {
-  const { workspace } = useMembership();
-  const state = getCrmState(workspace);
+  const state = getCrmState(useMembership().workspace);
   return (
     <Row
       leading={<Avatar icon="cloud-outline" tone="primary" />}
       title={t("team.crm.title")}
-      subtitle={
-        state === "connected"
-          ? workspace.crmInstanceUrl?.replace(/^https?:\/\//, "")
-          : t(`team.crm.statusDetail.${state}`)
-      }
-      subtitleLineCount={state === "connected" ? 1 : 0}
-      trailing={<Badge label={t(`team.crm.status.${state}`)} tone={STATE_TONES[state]} />}
+      subtitle={t(`team.crm.statusDetail.${state}`)}
+      subtitleLineCount={2}
+      badge={<Badge label={t(`team.crm.status.${state}`)} tone={STATE_TONES[state]} />}
       onPress={onPress}
     />
   );

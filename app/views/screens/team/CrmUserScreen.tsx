@@ -1,5 +1,8 @@
 import type { CrmUser } from "@ringnote/domains/crmConnection/crmStatus";
-import { linkCrmUserOperation, listCrmUsersOperation } from "@ringnote/domains/crmConnection/operations";
+import {
+  linkCrmUserOperation,
+  listCrmUsersOperation,
+} from "@ringnote/domains/crmConnection/operations";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { joinDetails } from "../../../i18n/formatters";
@@ -16,7 +19,10 @@ const toOptions = (users: CrmUser[], memberId: string): Option<string | null>[] 
   ...users.map(({ id, name, email, linkedMemberId }) => ({
     value: id,
     label: name,
-    description: joinDetails(email, linkedMemberId !== null && linkedMemberId !== memberId && t("team.crmUser.linkedToOther")),
+    description: joinDetails(
+      email,
+      linkedMemberId !== null && linkedMemberId !== memberId && t("team.crmUser.linkedToOther"),
+    ),
   })),
   { value: null, label: t("team.crmUser.none"), description: t("team.crmUser.noneDescription") },
 ];

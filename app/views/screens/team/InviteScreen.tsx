@@ -1,5 +1,8 @@
 import { formatInviteCode, getInviteLink } from "@ringnote/domains/accounts/inviteCode";
-import { getInviteCodeOperation, regenerateInviteCodeOperation } from "@ringnote/domains/accounts/operations";
+import {
+  getInviteCodeOperation,
+  regenerateInviteCodeOperation,
+} from "@ringnote/domains/accounts/operations";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
@@ -36,11 +39,15 @@ const InviteCard = ({ code }: { code: string }): ReactElement => {
   const formattedCode = formatInviteCode(code);
 
   const copyCode = (): Promise<void> =>
-    adapters.copyText(formattedCode).then(() => showSnackbar(t("team.invite.copied")), showErrorSnackbar);
+    adapters
+      .copyText(formattedCode)
+      .then(() => showSnackbar(t("team.invite.copied")), showErrorSnackbar);
 
   const shareInvite = (): Promise<void> =>
     adapters
-      .shareText(t("team.invite.shareText", { workspace, link: getInviteLink(code), code: formattedCode }))
+      .shareText(
+        t("team.invite.shareText", { workspace, link: getInviteLink(code), code: formattedCode }),
+      )
       .catch(showErrorSnackbar);
 
   return (
@@ -52,8 +59,18 @@ const InviteCard = ({ code }: { code: string }): ReactElement => {
       </View>
       <AppText variant="secondary">{t("team.invite.message", { workspace })}</AppText>
       <ButtonRow>
-        <Button label={t("team.invite.copy")} icon="content-copy" variant="secondary" onPress={copyCode} />
-        <Button label={t("team.invite.share")} icon="share-variant-outline" isExpanded onPress={shareInvite} />
+        <Button
+          label={t("team.invite.copy")}
+          icon="content-copy"
+          variant="secondary"
+          onPress={copyCode}
+        />
+        <Button
+          label={t("team.invite.share")}
+          icon="share-variant-outline"
+          isExpanded
+          onPress={shareInvite}
+        />
       </ButtonRow>
     </Card>
   );
@@ -61,7 +78,9 @@ const InviteCard = ({ code }: { code: string }): ReactElement => {
 
 export const InviteScreen = (): ReactElement => {
   const invite = useOperationQuery(getInviteCodeOperation, {});
-  const regeneration = useOperationMutation(regenerateInviteCodeOperation, [getInviteCodeOperation]);
+  const regeneration = useOperationMutation(regenerateInviteCodeOperation, [
+    getInviteCodeOperation,
+  ]);
 
   const regenerateCode = async (): Promise<void> => {
     const isConfirmed = await confirmAction({
@@ -71,23 +90,39 @@ export const InviteScreen = (): ReactElement => {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await regeneration.mutateAsync({}).then(() => showSnackbar(t("team.invite.regenerated")), showErrorSnackbar);
+    await regeneration
+      .mutateAsync({})
+      .then(() => showSnackbar(t("team.invite.regenerated")), showErrorSnackbar);
   };
 
   const skeleton = <SkeletonCards cardCount={1} bodyHeight={132} />;
   return (
-    <DetailScaffold header={<StackHeader title={t("team.invite.title")} />} onRefresh={invite.refetch}>
+    <DetailScaffold
+      header={<StackHeader title={t("team.invite.title")} />}
+      onRefresh={invite.refetch}
+    >
       <QueryContent query={invite} skeleton={skeleton}>
         {({ code }) => (
           <>
             {regeneration.isPending ? skeleton : <InviteCard code={code} />}
             <RowGroup>
-              <Row icon="refresh" title={t("team.invite.regenerate")} subtitle={t("team.invite.regenerateDetail")} trailing={null} onPress={regenerateCode} />
+              <Row
+                icon="refresh"
+                title={t("team.invite.regenerate")}
+                subtitle={t("team.invite.regenerateDetail")}
+                trailing={null}
+                onPress={regenerateCode}
+              />
             </RowGroup>
             <SectionTitle title={t("team.invite.stepsTitle")} />
             <RowGroup>
               {STEPS.map(({ name, icon }) => (
-                <Row key={name} icon={icon} title={t(`team.invite.steps.${name}`)} subtitle={t(`team.invite.steps.${name}Detail`)} />
+                <Row
+                  key={name}
+                  icon={icon}
+                  title={t(`team.invite.steps.${name}`)}
+                  subtitle={t(`team.invite.steps.${name}Detail`)}
+                />
               ))}
             </RowGroup>
           </>

@@ -1,4 +1,7 @@
-import { disconnectCrmOperation, getCrmStatusOperation } from "@ringnote/domains/crmConnection/operations";
+import {
+  disconnectCrmOperation,
+  getCrmStatusOperation,
+} from "@ringnote/domains/crmConnection/operations";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { BusyOverlay } from "../../components/BusyOverlay";
@@ -33,7 +36,9 @@ export const SalesforceScreen = ({ navigation }: RootScreenProps<"Salesforce">):
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await disconnection.mutateAsync({}).then(() => showSnackbar(t("team.crm.disconnected")), showErrorSnackbar);
+    await disconnection
+      .mutateAsync({})
+      .then(() => showSnackbar(t("team.crm.disconnected")), showErrorSnackbar);
   };
 
   return (
@@ -42,17 +47,40 @@ export const SalesforceScreen = ({ navigation }: RootScreenProps<"Salesforce">):
         <CrmStatusRow />
       </RowGroup>
       <QueryContent query={status} skeleton={<SkeletonCards cardCount={2} bodyHeight={24} />}>
-        {({ loginHost, connectedUsername, apiUsage }) =>
+        {({ loginHost, instanceUrl, connectedUsername, apiUsage }) =>
           hasGrant ? (
             <>
               {state === "setup" && <CrmSetupCard />}
               {apiUsage && <ApiUsageCard usage={apiUsage} />}
               <RowGroup>
-                {connectedUsername && <Row icon="account-key-outline" title={t("team.crm.connectedAs")} subtitle={connectedUsername} />}
-                <Row icon="form-textbox" title={t("team.defaults.title")} subtitle={t("team.defaults.rowDetail")} onPress={() => navigation.navigate("CrmDefaults")} />
+                {instanceUrl && (
+                  <Row
+                    icon="web"
+                    title={t("team.crm.org")}
+                    subtitle={instanceUrl.replace(/^https?:\/\//, "")}
+                  />
+                )}
+                {connectedUsername && (
+                  <Row
+                    icon="account-key-outline"
+                    title={t("team.crm.connectedAs")}
+                    subtitle={connectedUsername}
+                  />
+                )}
+                <Row
+                  icon="form-textbox"
+                  title={t("team.defaults.title")}
+                  subtitle={t("team.defaults.rowDetail")}
+                  onPress={() => navigation.navigate("CrmDefaults")}
+                />
               </RowGroup>
               <RowGroup>
-                <Row icon="link-variant-off" title={t("team.crm.disconnect")} isDestructive onPress={disconnectCrm} />
+                <Row
+                  icon="link-variant-off"
+                  title={t("team.crm.disconnect")}
+                  isDestructive
+                  onPress={disconnectCrm}
+                />
               </RowGroup>
             </>
           ) : (

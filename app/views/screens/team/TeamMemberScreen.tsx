@@ -1,5 +1,9 @@
 import { ROLES, type Member, type Role } from "@ringnote/domains/accounts/member";
-import { getInviteCodeOperation, removeMemberOperation, setMemberRoleOperation } from "@ringnote/domains/accounts/operations";
+import {
+  getInviteCodeOperation,
+  removeMemberOperation,
+  setMemberRoleOperation,
+} from "@ringnote/domains/accounts/operations";
 import { listCrmUsersOperation } from "@ringnote/domains/crmConnection/operations";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
@@ -50,7 +54,12 @@ const RoleRow = ({ member }: { member: Member }): ReactElement => {
   const shownRole = roleChange.isPending ? roleChange.variables.role : member.role;
   return (
     <>
-      <Row icon="shield-account-outline" title={t("team.member.role")} value={t(`team.roles.${shownRole}`)} onPress={() => setIsChoosing(true)} />
+      <Row
+        icon="shield-account-outline"
+        title={t("team.member.role")}
+        value={t(`team.roles.${shownRole}`)}
+        onPress={() => setIsChoosing(true)}
+      />
       <OptionSheet
         isVisible={isChoosing}
         title={t("team.member.role")}
@@ -72,23 +81,36 @@ const MemberDetails = ({ member }: { member: Member }): ReactElement => {
   const { crmConnected } = useMembership().workspace;
   const crmUsers = useOperationQuery(listCrmUsersOperation, {}, { enabled: crmConnected });
   const crmUserName = crmUsers.data?.find(({ id }) => id === member.crmUserId)?.name;
-  const crmUserHint = t(member.crmUserId ? "team.member.crmUserHint" : "team.member.crmUserMissingHint");
+  const crmUserHint = t(
+    member.crmUserId ? "team.member.crmUserHint" : "team.member.crmUserMissingHint",
+  );
 
   return (
     <>
       <Card style={styles.profile}>
         <Avatar name={member.displayName} size={64} />
-        <AppText variant="heading" isCentered style={styles.name}>{member.displayName}</AppText>
-        <AppText variant="secondary" isCentered>{member.email}</AppText>
-        <AppText variant="caption">{t("team.member.joined", { date: formatDate(member.joinedAt) })}</AppText>
+        <AppText variant="heading" isCentered style={styles.name}>
+          {member.displayName}
+        </AppText>
+        <AppText variant="secondary" isCentered>
+          {member.email}
+        </AppText>
+        <AppText variant="caption">
+          {t("team.member.joined", { date: formatDate(member.joinedAt) })}
+        </AppText>
       </Card>
       <RowGroup>
         <RoleRow member={member} />
         <Row
           icon="cloud-outline"
           title={t("team.member.crmUser")}
-          value={crmUserName ?? t(member.crmUserId ? "team.member.crmUserLinked" : "team.member.crmUserNone")}
-          onPress={crmConnected ? () => navigation.navigate("CrmUser", { memberId: member.id }) : undefined}
+          value={
+            crmUserName ??
+            t(member.crmUserId ? "team.member.crmUserLinked" : "team.member.crmUserNone")
+          }
+          onPress={
+            crmConnected ? () => navigation.navigate("CrmUser", { memberId: member.id }) : undefined
+          }
         />
       </RowGroup>
       <Footnote text={crmConnected ? crmUserHint : t("team.member.crmUserNeedsConnection")} />
@@ -96,7 +118,10 @@ const MemberDetails = ({ member }: { member: Member }): ReactElement => {
   );
 };
 
-export const TeamMemberScreen = ({ navigation, route }: RootScreenProps<"TeamMember">): ReactElement => {
+export const TeamMemberScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<"TeamMember">): ReactElement => {
   const viewer = useMembership().member;
   const members = useTeamMembers();
   const member = members?.find(({ id }) => id === route.params.memberId);
@@ -125,7 +150,12 @@ export const TeamMemberScreen = ({ navigation, route }: RootScreenProps<"TeamMem
       {member && <MemberDetails member={member} />}
       {member && member.id !== viewer.id && (
         <RowGroup>
-          <Row icon="account-remove-outline" title={t("team.member.remove")} isDestructive onPress={() => removeMember(member)} />
+          <Row
+            icon="account-remove-outline"
+            title={t("team.member.remove")}
+            isDestructive
+            onPress={() => removeMember(member)}
+          />
         </RowGroup>
       )}
       <BusyOverlay isVisible={removal.isPending} label={t("team.member.removing")} />

@@ -41,22 +41,50 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
           <Row
             leading={<Avatar icon="text-search" tone="tertiary" />}
             title={t("team.analyzer.title")}
-            subtitle={analyzer.modelName === null ? t("team.analyzer.builtIn") : t("team.analyzer.model", { modelName: analyzer.modelName })}
+            subtitle={
+              analyzer.modelName === null
+                ? t("team.analyzer.builtIn")
+                : t("team.analyzer.model", { modelName: analyzer.modelName })
+            }
           />
         )}
       </RowGroup>
 
       <SectionTitle title={t("team.sections.workspace")} />
       <RowGroup>
-        <Row icon="domain" title={t("team.name")} value={workspace.name} onPress={() => setIsRenaming(true)} />
-        <Row icon="tune-variant" title={t("team.capture.title")} onPress={() => navigation.navigate("CaptureRules")} />
-        <Row icon="sword-cross" title={t("team.competitors")} onPress={() => navigation.navigate("TrackedCompetitors")} />
-        <Row icon="pulse" title={t("team.health.title")} onPress={() => navigation.navigate("SyncHealth")} />
+        <Row
+          icon="domain"
+          title={t("team.name")}
+          value={workspace.name}
+          onPress={() => setIsRenaming(true)}
+        />
+        <Row
+          icon="tune-variant"
+          title={t("team.capture.title")}
+          onPress={() => navigation.navigate("CaptureRules")}
+        />
+        <Row
+          icon="sword-cross"
+          title={t("team.competitors")}
+          onPress={() => navigation.navigate("TrackedCompetitors")}
+        />
+        <Row
+          icon="pulse"
+          title={t("team.health.title")}
+          onPress={() => navigation.navigate("SyncHealth")}
+        />
       </RowGroup>
 
       <SectionTitle
-        title={members ? t("team.memberCount", { count: members.length }) : t("team.sections.members")}
-        action={<TextButton label={t("team.invite.title")} onPress={() => navigation.navigate("Invite")} />}
+        title={
+          members ? t("team.memberCount", { count: members.length }) : t("team.sections.members")
+        }
+        action={
+          <TextButton
+            label={t("team.invite.title")}
+            onPress={() => navigation.navigate("Invite")}
+          />
+        }
       />
       {members ? (
         <RowGroup>
