@@ -60,7 +60,7 @@ export const TextField = ({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
-            { color: colors.onSurface },
+            { color: inputProps.readOnly ? colors.onSurfaceVariant : colors.onSurface },
             style,
           ]}
           {...inputProps}

@@ -1,5 +1,6 @@
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
+import { uniqBy } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
@@ -22,7 +23,7 @@ export const readByValues = async <Document extends { id: string }>(
   const results = await Promise.all(
     chunks.map((chunk) => readDocuments(query.where(field, operator, chunk))),
   );
-  return [...new Map(results.flat().map((document) => [document.id, document])).values()];
+  return uniqBy(results.flat(), ({ id }) => id);
 };
 
 /** Maps each of `ids` to its record, or to the record that survived its merge or conversion. */
@@ -97,7 +98,7 @@ export const findOpportunities = async (
     readByValues(collection, "contactIds", "array-contains-any", contactIds),
     readByValues(collection, "accountId", "in", accountIds),
   ]);
-  return [...new Map(results.flat().map((item) => [item.id, item])).values()];
+  return uniqBy(results.flat(), ({ id }) => id);
 };
 
 /** True also for a record that some members may not read. */

@@ -10,19 +10,21 @@ import { queryActivityHistory } from "../../providers/salesforce/activityHistory
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
 import { findOpportunities, findRecordsById } from "./findRecords";
 import { getCrmUserId } from "./preconditions";
-import { filterReadable } from "./recordAccess";
+import { checkRecordAccess, type AccessChecker } from "./recordAccess";
 import { mergeHistory, readVisibleInteractions } from "./recordHistory";
 import { tryCrmRequest } from "./tryCrmRequest";
 
 const RECORD_HISTORY_LIMIT = 30;
 
-/** Returns the details of those of `recordIds` that `member` may read, in their order. */
-export const readRecordDetails = async (
+/** `canRead` is null when the access check could not run. */
+type CheckedDetail = { detail: RecordDetail; canRead: boolean | null };
+
+const readCheckedDetails = async (
   context: ServerContext,
   member: Member,
   recordIds: string[],
   historyLimit: number,
-): Promise<RecordDetail[]> => {
+): Promise<CheckedDetail[]> => {
   const { workspaceId } = member;
   const recordsById = await findRecordsById(context, workspaceId, recordIds);
   const records = uniqBy(
@@ -32,13 +34,13 @@ export const readRecordDetails = async (
   if (records.length === 0) return [];
 
   const ids = records.map(({ id }) => id);
-  const readOpportunitiesAndAccess = async (): Promise<[OpportunitySnapshot[], Set<string>]> => {
+  const readOpportunitiesAndAccess = async (): Promise<[OpportunitySnapshot[], AccessChecker]> => {
     const opportunities = await findOpportunities(context, workspaceId, records);
-    const readable = await filterReadable(context, member, [...records, ...opportunities]);
-    return [opportunities, new Set(readable.map(({ id }) => id))];
+    const request = { member, records: [...records, ...opportunities] };
+    return [opportunities, await checkRecordAccess(context, workspaceId, [request])];
   };
   const historyOptions = { limit: historyLimit * ids.length, now: context.getTime() };
-  const [[opportunities, readableIds], activities, interactionLists, members] = await Promise.all([
+  const [[opportunities, canRead], activities, interactionLists, members] = await Promise.all([
     readOpportunitiesAndAccess(),
     tryCrmRequest(
       context,
@@ -50,8 +52,8 @@ export const readRecordDetails = async (
 
   const details = records.map((record, index) => ({
     record,
-    opportunities: listFittingOpportunities(record, opportunities).filter(({ id }) =>
-      readableIds.has(id),
+    opportunities: listFittingOpportunities(record, opportunities).filter((opportunity) =>
+      canRead(member, opportunity),
     ),
     history: mergeHistory(member, {
       interactions: interactionLists[index] ?? [],
@@ -60,8 +62,19 @@ export const readRecordDetails = async (
     }).slice(0, historyLimit),
     isHistoryComplete: activities !== null,
   }));
-  return details.filter(({ record }) => readableIds.has(record.id));
+  return details.map((detail) => ({ detail, canRead: canRead(member, detail.record) }));
 };
+
+/** Returns the details of those of `recordIds` that `member` may read, in their order. */
+export const readRecordDetails = async (
+  context: ServerContext,
+  member: Member,
+  recordIds: string[],
+  historyLimit: number,
+): Promise<RecordDetail[]> =>
+  (await readCheckedDetails(context, member, recordIds, historyLimit))
+    .filter(({ canRead }) => canRead)
+    .map(({ detail }) => detail);
 
 export const readRecordDetail = async (
   context: ServerContext,
@@ -69,7 +82,7 @@ export const readRecordDetail = async (
   recordId: string,
 ): Promise<RecordDetail> => {
   await getCrmUserId(context, member);
-  const [detail] = await readRecordDetails(context, member, [recordId], RECORD_HISTORY_LIMIT);
-  if (!detail) throw new OperationError("record_not_found");
-  return detail;
+  const [result] = await readCheckedDetails(context, member, [recordId], RECORD_HISTORY_LIMIT);
+  if (result?.canRead) return result.detail;
+  throw new OperationError(result?.canRead === null ? "crm_unavailable" : "record_not_found");
 };

@@ -4,7 +4,7 @@ import { deleteDocuments } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getOpportunityCollection, readWorkspace } from "../../core/documents";
-import { waitForLease, type Lease } from "../../core/lease";
+import { waitForLease } from "../../core/lease";
 import { refreshOpportunities } from "../opportunities/refreshOpportunities";
 import {
   getAccountCollection,
@@ -20,19 +20,28 @@ import { tryCrmRequest } from "./tryCrmRequest";
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS - 10 * SECOND_MS;
 /** Spaces the refreshes of a pipeline of many pages, which keeps them under 1,200 calls a day. */
 const INTERVAL_PER_API_CALL_MS = 72 * SECOND_MS;
-const LEASE = { name: INDEX_LEASE_NAME, timeoutMs: 10 * SECOND_MS };
-const SCHEDULED_DURATION_MS = 4 * MINUTE_MS;
+const LEASE_TIMEOUT_MS = 10 * SECOND_MS;
+const SCHEDULED_DURATION_MS = 2 * MINUTE_MS;
 const MAX_CONCURRENT_WORKSPACE_COUNT = 4;
 
-/** Returns the time until the next refresh. */
+/** Returns the time until the next refresh, which is 0 while work remains. */
 const runRefresh = async (
   context: ServerContext,
   workspaceId: string,
-  lease: Lease,
+  durationMs: number,
 ): Promise<number> => {
-  if (!(await pullIndex(context, workspaceId, lease))) return 0;
-  const apiCallCount = 1 + (await refreshOpportunities(context, workspaceId));
-  return Math.max(REFRESH_INTERVAL_MS, apiCallCount * INTERVAL_PER_API_CALL_MS);
+  const options = { workspaceId, durationMs, timeoutMs: LEASE_TIMEOUT_MS };
+  const pull = await waitForLease(context, { ...options, name: INDEX_LEASE_NAME }, (lease) =>
+    pullIndex(context, workspaceId, lease),
+  );
+  if (!pull.isAcquired || !pull.value) return 0;
+
+  // A lease of its own, so that a pull after a miss does not wait for the pipeline.
+  const pipeline = await waitForLease(context, { ...options, name: "opportunities" }, () =>
+    refreshOpportunities(context, workspaceId),
+  );
+  if (!pipeline.isAcquired) return 0;
+  return Math.max(REFRESH_INTERVAL_MS, (1 + pipeline.value) * INTERVAL_PER_API_CALL_MS);
 };
 
 /**
@@ -48,13 +57,11 @@ export const refreshCrmData = async (
   const scheduleRefresh = (delayMs: number): Promise<void> =>
     updateIndexState(context, workspaceId, { nextRefreshAt: startedAt + delayMs });
 
+  const { crmConnected } = await readWorkspace(context, workspaceId);
   await scheduleRefresh(REFRESH_INTERVAL_MS);
-  if (!(await readWorkspace(context, workspaceId)).crmConnected) return;
-  const result = await waitForLease(context, { ...LEASE, workspaceId, durationMs }, (lease) =>
-    tryCrmRequest(context, runRefresh(context, workspaceId, lease)),
-  );
-  const delayMs = result.isAcquired ? (result.value ?? REFRESH_INTERVAL_MS) : 0;
-  if (delayMs !== REFRESH_INTERVAL_MS) await scheduleRefresh(delayMs);
+  if (!crmConnected) return;
+  const delayMs = await tryCrmRequest(context, runRefresh(context, workspaceId, durationMs));
+  if (delayMs !== null && delayMs !== REFRESH_INTERVAL_MS) await scheduleRefresh(delayMs);
 };
 
 export const refreshDueWorkspaces = async (context: ServerContext): Promise<void> => {

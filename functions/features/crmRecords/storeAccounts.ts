@@ -6,7 +6,7 @@ import { readDocuments, readDocumentsById } from "../../core/documents";
 import type { SalesforceAccount } from "../../providers/salesforce/recordRows";
 import { getAccountCollection, getRecordCollection, type IndexedAccount } from "./indexDocuments";
 import { buildSearchKeys } from "./searchKeys";
-import { addSearchKeys } from "./storePeople";
+import { toSearchableRecord } from "./storePeople";
 
 const toIndexedAccount = (account: SalesforceAccount): IndexedAccount => ({
   id: account.id,
@@ -25,7 +25,7 @@ const renameCompany = async (
   const records = getRecordCollection(context, workspaceId);
   const contacts = await readDocuments(records.where("accountId", "==", id));
   await writeInBatches(context, contacts, (batch, contact) =>
-    batch.set(records.doc(contact.id), addSearchKeys({ ...contact, company: name })),
+    batch.set(records.doc(contact.id), toSearchableRecord({ ...contact, company: name })),
   );
 };
 

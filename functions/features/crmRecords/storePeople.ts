@@ -40,7 +40,7 @@ export const getSearchTexts = (record: IndexedCrmRecord): (string | null)[] => [
   record.company,
 ];
 
-export const addSearchKeys = (record: IndexedCrmRecord): SearchableRecord => ({
+export const toSearchableRecord = (record: IndexedCrmRecord): SearchableRecord => ({
   ...record,
   emailDomain: getRegistrableDomain(record.emails[0] ?? ""),
   searchKeys: buildSearchKeys(getSearchTexts(record), record.phonesE164),
@@ -53,7 +53,7 @@ const toIndexedRecord = (
 ): SearchableRecord => {
   const { modifiedAt, isRetired, successorId, email, phones, country, ...fields } = person;
   const phonesE164 = phones.map((phone) => normalizePhoneNumber(phone, region));
-  return addSearchKeys({
+  return toSearchableRecord({
     ...fields,
     emails: [normalizeEmailAddress(email)].filter((address) => address !== null),
     phonesE164: [...new Set(phonesE164.filter((phone) => phone !== null))],

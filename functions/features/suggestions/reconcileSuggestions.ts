@@ -35,7 +35,6 @@ const readEvidence = async (
   { id, workspaceId }: Member,
   address: string,
 ): Promise<Evidence | null> => {
-  if (await hasRecordWithEmail(context, workspaceId, address)) return null;
   const [interactions, { internalDomains }, exclusions] = await Promise.all([
     readDocuments(
       getInteractionCollection(context, workspaceId)
@@ -96,7 +95,11 @@ const reconcileAddress = async (
   const isSettled = stored?.state === "dismissed" || stored?.state === "created";
   if (stored && (isSettled || stored.memberId !== member.id)) return;
 
-  const evidence = await readEvidence(context, member, address);
+  const hasRecord = await hasRecordWithEmail(context, workspaceId, address);
+  // The record can be this suggestion's own, from a creation that its retry has yet to confirm.
+  if (hasRecord && stored?.state === "approved") return;
+
+  const evidence = hasRecord ? null : await readEvidence(context, member, address);
   if (stored) {
     const precondition = { lastUpdateTime: snapshot.updateTime };
     if (!evidence) await tryConditionalWrite(reference.delete(precondition));

@@ -152,6 +152,16 @@ describe("getRecordDetail", () => {
     expect(detail.isHistoryComplete).toBe(false);
   });
 
+  test("reports an outage when the access check cannot run", async ({ server, team, crm }) => {
+    crm.org.injectFault({ type: "status", status: 503, requestPattern: /UserRecordAccess/ });
+
+    const request = server.call(getRecordDetailOperation, team.rep, {
+      recordId: crm.recordIds.arjun,
+    });
+
+    await expect(request).rejects.toMatchObject({ reason: "crm_unavailable" });
+  });
+
   test("refuses a record that the member may not read", async ({ server, team, crm }) => {
     crm.org.options.sharing = "private";
 

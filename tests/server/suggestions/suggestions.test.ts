@@ -218,6 +218,26 @@ describe("without review", () => {
     expect(suggestion).toMatchObject({ state: "proposed", refusalMessage: message });
   });
 
+  test("a creation whose response was lost is still listed", async ({
+    suggestions,
+    records,
+    crm,
+    server,
+  }) => {
+    crm.org.injectFault({
+      type: "dropConnection",
+      afterCommit: true,
+      requestPattern: /sobjects\/Lead/,
+    });
+    await suggestions.disableReview();
+    await suggestions.receiveThreads();
+
+    await records.refresh();
+    await server.runJobs("retryAutomaticCreations");
+
+    expect(await suggestions.list()).toMatchObject([{ state: "created" }]);
+  });
+
   test("the schedule retries a creation that met an outage", async ({
     suggestions,
     listNewLeads,

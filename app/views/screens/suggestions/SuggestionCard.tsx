@@ -57,7 +57,7 @@ export const SuggestionCard = ({ suggestion }: { suggestion: Suggestion }): Reac
         <Avatar name={getRecordName(fields)} />
         <View style={styles.expanded}>
           <View style={styles.row}>
-            <AppText variant="rowTitle" numberOfLines={2} style={styles.expanded}>
+            <AppText variant="rowTitle" numberOfLines={hasLastName ? 2 : 1} style={styles.expanded}>
               {name}
             </AppText>
             <Badge
@@ -109,7 +109,7 @@ export const SuggestionCard = ({ suggestion }: { suggestion: Suggestion }): Reac
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  expanded: { flex: 1 },
+  expanded: { flex: 1, minWidth: 0 },
   source: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
   actions: { gap: SPACING.xl },
   approval: { marginLeft: "auto", minWidth: 128 },
