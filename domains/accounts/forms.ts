@@ -1,4 +1,4 @@
-import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
+import { isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
 import { boolean, mixed, object, string, type InferType } from "yup";
 import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
@@ -66,7 +66,10 @@ export const profileSchema = object({
 });
 export type Profile = InferType<typeof profileSchema>;
 
-export const workspaceNameSchema = string().trim().required("workspace_name_required").max(MAX_NAME_LENGTH, "name_too_long");
+export const workspaceNameSchema = string()
+  .trim()
+  .required("workspace_name_required")
+  .max(MAX_NAME_LENGTH, "name_too_long");
 
 export const workspaceSettingsSchema = object({
   name: workspaceNameSchema,

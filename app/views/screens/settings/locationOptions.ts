@@ -1,5 +1,5 @@
 import { getCountriesForTimezone, getAllTimezones, getCountry } from "countries-and-timezones";
-import { getCountries, getCountryCallingCode, type CountryCode } from "libphonenumber-js";
+import { getCountries, getCountryCallingCode, type CountryCode } from "libphonenumber-js/max";
 import type { Option } from "../../components/option";
 
 const compareLabels = (first: { label: string }, second: { label: string }): number =>
