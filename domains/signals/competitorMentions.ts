@@ -40,7 +40,7 @@ const WEAK_VENDOR_PREFIX = compilePhrases(
   `${matchAny(
     `(switch|mov|go|went|stay|stick|com)\\p{L}* ${skipWords(3)}(to|from|with)|look\\p{L}* (at|into)`,
     "(quote|proposal|offer|pricing|demo) from|consider\\p{L}*|chose|choos\\p{L}+|picked|selected|instead of|than",
-    "(currently|already|still|team is|teams are) on|(boards?|projects|data|everything|workflows?) (in|on|from)",
+    "(currently|already|still|team is|teams are|we're|we are) on|(boards?|projects|data|everything|workflows?) (in|on|from)",
   )}(?= $)`,
 );
 const VENDOR_SUFFIX = compilePhrases(
@@ -58,6 +58,8 @@ const SCHEDULING_WORD = compilePhrases(
   "(mon|tues|wednes|thurs|fri)day (or|to|instead)|tomorrow|next week|invite|link|dial",
 );
 const VENUE_SUFFIX = compilePhrases("^ (link|call|meeting|invite|room|id|details|bridge|chat)s?");
+/** What follows a name that is a whole noun phrase, unlike "outreach" in "outreach emails". */
+const PHRASE_END = /^(?:$|[^\p{L} ']| (?:for|and|or|as|but|at|in|because|since|today|now|right now|too|last|already|currently)\b)/iu;
 const GREETING = compilePhrases("(hi|hello|hey|dear|thanks|thank you|mrs?|ms|dr)(?=[,.]? $)");
 const PROPER_NOUN_SUFFIX = /^ (?!I\b|CRM\b)\p{Lu}\p{Ll}/u;
 const LIST_SEPARATOR = /^,? (?:(?:and|or|vs\.?|versus) )?$|^ ?\/ ?$/;
@@ -94,10 +96,12 @@ const judgeOccurrence = (text: string, occurrence: Occurrence): Verdict => {
   const isCapitalized = /^\p{Lu}/u.test(name);
   const followsDeterminer = /\b(the|a|an|our|your|their|my|this|that) $/i.test(before);
   if (VENDOR_SUFFIX.test(after) && (isCapitalized || !followsDeterminer)) return "vendor";
-  if (VENDOR_PREFIX.test(before) && !(isVenue && isScheduling)) return "vendor";
+  const canBeObject = PHRASE_END.test(after) || (isCapitalized && !isCalendarWord);
+  if (canBeObject && VENDOR_PREFIX.test(before) && !(isVenue && isScheduling)) return "vendor";
   if (isCalendarWord || isVenue) {
     return !isScheduling && WEAK_VENDOR_PREFIX.test(before) ? "vendor" : "undecided";
   }
+  if (PHRASE_END.test(after) && WEAK_VENDOR_PREFIX.test(before)) return "vendor";
   const isProperNoun = isCapitalized && (/\p{L}/u.test(before) || / \p{Lu}/u.test(name));
   const isPartOfLongerName = PROPER_NOUN_SUFFIX.test(after) || /\S \p{Lu}\p{Ll}+ $/u.test(before);
   return isProperNoun && !isPartOfLongerName ? "vendor" : "undecided";

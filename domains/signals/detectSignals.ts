@@ -22,8 +22,10 @@ export const detectSignals = (
     body: extractReplyText({ text: message.body }),
   });
   const source = `${message.subject ?? ""}\n${message.body}`;
-  return [
-    ...findSentiment(sentences, message.direction),
-    ...findCompetitorMentions(sentences, competitors),
-  ].map((signal) => keepExcerptInSource(signal, source));
+  const mentions = findCompetitorMentions(sentences, competitors);
+  // "Cancelling our Brightpath subscription" is about the competitor's contract.
+  const sentiment = findSentiment(sentences, message.direction).filter(
+    ({ keyPhrase }) => !mentions.some((mention) => keyPhrase.includes(`our ${mention.keyPhrase}`)),
+  );
+  return [...sentiment, ...mentions].map((signal) => keepExcerptInSource(signal, source));
 };

@@ -19,9 +19,9 @@ export const compilePhrases = (...sources: string[]): RegExp =>
     "iu",
   );
 
-export const findMatches = (pattern: RegExp, text: string): RegExpExecArray[] => [
-  ...text.matchAll(new RegExp(pattern, `${pattern.flags}g`)),
-];
+/** Most texts have no match, and a test is far cheaper than a copy of the pattern. */
+export const findMatches = (pattern: RegExp, text: string): RegExpExecArray[] =>
+  pattern.test(text) ? [...text.matchAll(new RegExp(pattern, `${pattern.flags}g`))] : [];
 
 /** Returns `text` with plain apostrophes and spaces. Every character keeps its index. */
 export const normalizeCharacters = (text: string): string =>

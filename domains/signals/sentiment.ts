@@ -66,10 +66,12 @@ export const findSentiment = (
   direction: MessageDirection,
 ): MessageSignal[] => {
   if (direction === "outbound") return [];
+  const messageText = normalizeCharacters(sentences.join(" "));
+  const rules = SENTIMENT_RULES.filter((rule) => !rule.messageException?.test(messageText));
   const signals = new Map<string, MessageSignal>();
   for (const sentence of sentences) {
     const text = normalizeCharacters(sentence);
-    for (const rule of SENTIMENT_RULES) {
+    for (const rule of rules) {
       if (signals.has(rule.kind) || rule.exception?.test(text)) continue;
       const match = findMatches(rule.pattern, text).find((candidate) =>
         isAsserted(rule, text, candidate, direction),

@@ -50,9 +50,18 @@ describe("sentiment", () => {
     "We might add more seats next year.",
     "I need to upgrade my laptop.",
     "We need to stop the service before the migration.",
+    "I'll sign the delivery note when it arrives.",
+    "We'd like to get pricing for 50 seats.",
+    "We would like to subscribe to your newsletter.",
+    "Sorry, I have to cancel. Can we do Thursday?",
+    "I can't renew my password.",
     "Support has been slow and we are frustrated.",
   ])("finds nothing in %j", (body) => {
     expect(detectKinds(body)).toEqual([]);
+  });
+
+  it("does not read the end of a competitor's contract as a termination", () => {
+    expect(detectKinds("We are cancelling our Brightpath subscription.")).toEqual(["competitor_mention"]);
   });
 
   it("finds no sentiment in outbound mail", () => {
@@ -88,6 +97,7 @@ describe("competitors", () => {
     "Monday works.",
     "Can we move the call to Monday?",
     "I'll send a Zoom link.",
+    "We're using close to 40 seats.",
     "Close the ticket when we are close to done.",
     "See https://brightpath.example/pricing or write to jo@brightpath.example.",
   ])("finds no vendor in %j", (body) => {
