@@ -1,7 +1,15 @@
 import { createApplicant } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { seedCustomers } from "@ringnote/dev/seed/customers";
-import { answerConsent, FRESH_INSTALL, getVisibleText, openVerificationLink, pressRow, submitNewAccount } from "../support/accountScreens";
+import {
+  answerConsent,
+  FRESH_INSTALL,
+  getVisibleText,
+  openVerificationLink,
+  pressRow,
+  submitNewAccount,
+  submitSignIn,
+} from "../support/accountScreens";
 import { getActivityRow, getButton, getTextField, saveSummary } from "../support/activityScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
 import type { Phone } from "../support/createPhone";
@@ -12,7 +20,6 @@ const signUp = async (server: BrowserServer, phone: Phone, name: string, email: 
   await phone.launch(FRESH_INSTALL);
   await submitNewAccount(phone.page, name, email);
   await openVerificationLink(server, email);
-  await getButton(phone.page, "I’ve verified my email").click();
 };
 
 /** Leaves the Salesforce step, skips the mailbox step and grants the permissions. */
@@ -24,7 +31,12 @@ const finishOnboarding = async ({ page }: Phone) => {
   await expect(page.getByText("No activity yet")).toBeVisible();
 };
 
-test("acceptance check 1: from an empty backend, an admin sets up and a new rep logs a call", async ({ server, domain, phone: repPhone, createPhone }) => {
+test("acceptance check 1: from an empty backend, an admin sets up and a new rep logs a call", async ({
+  server,
+  domain,
+  phone: repPhone,
+  createPhone,
+}) => {
   const admin = { name: "Dana Whitfield", email: `dana@${domain}` };
   const rep = { name: "Sam Rivera", email: `sam@${domain}` };
   const org = server.fakes.salesforce.createOrg({ admin });
@@ -36,6 +48,7 @@ test("acceptance check 1: from an empty backend, an admin sets up and a new rep 
     const adminPhone = await createPhone();
     const { page } = adminPhone;
     await signUp(server, adminPhone, admin.name, admin.email);
+    await getButton(page, "I’ve verified my email").click();
     await page.getByRole("radio", { name: "Create a workspace" }).click();
     await getTextField(page, "Workspace name").fill("Fernhill");
     await getButton(page, "Create workspace").click();
@@ -50,6 +63,8 @@ test("acceptance check 1: from an empty backend, an admin sets up and a new rep 
 
   const { page } = repPhone;
   await signUp(server, repPhone, rep.name, rep.email);
+  // Android can end the app while the rep is in their mail app.
+  await repPhone.launch(FRESH_INSTALL);
   await getTextField(page, "Invite code").fill(` ${inviteCode.toLowerCase()}`);
   await getButton(page, "Join workspace").click();
   await finishOnboarding(repPhone);
@@ -57,14 +72,23 @@ test("acceptance check 1: from an empty backend, an admin sets up and a new rep 
   await saveSummary(page, SUMMARY);
 
   await expect(getActivityRow(page, CUSTOMERS.priya.name)).toContainText("Synced");
-  expect(org.listRecords("Task").filter(({ Description }) => Description === SUMMARY)).toMatchObject([
-    { WhoId: recordIds.priya, OwnerId: repUserId },
-  ]);
+  expect(
+    org.listRecords("Task").filter(({ Description }) => Description === SUMMARY),
+  ).toMatchObject([{ WhoId: recordIds.priya, OwnerId: repUserId }]);
 });
 
-test("an invite link fills in the code after sign-in, and a restart resumes the step", async ({ server, team, phone, page }) => {
-  const applicant = await createApplicant(server, { displayName: "Noor Haddad", email: `noor@${team.domain}` });
-  await phone.signIn(applicant, { path: `join/${team.inviteCode}` });
+test("an invite link fills in the code after sign-in, and a restart resumes the step", async ({
+  server,
+  team,
+  phone,
+  page,
+}) => {
+  const applicant = await createApplicant(server, {
+    displayName: "Noor Haddad",
+    email: `noor@${team.domain}`,
+  });
+  await phone.launch({ path: `join/${team.inviteCode}` });
+  await submitSignIn(page, applicant.email);
   await getButton(page, "Join workspace").click();
   await getButton(page, "Continue").click();
 

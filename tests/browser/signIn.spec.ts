@@ -1,4 +1,4 @@
-import { answerConsent, listAuthEmails, submitSignIn } from "../support/accountScreens";
+import { answerConsent, listEmailsTo, submitSignIn } from "../support/accountScreens";
 import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
 
@@ -37,7 +37,7 @@ test("Forgot password sends a reset link to the typed address", async ({
   await getButton(page, "Send reset link").click();
 
   await expect(page.getByText("Check your email")).toBeVisible();
-  expect(await listAuthEmails(server, team.rep.email)).toMatchObject([
+  expect(await listEmailsTo(server, team.rep.email)).toMatchObject([
     { requestType: "PASSWORD_RESET" },
   ]);
 });

@@ -1,34 +1,34 @@
 import { expect, type Page } from "@playwright/test";
 import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
+import { listAuthEmails } from "@ringnote/dev/stack/authEmails";
 import type { DevServer } from "@ringnote/dev/stack/devServer";
 import { getButton, getTextField } from "./activityScreens";
 import type { Phone } from "./createPhone";
 
 /** The permissions of an app that has just been installed on Android. */
-export const FRESH_INSTALL = { permissions: { calls: "denied", sms: "denied", notifications: "denied" } } as const;
+export const FRESH_INSTALL = {
+  permissions: { calls: "denied", sms: "denied", notifications: "denied" },
+} as const;
 
-type SentEmail = { email: string; requestType: "VERIFY_EMAIL" | "PASSWORD_RESET"; oobLink: string };
-
-/** Returns the emails that the Auth emulator would have sent to `email`. */
-export const listAuthEmails = async ({ context }: DevServer, email: string) => {
-  const { projectId } = context.auth.app.options;
-  const response = await fetch(`http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${projectId}/oobCodes`);
-  const { oobCodes } = (await response.json()) as { oobCodes: SentEmail[] };
-  return oobCodes.filter((sentEmail) => sentEmail.email === email);
-};
+export const listEmailsTo = async (server: DevServer, email: string) =>
+  (await listAuthEmails(server)).filter((sentEmail) => sentEmail.email === email);
 
 export const openVerificationLink = async (server: DevServer, email: string) => {
-  await expect.poll(() => listAuthEmails(server, email)).toHaveLength(1);
-  const [sentEmail] = await listAuthEmails(server, email);
+  await expect.poll(() => listEmailsTo(server, email)).toHaveLength(1);
+  const [sentEmail] = await listEmailsTo(server, email);
   await fetch(sentEmail!.oobLink);
 };
 
 /** Screens below the top of the stack stay in the page, hidden. */
-export const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const getVisibleText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 /** Presses the row whose title is `title`. Its accessible name also holds its subtitle and value. */
 export const pressRow = (page: Page, title: string) =>
-  page.getByRole("button").filter({ has: page.getByText(title, { exact: true }) }).click();
+  page
+    .getByRole("button")
+    .filter({ has: page.getByText(title, { exact: true }) })
+    .click();
 
 export const submitSignIn = async (page: Page, email: string, password = TEST_PASSWORD) => {
   await getTextField(page, "Work email").fill(email);
@@ -55,7 +55,12 @@ export const openConsentPage = async (page: Page, buttonName: string) => {
 };
 
 /** Answers the consent page of any fake provider as the account `email`. */
-export const answerConsent = async (page: Page, buttonName: string, email: string, decision = "Allow") => {
+export const answerConsent = async (
+  page: Page,
+  buttonName: string,
+  email: string,
+  decision = "Allow",
+) => {
   const consentPage = await openConsentPage(page, buttonName);
   await consentPage.getByLabel(/Use another account|Username/).fill(email);
   // The page closes itself after the redirect.

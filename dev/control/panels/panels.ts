@@ -1,4 +1,5 @@
 import type { ControlPanelFactory } from "../panel";
+import { createAccountsPanel } from "./accountsPanel";
 import { createCalendarPanel } from "./calendarPanel";
 import { createMailPanel } from "./mailPanel";
 import { createPhonePanel } from "./phonePanel";
@@ -7,6 +8,7 @@ import { createSalesforcePanel } from "./salesforcePanel";
 
 export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createPhonePanel,
+  createAccountsPanel,
 
   // Salesforce
   createSalesforcePanel,

@@ -13,10 +13,13 @@ import {
   createWorkspaceOperation,
   joinWorkspaceOperation,
 } from "@ringnote/domains/accounts/operations";
+import type { Operation, OperationError } from "@ringnote/domains/shared/operation";
+import type { UseMutationResult } from "@tanstack/react-query";
 import { useForm, type Control, type FieldValues } from "react-hook-form";
+import { refreshEmailVerification } from "../../../accounts/authentication";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { showErrorSnackbar } from "../../components/Snackbar";
-import { useOperationMutation } from "../../hooks/useOperationMutation";
+import { useAuthMutation } from "../../hooks/useAuthMutation";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
 
@@ -27,43 +30,46 @@ type WorkspaceForm<Values extends FieldValues> = {
   isSubmitting: boolean;
 };
 
-const useInitialProfile = (): Profile => {
-  const { adapters } = useRuntime();
+/** Sends a form to `operation` together with the profile that the account and the phone give. */
+const useMembershipRequest = <Form>(
+  operation: Operation<Form & Profile, unknown, "signedIn">,
+): UseMutationResult<unknown, OperationError, Form> => {
+  const { adapters, callOperation } = useRuntime();
   const name = useSession(({ user }) => user?.displayName || user?.email?.split("@")[0]) ?? "";
-  return {
-    displayName: name.slice(0, MAX_NAME_LENGTH),
-    timezone: adapters.getDeviceTimezone(),
-    region: adapters.getDeviceRegion(),
-  };
+  return useAuthMutation(async (auth, form: Form) => {
+    // After a restart, the stored ID token can predate the verification that the server requires.
+    await refreshEmailVerification(auth);
+    return callOperation(operation, {
+      ...form,
+      displayName: name.slice(0, MAX_NAME_LENGTH),
+      timezone: adapters.getDeviceTimezone(),
+      region: adapters.getDeviceRegion(),
+    });
+  });
 };
 
 export const useJoinWorkspaceForm = (
   linkedCode: string | null,
 ): WorkspaceForm<JoinWorkspaceForm> => {
-  const profile = useInitialProfile();
-  const { mutate, isPending, isSuccess } = useOperationMutation(joinWorkspaceOperation);
+  const { mutate, isPending, isSuccess } =
+    useMembershipRequest<JoinWorkspaceForm>(joinWorkspaceOperation);
   const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(joinWorkspaceFormSchema),
     values: { code: linkedCode ? formatInviteCode(linkedCode) : "" },
   });
   const submit = handleSubmit((form) =>
-    mutate(
-      { ...form, ...profile },
-      { onError: (error) => setError("code", { message: getErrorMessage(error) }) },
-    ),
+    mutate(form, { onError: (error) => setError("code", { message: getErrorMessage(error) }) }),
   );
   return { control, submit, isSubmitting: isPending || isSuccess };
 };
 
 export const useCreateWorkspaceForm = (): WorkspaceForm<NewWorkspaceForm> => {
-  const profile = useInitialProfile();
-  const { mutate, isPending, isSuccess } = useOperationMutation(createWorkspaceOperation);
+  const { mutate, isPending, isSuccess } =
+    useMembershipRequest<NewWorkspaceForm>(createWorkspaceOperation);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(newWorkspaceFormSchema),
     defaultValues: DEFAULT_WORKSPACE_FORM,
   });
-  const submit = handleSubmit((form) =>
-    mutate({ ...form, ...profile }, { onError: showErrorSnackbar }),
-  );
+  const submit = handleSubmit((form) => mutate(form, { onError: showErrorSnackbar }));
   return { control, submit, isSubmitting: isPending || isSuccess };
 };

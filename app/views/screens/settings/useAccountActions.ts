@@ -20,7 +20,8 @@ type AccountActions = {
 };
 
 export const useAccountActions = (): AccountActions => {
-  const { adapters, activity, callOperation, onboarding, queryClient, session } = useRuntime();
+  const { adapters, activity, callOperation, connectivity, onboarding, queryClient, session } =
+    useRuntime();
   const [busyLabel, setBusyLabel] = useState<string | null>(null);
 
   const runBlockingAction = async (label: string, action: () => Promise<void>): Promise<void> => {
@@ -39,12 +40,16 @@ export const useAccountActions = (): AccountActions => {
 
   const confirmSignOut = async (): Promise<void> => {
     const { unsyncedCount } = activity.store.getState();
+    const sentences = [
+      unsyncedCount > 0
+        ? t("settings.signOut.unsynced", { count: unsyncedCount })
+        : t("settings.signOut.message"),
+      // Offline, the push token cannot be removed from the server.
+      !connectivity.getState().isOnline && t("settings.signOut.offline"),
+    ];
     const isConfirmed = await confirmAction({
       title: t("settings.signOut.confirmTitle"),
-      message:
-        unsyncedCount > 0
-          ? t("settings.signOut.unsynced", { count: unsyncedCount })
-          : t("settings.signOut.message"),
+      message: sentences.filter(Boolean).join(" "),
       confirmLabel: t("settings.signOut.title"),
     });
     if (!isConfirmed) return;
