@@ -187,6 +187,38 @@ test("editing a synced call updates its Task and adds one follow-up Task", async
     ]);
 });
 
+test("Remove from Salesforce deletes the Task and leaves the call Ignored", async ({
+  phone,
+  page,
+  team,
+  crm,
+}) => {
+  await openEmptyActivity(phone, team.rep);
+  await phone.device.addCall({ phoneNumber: priya.phone, type: "missed", durationSec: 0 });
+  await expect(getActivityRow(page, priya.name)).toContainText("Synced");
+  await getActivityRow(page, priya.name).click();
+
+  await getButton(page, "More actions").click();
+  await getButton(page, /Remove from Salesforce/).click();
+  await getButton(page, "Remove").click();
+
+  await expect(getButton(page, "Log anyway")).toBeVisible();
+  await expect.poll(() => crm.org.listRecords("Task")).toEqual([]);
+});
+
+test("on iOS, a text is logged by hand", async ({ phone, page, team, crm }) => {
+  await openEmptyActivity(phone, team.rep, { platform: "ios" });
+
+  await fillManualCall(page, priya.name, SUMMARY);
+  await page.getByRole("radio", { name: "Text", exact: true }).click();
+  await page.getByRole("radio", { name: "Received" }).click();
+  await getButton(page, "Save & log").click();
+
+  await expect
+    .poll(() => crm.org.listRecords("Task"))
+    .toMatchObject([{ Subject: `Text from ${priya.name}`, Description: SUMMARY }]);
+});
+
 test("on iOS, a dialed call is logged with the duration that the rep corrects", async ({
   phone,
   page,

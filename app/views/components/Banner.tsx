@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    paddingRight: 14,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-na
 import { SPACING } from "../theme/metrics";
 import { FLOATING_BUTTON_CLEARANCE, ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { useRefreshControl } from "./useRefreshControl";
+import { useRevealFocusedInput } from "./useRevealFocusedInput";
 
 export type DetailScaffoldProps = ScreenFrameProps & {
   children: ReactNode;
@@ -19,10 +20,12 @@ export const DetailScaffold = ({
   ...frameProps
 }: DetailScaffoldProps): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
+  const revealProps = useRevealFocusedInput();
   const paddingBottom = frameProps.floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl;
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        {...revealProps}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -44,7 +44,10 @@ export const OptionSheet = <Value extends string | number | null>({
                 <AppText variant="secondary">{option.description}</AppText>
               ) : null}
             </View>
-            {isSelected && <Icon name="check" color="primary" />}
+            <Icon
+              name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+              color={isSelected ? "primary" : "onSurfaceVariant"}
+            />
           </Touchable>
         );
       })}
