@@ -32,5 +32,7 @@ export const isReminderNeeded = (
   );
   if (!isCurrent || now >= reminder.expiresAt) return false;
   if (interaction.matchState !== "matched" || interaction.syncState === "ignored") return false;
-  return reminder.kind === "meeting_brief" || !interaction.summary;
+  if (reminder.kind === "meeting_brief") return true;
+  const isImportedHistory = interaction.isImported && reminder.sendAt < interaction.capturedAt;
+  return !interaction.summary && !isImportedHistory;
 };

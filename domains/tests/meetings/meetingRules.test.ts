@@ -123,6 +123,12 @@ describe("reminders", () => {
     },
   );
 
+  test("a meeting that had ended when it was imported gets no prompt", () => {
+    const capturedAt = summaryPrompt!.sendAt + 1;
+    const meeting = createMeeting({ isImported: true, capturedAt });
+    expect(isReminderNeeded(summaryPrompt!, meeting, capturedAt)).toBe(false);
+  });
+
   test("a meeting that has a summary gets no prompt", () => {
     const meeting = createMeeting({ summary: "Went well." });
     expect(isReminderNeeded(summaryPrompt!, meeting, summaryPrompt!.sendAt)).toBe(false);

@@ -10,6 +10,8 @@ import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments } from "../../core/documents";
 import type { SalesforceActivity } from "../../providers/salesforce/activityHistory";
 
+const MAX_EMAIL_PREVIEW_LENGTH = 200;
+
 /** Returns the newest past interactions with a record that the security rules let `member` read. */
 export const readVisibleInteractions = async (
   context: ServerContext,
@@ -37,13 +39,16 @@ type HistorySources = {
   members: Member[];
 };
 
+const getEmailPreview = ({ email }: Interaction): string | null =>
+  email?.text ? truncateText(email.text.replace(/\s+/g, " "), MAX_EMAIL_PREVIEW_LENGTH) : null;
+
 const toInteractionEntry = (interaction: Interaction, members: Member[]): HistoryEntry => ({
   id: interaction.id,
   source: "ringnote",
   kind: interaction.kind,
   direction: interaction.kind === "meeting" ? null : interaction.direction,
   subject: interaction.subject,
-  summary: interaction.summary,
+  summary: interaction.summary ?? getEmailPreview(interaction),
   occurredAt: interaction.startedAt,
   durationSec: interaction.durationSec,
   ownerName: members.find(({ id }) => id === interaction.memberId)?.displayName ?? null,

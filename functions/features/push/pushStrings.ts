@@ -1,4 +1,5 @@
 import type { Alert, AlertKind } from "@ringnote/domains/alerts/alert";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import type { PushMessage } from "./pushDocuments";
 
 /** A lock screen can show this text, so it never quotes a message or a summary. */
@@ -19,6 +20,21 @@ export const getAlertPushText = (alert: Alert): PushText => {
     body: [subject, alert.company].filter(Boolean).join(" · "),
   };
 };
+
+const getMeetingTitle = ({ subject }: Interaction): string => subject ?? "Meeting";
+
+const describeCounterpart = ({ matchedRecordName, matchedCompany }: Interaction): string =>
+  [matchedRecordName, matchedCompany].filter(Boolean).join(" · ");
+
+export const getBriefPushText = (meeting: Interaction, minuteCount: number): PushText => ({
+  title: `In ${minuteCount} min: ${getMeetingTitle(meeting)}`,
+  body: `${describeCounterpart(meeting)}. Your brief is ready.`,
+});
+
+export const getSummaryPromptPushText = (meeting: Interaction): PushText => ({
+  title: `How did “${getMeetingTitle(meeting)}” go?`,
+  body: `${describeCounterpart(meeting)}. Add a summary while it’s fresh.`,
+});
 
 export const getRiskSummaryPushText = (opportunityCount: number): PushText => ({
   title:

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
+import { useMembership } from "../../hooks/useSession";
 
 export type Placeholder = "loading" | "offline" | "loggingOff" | "notConnected";
 
@@ -31,6 +32,7 @@ export const selectPlaceholder = (state: AgendaState): Placeholder | null => {
 
 export const AgendaPlaceholder = ({ placeholder }: { placeholder: Placeholder }): ReactElement => {
   const navigation = useNavigation();
+  const isAdmin = useMembership().member.role === "admin";
   switch (placeholder) {
     case "loading":
       return (
@@ -55,6 +57,14 @@ export const AgendaPlaceholder = ({ placeholder }: { placeholder: Placeholder })
           tone="neutral"
           title={t("briefing.loggingOff.title")}
           message={t("briefing.loggingOff.message")}
+          action={
+            isAdmin
+              ? {
+                  label: t("briefing.loggingOff.action"),
+                  onPress: () => navigation.navigate("CaptureRules"),
+                }
+              : undefined
+          }
         />
       );
     case "notConnected":

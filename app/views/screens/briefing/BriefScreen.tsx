@@ -1,26 +1,29 @@
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatDayAndTime } from "../../../i18n/formatters";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
-import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
-import { OfflineBanner } from "../../components/OfflineBanner";
 import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
-import { useIsOffline } from "../../hooks/useIsOffline";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import type { RootScreenProps } from "../../navigation/types";
+import { BriefBanner } from "./BriefBanner";
 import { BriefSections } from "./BriefSections";
 import { JoinButton } from "./JoinButton";
+import { MeetingCard } from "./MeetingCard";
+import { useAgenda } from "./useAgenda";
 import { useBrief } from "./useBrief";
 
 export const BriefScreen = ({ navigation, route }: RootScreenProps<"Brief">): ReactElement => {
   const { interactionId } = route.params;
-  const isOffline = useIsOffline();
-  const { data: brief, dataUpdatedAt, error, refetch } = useBrief(interactionId);
+  const now = useCurrentTime();
+  const briefQuery = useBrief(interactionId);
+  const { data: brief, error, refetch } = briefQuery;
+  // The agenda is live and stored, so the time and Join do not wait for the brief.
+  const meeting = useAgenda(now)?.find(({ id }) => id === interactionId) ?? brief?.meeting;
   const header = <StackHeader title={t("briefing.brief.title")} />;
 
   if (error?.reason === "meeting_not_found") {
@@ -39,69 +42,28 @@ export const BriefScreen = ({ navigation, route }: RootScreenProps<"Brief">): Re
       </DetailScaffold>
     );
   }
-  if (!brief) {
-    return (
-      <DetailScaffold header={header}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <>
-            <SkeletonCards cardCount={1} bodyHeight={64} />
-            <SkeletonRows rowCount={5} />
-          </>
-        )}
-      </DetailScaffold>
-    );
-  }
 
-  const renderBanner = (): ReactElement | null => {
-    const savedAt = t("briefing.brief.savedAt", { time: formatDayAndTime(dataUpdatedAt) });
-    if (isOffline) return <OfflineBanner message={savedAt} />;
-    if (error || !brief.isHistoryComplete) {
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud-alert-outline"
-          title={t(error ? "briefing.brief.refreshFailed" : "briefing.brief.historyIncomplete")}
-          message={error ? savedAt : t("briefing.brief.historyIncompleteMessage")}
-          action={{ label: t("common.retry"), onPress: refetch }}
-        />
-      );
-    }
-    if (brief.meeting.matchState !== "unmatched") return null;
-    return (
-      <Banner
-        icon="link-variant"
-        title={t("briefing.brief.unmatchedTitle")}
-        message={t("briefing.brief.unmatchedMessage")}
-        action={{
-          label: t("briefing.brief.match"),
-          onPress: () => navigation.navigate("InteractionDetail", { interactionId }),
-        }}
+  const footer = meeting && (
+    <ButtonRow>
+      <Button
+        label={t("briefing.brief.addNotes")}
+        icon="note-edit-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate("InteractionDetail", { interactionId })}
+        isExpanded
       />
-    );
-  };
-
-  const { joinUrl, isCancelled } = brief.meeting;
+      {meeting.joinUrl && !meeting.isCancelled && (
+        <JoinButton joinUrl={meeting.joinUrl} variant="primary" />
+      )}
+    </ButtonRow>
+  );
   return (
-    <DetailScaffold
-      header={header}
-      footer={
-        <ButtonRow>
-          <Button
-            label={t("briefing.brief.addNotes")}
-            icon="note-edit-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate("InteractionDetail", { interactionId })}
-            isExpanded
-          />
-          {joinUrl && !isCancelled && <JoinButton joinUrl={joinUrl} variant="primary" />}
-        </ButtonRow>
-      }
-      onRefresh={refetch}
-    >
-      {renderBanner()}
-      <BriefSections brief={brief} />
+    <DetailScaffold header={header} footer={footer} onRefresh={refetch}>
+      <BriefBanner query={briefQuery} />
+      {meeting && <MeetingCard meeting={meeting} now={now} />}
+      {!meeting && !error && <SkeletonCards cardCount={1} bodyHeight={64} />}
+      {brief && <BriefSections brief={brief} now={now} />}
+      {!brief && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />)}
     </DetailScaffold>
   );
 };

@@ -1,46 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import type { AgendaMeeting, Brief, BriefAttendee } from "@ringnote/domains/briefings/brief";
+import type { Brief, BriefAttendee } from "@ringnote/domains/briefings/brief";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
-import { Icon, type IconName } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
-import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { SPACING } from "../../theme/metrics";
 import { describeOpportunity } from "../records/describeOpportunity";
 import { HistoryRow } from "../records/HistoryRow";
 import { BriefAlertRow } from "./BriefAlertRow";
-import { formatLastInteraction, formatLongDate } from "./formatMeeting";
-import { MeetingHeading } from "./MeetingHeading";
+import { formatLastInteraction } from "./formatMeeting";
 
-const Fact = ({ icon, text }: { icon: IconName; text: string }): ReactElement => (
-  <View style={styles.fact}>
-    <Icon name={icon} size={18} />
-    <AppText variant="secondary" style={styles.factText}>
-      {text}
-    </AppText>
-  </View>
-);
+type AttendeeRowProps = { attendee: BriefAttendee; isLookedUp: boolean; now: number };
 
-const MeetingCard = ({ meeting, now }: { meeting: AgendaMeeting; now: number }): ReactElement => (
-  <Card>
-    <MeetingHeading meeting={meeting} now={now} />
-    <Fact
-      icon="calendar-blank-outline"
-      text={formatLongDate(meeting.allDay?.firstDate ?? meeting.startedAt)}
-    />
-    {meeting.location && <Fact icon="map-marker-outline" text={meeting.location} />}
-  </Card>
-);
-
-const AttendeeRow = ({ attendee, now }: { attendee: BriefAttendee; now: number }): ReactElement => {
+const AttendeeRow = ({ attendee, isLookedUp, now }: AttendeeRowProps): ReactElement => {
   const navigation = useNavigation();
   const { name, email, recordId, record } = attendee;
   if (!recordId) {
@@ -49,7 +26,7 @@ const AttendeeRow = ({ attendee, now }: { attendee: BriefAttendee; now: number }
         leading={<Avatar name={name} size={36} tone="neutral" />}
         title={name}
         subtitle={name === email ? null : email}
-        trailing={<Badge label={t("briefing.brief.notInCrm")} />}
+        trailing={isLookedUp && <Badge label={t("briefing.brief.notInCrm")} />}
       />
     );
   }
@@ -87,18 +64,17 @@ const Section = ({ title, emptyText, children }: SectionProps): ReactElement | n
   );
 };
 
-export const BriefSections = ({ brief }: { brief: Brief }): ReactElement => {
-  const now = useCurrentTime();
+export const BriefSections = ({ brief, now }: { brief: Brief; now: number }): ReactElement => {
   const hasRecords = brief.attendees.some(({ record }) => record);
   const hasContacts = brief.attendees.some(({ record }) => record?.type === "contact");
   return (
     <>
-      <MeetingCard meeting={brief.meeting} now={now} />
       <Section title={t("briefing.brief.attendees")}>
         {brief.attendees.map((attendee) => (
           <AttendeeRow
             key={`${attendee.recordId}:${attendee.email}`}
             attendee={attendee}
+            isLookedUp={brief.meeting.matchState !== "unresolved"}
             now={now}
           />
         ))}
@@ -133,8 +109,3 @@ export const BriefSections = ({ brief }: { brief: Brief }): ReactElement => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  fact: { flexDirection: "row", gap: SPACING.sm },
-  factText: { flex: 1 },
-});

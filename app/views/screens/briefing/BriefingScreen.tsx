@@ -5,7 +5,6 @@ import { syncNowOperation } from "@ringnote/domains/connections/operations";
 import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { lightFormat } from "date-fns/lightFormat";
-import { startOfDay } from "date-fns/startOfDay";
 import { useMemo, useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Chip } from "../../components/Chip";
@@ -46,7 +45,7 @@ export const BriefingScreen = (): ReactElement => {
     connections && (connections.find(({ service }) => service === "calendar") ?? null);
   const syncNow = useOperationMutation(syncNowOperation, [getBriefOperation]);
 
-  const storedMeetings = useAgenda(startOfDay(now).getTime());
+  const storedMeetings = useAgenda(now);
   const meetings = useMemo(
     () => storedMeetings?.filter((meeting) => getMeetingEnd(meeting) > now),
     [storedMeetings, now],

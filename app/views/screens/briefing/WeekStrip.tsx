@@ -68,6 +68,6 @@ export const WeekStrip = ({
 };
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
+  strip: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xs },
   week: { marginTop: 0, marginBottom: 0, paddingLeft: SPACING.md, paddingRight: SPACING.md },
 });

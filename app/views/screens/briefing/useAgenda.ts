@@ -4,6 +4,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import { skipToken, useQuery } from "@tanstack/react-query";
+import { startOfDay } from "date-fns/startOfDay";
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { useEffect, useMemo } from "react";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -17,9 +18,10 @@ const LOOKBACK_MS = 7 * DAY_MS;
 const MAX_MEETING_COUNT = 400;
 
 /** Returns the member's meetings by start: live, else as last loaded, else undefined. */
-export const useAgenda = (startOfToday: number): AgendaMeeting[] | undefined => {
+export const useAgenda = (now: number): AgendaMeeting[] | undefined => {
   const { adapters, queryClient } = useRuntime();
   const { member } = useMembership();
+  const startOfToday = startOfDay(now).getTime();
   const meetingQuery = useMemo(
     () =>
       query(
