@@ -3,6 +3,7 @@ import {
   LANGUAGE_MODEL_CLIENT,
   MICROSOFT_CLIENT,
   SALESFORCE_CLIENT,
+  SLACK_CLIENT,
 } from "./fakes/clientCredentials";
 import { getFakeGoogleSettings } from "./fakes/google/googleSettings";
 import { getFakeApnsSettings } from "./fakes/push/apnsSettings";
@@ -26,7 +27,7 @@ export const createDevSettings = (
     graphOrigin: getOrigin("microsoft"),
   },
 
-  slack: null,
+  slack: { ...SLACK_CLIENT, origin: getOrigin("slack") },
 
   languageModel: { ...LANGUAGE_MODEL_CLIENT, baseUrl: `${getOrigin("languageModel")}/v1` },
 

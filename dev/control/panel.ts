@@ -25,7 +25,14 @@ export type ControlAction<FieldName extends string = string> = {
 
 export type ControlTable = { title: string; rows: Record<string, unknown>[] };
 
-export type ControlPanel = { title: string; actions: ControlAction[]; tables: ControlTable[] };
+export type ControlLink = { label: string; url: string };
+
+export type ControlPanel = {
+  title: string;
+  links?: ControlLink[];
+  actions: ControlAction[];
+  tables: ControlTable[];
+};
 
 /** Builds a panel from the current state, for each request of the control page. */
 export type ControlPanelFactory = (context: ControlContext) => ControlPanel | Promise<ControlPanel>;

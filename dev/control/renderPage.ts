@@ -1,5 +1,5 @@
 import escapeHtml from "escape-html";
-import type { ControlAction, ControlField, ControlPanel, ControlTable } from "./panel";
+import type { ControlAction, ControlField, ControlLink, ControlPanel, ControlTable } from "./panel";
 
 const STYLE = `
   body { margin: 0 auto; max-width: 1100px; padding: 24px; background: #f5f3ef; color: #1a1b1e; font: 14px system-ui }
@@ -37,8 +37,12 @@ const renderTable = ({ title, rows }: ControlTable): string => {
   return `<h3>${escapeHtml(title)} (${rows.length})</h3><table>${renderRow("th", columns)}${body.join("")}</table>`;
 };
 
+const renderLink = ({ label, url }: ControlLink): string =>
+  `<p><a href="${escapeHtml(url)}" target="_blank">${escapeHtml(label)}</a></p>`;
+
 const renderPanel = (panel: ControlPanel, panelIndex: number): string =>
   `<section id="panel-${panelIndex}"><h2>${escapeHtml(panel.title)}</h2>
+  ${(panel.links ?? []).map(renderLink).join("")}
   ${panel.actions.map((action, index) => renderAction(action, `/actions/${panelIndex}/${index}`)).join("")}
   ${panel.tables.map(renderTable).join("")}</section>`;
 

@@ -8,4 +8,9 @@ export const MICROSOFT_CLIENT = {
   clientId: "dev-microsoft-client",
   clientSecret: "dev-microsoft-secret",
 };
+export const SLACK_CLIENT = {
+  clientId: "dev-slack-client",
+  clientSecret: "dev-slack-secret",
+  signingSecret: "dev-slack-signing-secret",
+};
 export const LANGUAGE_MODEL_CLIENT = { apiKey: "dev-model-key", model: "dev-model" };

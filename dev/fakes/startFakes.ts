@@ -10,6 +10,7 @@ import { createFakeFcmServer } from "./push/createFakeFcmServer";
 import type { PushControls } from "./push/createPushInbox";
 import { startFakeApnsServer } from "./push/startFakeApnsServer";
 import { createFakeSalesforceServer } from "./salesforce/createFakeSalesforceServer";
+import { createFakeSlackServer } from "./slack/createFakeSlackServer";
 
 export type FakeServerOptions = { origin: string; getTime: () => number };
 
@@ -24,6 +25,7 @@ const FAKE_FACTORIES = {
   salesforce: createFakeSalesforceServer,
   google: createFakeGoogleServer,
   microsoft: createFakeMicrosoftServer,
+  slack: createFakeSlackServer,
   fcm: createFakeFcmServer,
   languageModel: createFakeLanguageModelServer,
 } satisfies Partial<Record<ServiceName, FakeFactory>>;

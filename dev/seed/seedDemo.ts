@@ -1,5 +1,6 @@
 import type { DevServer } from "../stack/devServer";
 import { connectSalesforce } from "./connectSalesforce";
+import { connectSlack } from "./connectSlack";
 import { seedCompetitors } from "./competitors";
 import { createTeam, type Team, type TeamOptions } from "./createTeam";
 import { seedMeetings } from "./meetings";
@@ -19,6 +20,9 @@ export const seedDemo = async (server: DevServer, options: TeamOptions): Promise
   // Mailboxes and calendars
   seedMeetings(server, team);
   await seedMailboxes(server, team);
+
+  // Slack
+  await connectSlack(server, team);
 
   // History
   await seedHistory(server, team, crm);

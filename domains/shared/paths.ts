@@ -3,6 +3,7 @@ export type WorkspaceCollection =
   | "alerts"
   | "alertSuppressions"
   | "analyses"
+  | "chatRequests"
   | "connectionCursors"
   | "connections"
   | "credentials"

@@ -4,6 +4,7 @@ import { crmRecordsFeature } from "./crmRecords/feature";
 import { pushFeature } from "./push/feature";
 import { accountsFeature } from "./accounts/feature";
 import { briefingsFeature } from "./briefings/feature";
+import { chatFeature } from "./chat/feature";
 import { connectionsFeature } from "./connections/feature";
 import { crmConnectionFeature } from "./crmConnection/feature";
 import { mailFeature } from "./mail/feature";
@@ -44,4 +45,5 @@ export const FEATURES: Feature[] = [
   reportsFeature,
 
   // Chat
+  chatFeature,
 ];

@@ -165,13 +165,16 @@ const listPaths = (prefix: string, collections: string): string[] =>
   collections.split(/\s+/).map((collection) => `${prefix}${collection}/owner`);
 
 const SERVER_ONLY_PATHS = [
-  ...listPaths("", "crmIndexes crmOrgs deletionRequests inviteCodes oauthStates rateLimits"),
+  ...listPaths(
+    "",
+    "chatTeams crmIndexes crmOrgs deletionRequests inviteCodes oauthStates rateLimits",
+  ),
   ...listPaths("members/owner/", "crmAccess crmCreateRequests"),
   ...listPaths(
     `${WORKSPACE_PATH}/`,
     `alertSuppressions analyses connectionCursors credentials crmAccounts crmRecordAliases crmRecords
     leadLists leases ledgerChanges ledgers meetingReminders mentions mentionWeeks pipelineDays pushes
-    reportState`,
+    reportState chatRequests`,
   ),
   `${WORKSPACE_PATH}/settings/crmDefaults`,
 ];

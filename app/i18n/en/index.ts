@@ -3,6 +3,7 @@ import activity from "./activity.json";
 import alerts from "./alerts.json";
 import briefing from "./briefing.json";
 import capture from "./capture.json";
+import chat from "./chat.json";
 import common from "./common.json";
 import competitors from "./competitors.json";
 import connections from "./connections.json";
@@ -21,6 +22,7 @@ export const en = {
   alerts,
   briefing,
   capture,
+  chat,
   common,
   competitors,
   connections,

@@ -23,6 +23,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
 
     Team: "team",
     Salesforce: "team/salesforce",
+    Slack: "team/slack",
     Settings: "settings",
     Connections: "settings/connections",
 

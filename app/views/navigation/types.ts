@@ -35,6 +35,8 @@ export type RootStackParamList = {
   CaptureRules: undefined;
   Salesforce: undefined;
   CrmDefaults: undefined;
+  Slack: undefined;
+  SlackUser: { memberId: string };
   SyncHealth: undefined;
   Settings: undefined;
   Connections: undefined;

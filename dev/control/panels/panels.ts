@@ -5,6 +5,7 @@ import { createMailPanel } from "./mailPanel";
 import { createPhonePanel } from "./phonePanel";
 import { createPushPanel } from "./pushPanel";
 import { createSalesforcePanel } from "./salesforcePanel";
+import { createSlackPanel } from "./slackPanel";
 
 export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createPhonePanel,
@@ -21,4 +22,5 @@ export const PANEL_FACTORIES: ControlPanelFactory[] = [
 
   // Push and chat
   createPushPanel,
+  createSlackPanel,
 ];

@@ -47,6 +47,9 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   createCollectionDeleter("ledgers"),
   createCollectionDeleter("ledgers"),
   createCollectionDeleter("ledgerChanges"),
+
+  // Chat
+  createCollectionDeleter("chatRequests"),
 ];
 
 /** What is also deleted when the member is removed or deletes their account. */

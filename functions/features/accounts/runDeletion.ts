@@ -3,6 +3,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
+import { disconnectChat } from "../chat/disconnectChat";
 import { deleteCrmConnection } from "../crmConnection/salesforceConnector";
 import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
 import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
@@ -19,6 +20,7 @@ const deleteMemberDocuments = async (
   }
   for (const deleteData of MEMBER_DATA_DELETERS) await deleteData(context, member);
   if (scopes.includes("workspace")) {
+    await disconnectChat(context, member.workspaceId);
     await deleteCrmConnection(context, member.workspaceId);
     await context.firestore.recursiveDelete(
       getWorkspaceCollection(context).doc(member.workspaceId),

@@ -7,6 +7,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getInteractionCollection, readDocument, readMember } from "../../core/documents";
+import { sendBriefMessage } from "../chat/sendBriefMessage";
 import { pushBriefReminder, pushSummaryPrompt } from "./reminderPushes";
 import type { MeetingReminder } from "./scheduleReminders";
 
@@ -21,7 +22,7 @@ export type ReminderChannel = (
 ) => Promise<void>;
 
 const REMINDER_CHANNELS: Record<ReminderKind, ReminderChannel[]> = {
-  meeting_brief: [pushBriefReminder],
+  meeting_brief: [pushBriefReminder, sendBriefMessage],
   meeting_summary: [pushSummaryPrompt],
 };
 

@@ -17,7 +17,6 @@ const getInitiator = (member: Member): string => `member:${member.workspaceId}:$
 /** Called at both ends of a flow, because the member's role can change in between. */
 const getPermittedConnector = (member: Member, provider: OAuthProviderId): Connector => {
   const connector = CONNECTORS[provider];
-  if (!connector) throw new OperationError("provider_not_configured");
   if (connector.isAdminOnly && member.role !== "admin") throw new OperationError("forbidden");
   return connector;
 };

@@ -5,7 +5,7 @@ import type { PushMessage } from "./pushDocuments";
 /** A lock screen can show this text, so it never quotes a message or a summary. */
 type PushText = Pick<PushMessage, "title" | "body">;
 
-const ALERT_TITLES: Record<AlertKind, string> = {
+export const ALERT_TITLES: Record<AlertKind, string> = {
   intent_to_buy: "Intent to buy",
   termination_risk: "Termination risk",
   ready_to_sign: "Ready to sign",

@@ -11,6 +11,7 @@ import {
 import { getCaptureRuleReference, getWorkspaceCollection } from "../../core/documents";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
+import { linkMemberToChatUser } from "../chat/linkChatUsers";
 import { linkMemberToCrmUser } from "../crmConnection/linkMembers";
 import { createWorkspace } from "./createWorkspace";
 import { readInviteCode, replaceInviteCode } from "./inviteCodes";
@@ -28,6 +29,7 @@ export const workspacesFeature: Feature = {
     implementOperation(joinWorkspaceOperation, async (context, user, input) => {
       const member = await joinWorkspace(context, toApplicant(user, input), input.code);
       await linkMemberToCrmUser(context, member);
+      await linkMemberToChatUser(context, member);
       return { workspaceId: member.workspaceId };
     }),
 

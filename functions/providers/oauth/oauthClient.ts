@@ -105,6 +105,8 @@ const requestGrant = async (
   };
 };
 
+const usesPkce = ({ provider }: CodeFlow): boolean => !getOAuthProvider(provider).omitsPkce;
+
 export const buildAuthorizationUrl = async (
   context: ServerContext,
   flow: CodeFlow,
@@ -113,8 +115,10 @@ export const buildAuthorizationUrl = async (
   openid.buildAuthorizationUrl(createConfiguration(context, flow.provider, flow.metadata), {
     ...parameters,
     redirect_uri: getCallbackUrl(context.settings),
-    code_challenge: await openid.calculatePKCECodeChallenge(flow.codeVerifier),
-    code_challenge_method: "S256",
+    ...(usesPkce(flow) && {
+      code_challenge: await openid.calculatePKCECodeChallenge(flow.codeVerifier),
+      code_challenge_method: "S256",
+    }),
   }).href;
 
 export const exchangeCode = (
@@ -124,7 +128,7 @@ export const exchangeCode = (
 ): Promise<OAuthGrant> =>
   requestGrant(context, flow, "authorization_code", {
     code,
-    code_verifier: flow.codeVerifier,
+    ...(usesPkce(flow) && { code_verifier: flow.codeVerifier }),
     redirect_uri: getCallbackUrl(context.settings),
   });
 

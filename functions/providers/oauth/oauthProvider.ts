@@ -42,6 +42,8 @@ export type OAuthProvider = {
   getClientSettings: (settings: ServerSettings, metadata: GrantMetadata) => OAuthClientSettings;
   /** The `scope` and other authorization parameters of a connection. */
   authorizationParameters: Record<string, string>;
+  /** True when a confidential client may not send PKCE parameters. */
+  omitsPkce?: boolean;
   /** Returns the values of a code or refresh response to merge into the grant's metadata. */
   readMetadata?: (response: TokenResponse) => GrantMetadata;
   /** Rewrites a token response that departs from RFC 6749. */

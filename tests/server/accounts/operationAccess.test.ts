@@ -38,6 +38,7 @@ const EXPECTED_ACCESS: { callers: readonly Caller[]; operations: string }[] = [
       updateCaptureRule updateWorkspace
       getCrmStatus checkCrmSetup disconnectCrm listCrmUsers linkCrmUser
       getRequiredCrmFields saveCrmDefaults getSyncHealth retryAllFailed
+      getChatStatus disconnectChat listChatUsers linkChatUser
       listUntrackedNames saveCompetitor mergeCompetitors removeCompetitor`,
   },
 ];

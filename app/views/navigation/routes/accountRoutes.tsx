@@ -1,6 +1,8 @@
 import { CreateAccountScreen } from "../../screens/accounts/CreateAccountScreen";
 import { ResetPasswordScreen } from "../../screens/accounts/ResetPasswordScreen";
 import { SignInScreen } from "../../screens/accounts/SignInScreen";
+import { SlackScreen } from "../../screens/chat/SlackScreen";
+import { SlackUserScreen } from "../../screens/chat/SlackUserScreen";
 import { OnboardingScreen } from "../../screens/onboarding/OnboardingScreen";
 import { ConnectionsScreen } from "../../screens/settings/ConnectionsScreen";
 import { ExclusionsScreen } from "../../screens/settings/ExclusionsScreen";
@@ -53,6 +55,8 @@ export const adminRoutes = (
     <RootStack.Screen name="CrmUser" component={CrmUserScreen} />
     <RootStack.Screen name="Invite" component={InviteScreen} />
     <RootStack.Screen name="Salesforce" component={SalesforceScreen} />
+    <RootStack.Screen name="Slack" component={SlackScreen} />
+    <RootStack.Screen name="SlackUser" component={SlackUserScreen} />
     <RootStack.Screen name="SyncHealth" component={SyncHealthScreen} />
     <RootStack.Screen name="TeamMember" component={TeamMemberScreen} />
     <RootStack.Screen name="Team" component={TeamScreen} />

@@ -10,12 +10,14 @@ import { useConnections } from "../../hooks/useConnections";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
+import { SlackLinkRow } from "../chat/SlackLinkRow";
 import { CrmStatusRow } from "../team/CrmStatusRow";
 import { AccountConnections } from "./AccountConnections";
 
 export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
   const { callOperation } = useRuntime();
-  const isAdmin = useMembership().member.role === "admin";
+  const { member, workspace } = useMembership();
+  const isAdmin = member.role === "admin";
   const connections = useConnections();
   return (
     <DetailScaffold
@@ -27,6 +29,9 @@ export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">
       <SectionTitle title={t("connections.sections.team")} />
       <RowGroup>
         <CrmStatusRow onPress={isAdmin ? () => navigation.navigate("Salesforce") : undefined} />
+        {workspace.chatConnected && (
+          <SlackLinkRow onPress={isAdmin ? () => navigation.navigate("Slack") : undefined} />
+        )}
       </RowGroup>
       {!isAdmin && <Footnote text={t("connections.crmAskAdmin")} />}
     </DetailScaffold>

@@ -18,6 +18,7 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
+import { SlackStatusRow } from "../chat/SlackStatusRow";
 import { CrmStatusRow } from "./CrmStatusRow";
 import { RoleBadge } from "./RoleBadge";
 import { useTeamMembers } from "./useTeamMembers";
@@ -37,6 +38,7 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
       <SectionTitle title={t("team.sections.connections")} />
       <RowGroup>
         <CrmStatusRow onPress={() => navigation.navigate("Salesforce")} />
+        <SlackStatusRow onPress={() => navigation.navigate("Slack")} />
         {analyzer && (
           <Row
             leading={<Avatar icon="text-search" tone="tertiary" />}

@@ -1,0 +1,175 @@
+import type { ReportCommand } from "@ringnote/domains/chat/command";
+import type {
+  CompetitorReport,
+  CompetitorSummary,
+} from "@ringnote/domains/competitors/competitorReport";
+import { PERIOD_LENGTHS, type DateRange } from "@ringnote/domains/reports/period";
+import type { Report } from "@ringnote/domains/reports/report";
+import type { KnownBlock } from "@slack/types";
+import {
+  buildActions,
+  buildCommandButton,
+  buildContext,
+  buildFields,
+  buildHeader,
+  buildSection,
+  escapeText,
+  type SlackMessage,
+} from "../../../providers/slack/blocks";
+import { describeAttention } from "../../reports/describeAttention";
+import {
+  buildList,
+  formatCount,
+  formatDate,
+  formatDuration,
+  formatMoney,
+  formatNumber,
+  joinDetails,
+} from "./format";
+
+const MAX_ROW_COUNT = 10;
+const FULL_BAR_LENGTH = 12;
+
+type ReportOptions = { command: ReportCommand; isTeamReport: boolean; readerId: string };
+
+/** "▲ 12%", or "" without a previous value to compare with. */
+const formatChange = (value: number, previousValue: number): string => {
+  if (previousValue === 0) return "";
+  const percent = Math.round(((value - previousValue) / previousValue) * 100);
+  return percent === 0
+    ? "no change"
+    : `${percent > 0 ? "▲" : "▼"} ${formatNumber(Math.abs(percent))}%`;
+};
+
+/** A code span is monospaced, so the bars of a list have one width. */
+const formatBar = (value: number, maxValue: number): string => {
+  const length = value > 0 ? Math.ceil((value / maxValue) * FULL_BAR_LENGTH) : 0;
+  return `\`${"█".repeat(length).padEnd(FULL_BAR_LENGTH, "░")}\``;
+};
+
+const buildFrame = (
+  title: string,
+  { firstDate, lastDate }: DateRange,
+  { command, isTeamReport }: ReportOptions,
+  body: KnownBlock[],
+): SlackMessage => {
+  const { name, periodDays, audience } = command;
+  const text = `${title}, last ${periodDays} days`;
+  const isTeamDenied = audience === "team" && !isTeamReport;
+  const buttons = PERIOD_LENGTHS.filter((length) => length !== periodDays).map((length) =>
+    buildCommandButton(`${length} days`, `${name} ${length} ${isTeamReport ? "team" : "me"}`),
+  );
+  return {
+    text,
+    blocks: [
+      buildHeader(text),
+      buildContext(
+        `${formatDate(firstDate)} – ${formatDate(lastDate)}, compared with the ${periodDays} days before`,
+      ),
+      ...(isTeamDenied
+        ? [buildSection("The team’s figures are for managers and admins. These are your own.")]
+        : []),
+      ...body,
+      buildActions(buttons),
+    ],
+  };
+};
+
+const formatKeyFigures = ({ activity, responses, pipeline, leads }: Report): string[] => {
+  const { medianMs, previousMedianMs } = responses;
+  const responseTime =
+    medianMs === null
+      ? "No replies to measure"
+      : joinDetails(
+          formatDuration(medianMs),
+          previousMedianMs !== null && `was ${formatDuration(previousMedianMs)}`,
+        );
+  const pipelineTotal = pipeline
+    ? joinDetails(
+        formatMoney(pipeline.amount, pipeline.currencyCode),
+        formatChange(Number(pipeline.amount), Number(pipeline.previousAmount)),
+      )
+    : "No open opportunities";
+  return [
+    `*Activities*\n${joinDetails(formatNumber(activity.count), formatChange(activity.count, activity.previousCount))}`,
+    `*Median response time*\n${responseTime}`,
+    `*Open pipeline*\n${pipelineTotal}`,
+    `*Untouched leads*\n${formatNumber(leads.untouchedCount)} of ${formatNumber(leads.openCount)} open`,
+  ];
+};
+
+const formatMemberRows = ({ activity: { members } }: Report): string[] =>
+  members
+    .slice(0, MAX_ROW_COUNT)
+    .map(({ displayName, count, previousCount }) =>
+      joinDetails(
+        `${formatBar(count, members[0]?.count ?? count)}  ${escapeText(displayName)}`,
+        formatNumber(count),
+        formatChange(count, previousCount),
+      ),
+    );
+
+const formatStageRows = ({ pipeline }: Report): string[] => {
+  if (!pipeline) return [];
+  const maxAmount = Math.max(...pipeline.stages.map(({ amount }) => Number(amount)));
+  return pipeline.stages.map(({ stage, amount, count }) =>
+    joinDetails(
+      `${formatBar(Number(amount), maxAmount)}  ${escapeText(stage)}`,
+      formatMoney(amount, pipeline.currencyCode),
+      formatCount(count, "opportunity", "opportunities"),
+    ),
+  );
+};
+
+export const buildReportMessage = (report: Report, options: ReportOptions): SlackMessage => {
+  const { isTeamReport, readerId } = options;
+  const attentionRows = describeAttention(report.attention, readerId).map(
+    (phrase) => `•  ${phrase}`,
+  );
+  const accountRows = report.topAccounts.map(({ name, score, previousScore }, index) =>
+    joinDetails(
+      `${index + 1}.  ${escapeText(name)}`,
+      formatCount(score, "point"),
+      formatChange(score, previousScore),
+    ),
+  );
+  return buildFrame(isTeamReport ? "Team report" : "Your report", report.period.current, options, [
+    ...buildList("Needs attention", attentionRows),
+    buildFields(formatKeyFigures(report)),
+    ...buildList(
+      "Most active",
+      isTeamReport && report.activity.count > 0 ? formatMemberRows(report) : [],
+    ),
+    ...buildList("Pipeline by stage", formatStageRows(report)),
+    ...buildList("Most engaged accounts", accountRows),
+  ]);
+};
+
+const formatCompetitorRow = (competitor: CompetitorSummary, maxCount: number): string => {
+  const { name, customerCount, previousCustomerCount, teamCount } = competitor;
+  return joinDetails(
+    `${formatBar(customerCount, maxCount)}  *${escapeText(name)}*`,
+    `${formatNumber(customerCount)} from customers`,
+    formatChange(customerCount, previousCustomerCount),
+    teamCount > 0 && `${formatNumber(teamCount)} from us`,
+  );
+};
+
+export const buildCompetitorMessage = (
+  { range, competitors }: CompetitorReport,
+  options: ReportOptions,
+): SlackMessage => {
+  const maxCount = competitors[0]?.customerCount ?? 0;
+  const rows = competitors
+    .filter(({ customerCount, teamCount }) => customerCount + teamCount > 0)
+    .slice(0, MAX_ROW_COUNT)
+    .map((competitor) => formatCompetitorRow(competitor, maxCount));
+  const emptyText =
+    competitors.length === 0
+      ? "No competitors are tracked yet. An admin can add them in the Ringnote app, under More › Team."
+      : "No competitor came up in this period.";
+  const title = options.isTeamReport ? "Competitor mentions" : "Your competitor mentions";
+  return buildFrame(title, range, options, [
+    buildSection(...(rows.length > 0 ? rows : [emptyText])),
+  ]);
+};
