@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    silent: "passed-only",
     // Tests share no state, so a worker loads the server's modules once.
     isolate: false,
     projects: [
@@ -10,11 +11,14 @@ export default defineConfig({
         extends: true,
         test: { name: "unit", include: ["{domains,functions,dev}/tests/**/*.test.ts"] },
       },
+      { extends: true, test: { name: "release", include: ["tests/release/*.test.ts"] } },
       {
         extends: true,
         test: {
           name: "emulator",
           include: ["tests/**/*.test.ts"],
+          exclude: ["tests/release/**", "**/node_modules/**"],
+          setupFiles: "tests/support/indexes/checkServerQueries.ts",
           globalSetup: "tests/support/vitestSetup.ts",
           testTimeout: 120_000,
           hookTimeout: 120_000,

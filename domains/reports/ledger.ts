@@ -1,3 +1,4 @@
+import { isValid } from "date-fns/isValid";
 import type { Interaction } from "../interactions/interaction";
 import { getActivityKey } from "../interactions/interactionId";
 import { getMeetingEnd } from "../meetings/meetingTime";
@@ -24,10 +25,11 @@ export type LedgerEntry = Pick<
   party: Party;
 };
 
-/** Returns null for an interaction that never counts: ignored, unmatched or cancelled. */
+/** Returns null for an interaction that never counts: ignored, unmatched, cancelled or undated. */
 export const toLedgerEntry = (interaction: Interaction): LedgerEntry | null => {
   const { id, memberId, kind, direction, startedAt } = interaction;
-  if (!interaction.teamVisible || interaction.syncState === "ignored") return null;
+  if (!interaction.teamVisible || interaction.syncState === "ignored" || !isValid(startedAt))
+    return null;
   return {
     id,
     memberId,

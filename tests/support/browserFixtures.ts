@@ -7,6 +7,7 @@ import { runSchedule } from "@ringnote/dev/stack/runSchedule";
 import { TEST_ADDRESS } from "@ringnote/dev/stack/stackAddress";
 import { expectAccessible } from "./accessibility";
 import { createInProcessCaller } from "./callInProcess";
+import { checkAppQueries } from "./indexes/checkAppQueries";
 import { createPhone, type Phone } from "./createPhone";
 
 export type BrowserServer = DevServer & {
@@ -31,6 +32,7 @@ type TestFixtures = {
 const REFUSED_REQUEST_MESSAGE = /^Failed to load resource/;
 
 const collectErrors = (page: Page, errors: string[]) => {
+  checkAppQueries(page, errors);
   page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
   page.on("console", (message) => {
     if (message.type() === "error" && !REFUSED_REQUEST_MESSAGE.test(message.text()))
@@ -38,7 +40,7 @@ const collectErrors = (page: Page, errors: string[]) => {
   });
 };
 
-/** Each test has its own workspace, and fails on a console error or a serious axe violation. */
+/** Each test has its own workspace, and fails on a console error, a missing index or a serious axe violation. */
 export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
   server: [
     async ({ browserName: _browserName }, use) => {
