@@ -95,6 +95,17 @@ test("the cache pull adds only others' records that share a number", async ({
   expect(others).toMatchObject([{ id }]);
 });
 
+test("the cache pull continues on a second page", async ({ records, server, team, crm }) => {
+  for (let index = 0; index < 500; index += 1) records.addLead({ OwnerId: crm.userIds.manager });
+  const lastId = records.addLead({ OwnerId: crm.userIds.manager });
+  await records.refresh();
+  const { nextCursor } = await server.call(listOwnRecordsOperation, team.manager, { cursor: null });
+
+  const page = await server.call(listOwnRecordsOperation, team.manager, { cursor: nextCursor });
+
+  expect(page).toMatchObject({ records: [{ id: lastId }], nextCursor: null });
+});
+
 describe("getRecordDetail", () => {
   const task = { Subject: "Sent the quote", Status: "Completed", ActivityDate: "2020-01-05" };
 

@@ -24,7 +24,7 @@ const unescapeCharacter = (character: string): string => {
   throw createMalformedQueryError(`Invalid string literal: illegal sequence '\\${character}'`);
 };
 
-export const isIdField = ({ type }: NamedField): boolean => type === "id" || type === "reference";
+const isIdField = ({ type }: NamedField): boolean => type === "id" || type === "reference";
 
 /** Returns `value` in the form that comparisons use: text ignores case, and ids do not. */
 export const toComparable = (field: NamedField, value: FieldValue): FieldValue =>
