@@ -34,7 +34,7 @@ export const AlertsScreen = (): ReactElement => {
       header={
         <TabHeader
           title={t("alerts.title")}
-          subtitle={items ? describeCount(items.length) : t("common.loading")}
+          subtitle={items ? describeCount(items.length) : t("alerts.tagline")}
           action={
             <IconButton
               isOutlined
