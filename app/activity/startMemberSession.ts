@@ -150,8 +150,11 @@ export const startMemberSession = (
       subscriptions.forEach((unsubscribe) => unsubscribe());
       // With the membership still in place, the runtime is stopping and the member stays signed in.
       if (getOwnMembership()) return;
+      // The stored data of a membership that has ended is being removed, and a write would restore it.
+      const hasMembershipEnded = session.getState().status === "signedIn";
       void runStep("Sign-out cleanup", async () => {
-        await endCapture(adapters.storage, context.getKey(CAPTURE_STATE_NAME));
+        if (!hasMembershipEnded)
+          await endCapture(adapters.storage, context.getKey(CAPTURE_STATE_NAME));
         await loaded?.cancelNotifications();
       });
     },
