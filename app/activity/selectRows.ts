@@ -1,4 +1,4 @@
-import { getEndedAt } from "@ringnote/domains/capture/scanWindow";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
 import type { ActivityFilter, ActivityRow, ActivityState } from "./activityTypes";
 import type { FeedPage } from "./serverFeed";

@@ -6,8 +6,8 @@ import {
 import type { CallLogRow } from "@ringnote/domains/capture/deviceRows";
 import type { CaptureContext } from "@ringnote/domains/capture/ignoreReason";
 import { isSameCall } from "@ringnote/domains/capture/isSameCall";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import {
-  getEndedAt,
   getScanStart,
   isInCaptureScope,
   type ScanCursor,
@@ -125,11 +125,21 @@ export const createScanner = (
 
     const canReadCalls = logCalls && (await permissions.getStatus("calls")) === "granted";
     const canReadTexts = logTexts && (await permissions.getStatus("sms")) === "granted";
-    const callRows = canReadCalls ? await phoneHistory.readCalls(getScanStart(cursors.call, now)) : [];
-    const smsRows = canReadTexts ? await phoneHistory.readTexts(getScanStart(cursors.text, now)) : [];
+    const callRows = canReadCalls
+      ? await phoneHistory.readCalls(getScanStart(cursors.call, now))
+      : [];
+    const smsRows = canReadTexts
+      ? await phoneHistory.readTexts(getScanStart(cursors.text, now))
+      : [];
 
-    const calls = selectNewItems(callRows.map((row) => parseCallRow(row, member.id)), cursors.call);
-    const texts = selectNewItems(smsRows.map((row) => parseSmsRow(row, member.id)), cursors.text);
+    const calls = selectNewItems(
+      callRows.map((row) => parseCallRow(row, member.id)),
+      cursors.call,
+    );
+    const texts = selectNewItems(
+      smsRows.map((row) => parseSmsRow(row, member.id)),
+      cursors.text,
+    );
     const sims = mergeSims(previousState.sims, callRows);
     const captureContext = getCaptureContext(sims);
     for (const item of [...calls, ...texts]) await captureItem(item, captureContext);

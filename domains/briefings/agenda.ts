@@ -1,6 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import type { Alert } from "../alerts/alert";
-import { getMeetingEnd } from "../meetings/meetingTime";
+import { getEndedAt } from "../interactions/getEndedAt";
 import { DAY_MS } from "../shared/durations";
 import { addDaysToDate } from "../shared/localTime";
 import type { AgendaMeeting } from "./brief";
@@ -21,7 +21,7 @@ const MAX_MARKED_DAY_COUNT = 31;
 
 /** Returns the meetings that are running or start within 24 hours, by start. */
 export const selectNextMeetings = (meetings: AgendaMeeting[], now: number): AgendaMeeting[] =>
-  meetings.filter((meeting) => getMeetingEnd(meeting) > now && meeting.startedAt < now + DAY_MS);
+  meetings.filter((meeting) => getEndedAt(meeting) > now && meeting.startedAt < now + DAY_MS);
 
 /** An all-day meeting leads only when no meeting has a time, since it would lead all day. */
 export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | undefined =>
@@ -29,7 +29,7 @@ export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | un
 
 /** Returns each `yyyy-MM-dd` date that `meeting` touches in the device's time zone. */
 export const getMeetingDates = (meeting: AgendaMeeting): string[] => {
-  const lastInstant = Math.max(meeting.startedAt, getMeetingEnd(meeting) - 1);
+  const lastInstant = Math.max(meeting.startedAt, getEndedAt(meeting) - 1);
   const firstDate = meeting.allDay?.firstDate ?? lightFormat(meeting.startedAt, "yyyy-MM-dd");
   const lastDate = meeting.allDay?.lastDate ?? lightFormat(lastInstant, "yyyy-MM-dd");
   const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;

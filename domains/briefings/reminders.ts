@@ -1,5 +1,5 @@
 import type { Interaction } from "../interactions/interaction";
-import { getMeetingEnd } from "../meetings/meetingTime";
+import { getEndedAt } from "../interactions/getEndedAt";
 import { HOUR_MS, MINUTE_MS } from "../shared/durations";
 
 const BRIEF_LEAD_TIME_MS = 15 * MINUTE_MS;
@@ -14,7 +14,7 @@ export type ReminderTime = { kind: ReminderKind; sendAt: number; expiresAt: numb
 export const getReminderTimes = (interaction: Interaction): ReminderTime[] => {
   const { meeting, startedAt } = interaction;
   if (meeting?.status !== "confirmed" || meeting.allDay) return [];
-  const endAt = getMeetingEnd(interaction);
+  const endAt = getEndedAt(interaction);
   return [
     { kind: "meeting_brief", sendAt: startedAt - BRIEF_LEAD_TIME_MS, expiresAt: startedAt },
     { kind: "meeting_summary", sendAt: endAt, expiresAt: endAt + SUMMARY_PROMPT_LIFETIME_MS },

@@ -1,6 +1,6 @@
 import type { Interaction } from "../interactions/interaction";
 import { MINUTE_MS } from "../shared/durations";
-import { getEndedAt } from "./scanWindow";
+import { getEndedAt } from "../interactions/getEndedAt";
 
 /** A member enters times from memory. */
 const TIME_TOLERANCE_MS = 5 * MINUTE_MS;

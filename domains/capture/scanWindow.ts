@@ -1,5 +1,6 @@
+import { getEndedAt } from "../interactions/getEndedAt";
 import type { Interaction } from "../interactions/interaction";
-import { DAY_MS, HOUR_MS, SECOND_MS } from "../shared/durations";
+import { DAY_MS, HOUR_MS } from "../shared/durations";
 
 /** A row is dated at the start of its call, so a scan must read again what the last one covered. */
 export const SCAN_OVERLAP_MS = 2 * DAY_MS;
@@ -8,9 +9,6 @@ export const SCAN_OVERLAP_MS = 2 * DAY_MS;
 export type ScanCursor = { captureStartedAt: number; scannedAt: number };
 
 type TimedItem = Pick<Interaction, "startedAt" | "durationSec">;
-
-export const getEndedAt = (item: TimedItem): number =>
-  item.startedAt + item.durationSec * SECOND_MS;
 
 /** Taking the minimum keeps a scan made under a fast clock from hiding later rows. */
 export const getScanStart = (cursor: ScanCursor, now: number): number =>

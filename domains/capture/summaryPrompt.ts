@@ -2,7 +2,7 @@ import { TZDate } from "@date-fns/tz";
 import type { Interaction } from "../interactions/interaction";
 import { MINUTE_MS } from "../shared/durations";
 import type { CaptureRule } from "./captureRule";
-import { getEndedAt } from "./scanWindow";
+import { getEndedAt } from "../interactions/getEndedAt";
 
 /** How long after its end a call or a meeting prompts for a summary. */
 const PROMPT_TIMEOUT_MS = 30 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import type { Member } from "../accounts/member";
 import type { Interaction } from "../interactions/interaction";
-import { getMeetingEnd } from "../meetings/meetingTime";
+import { getEndedAt } from "../interactions/getEndedAt";
 import { getLocalDate } from "../shared/localTime";
 import { getFollowUpKey, type Activity, type ActivityChange, type ActivityPlan } from "./activity";
 import {
@@ -90,7 +90,7 @@ const buildActivity = (contributions: Contribution[]): Activity | null => {
       subject: attending.length > 0 ? subject : getCancelledSubject(subject),
       location: latest.meeting?.location ?? null,
       startAt: latest.startedAt,
-      endAt: getMeetingEnd(latest),
+      endAt: getEndedAt(latest),
       allDay: latest.meeting?.allDay ?? null,
     };
   }

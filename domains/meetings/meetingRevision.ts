@@ -1,6 +1,6 @@
 import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
 import type { MeetingClassification } from "./classifyMeeting";
-import { getMeetingEnd } from "./meetingTime";
+import { getEndedAt } from "../interactions/getEndedAt";
 
 /** False only when Salesforce neither has nor is about to receive an Event for `interaction`. */
 export const involvesCrm = (interaction: Interaction): boolean =>
@@ -72,6 +72,6 @@ export const removeMeeting = (
 ): Interaction | null => {
   if (reason === "private") return withdrawMeeting(stored, now);
   // A new exclusion or internal domain does not rewrite the history that Salesforce already has.
-  if (reason === "internal" && getMeetingEnd(stored) <= now && involvesCrm(stored)) return stored;
+  if (reason === "internal" && getEndedAt(stored) <= now && involvesCrm(stored)) return stored;
   return cancelMeeting(stored, now);
 };

@@ -1,5 +1,3 @@
-import type { Interaction } from "../interactions/interaction";
-import { SECOND_MS } from "../shared/durations";
 import { addDaysToDate, getStartOfDate } from "../shared/localTime";
 import type { MeetingTime } from "./meeting";
 
@@ -24,6 +22,3 @@ export const getTimeRange = (time: MeetingTime, timezone: string): TimeRange =>
         endAt: getStartOfDate(addDaysToDate(time.lastDate, 1), timezone),
       }
     : { startAt: time.startAt, endAt: Math.max(time.startAt, time.endAt) };
-
-export const getMeetingEnd = (meeting: Pick<Interaction, "startedAt" | "durationSec">): number =>
-  meeting.startedAt + meeting.durationSec * SECOND_MS;

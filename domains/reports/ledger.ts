@@ -1,7 +1,7 @@
 import { isValid } from "date-fns/isValid";
 import type { Interaction } from "../interactions/interaction";
 import { getActivityKey } from "../interactions/interactionId";
-import { getMeetingEnd } from "../meetings/meetingTime";
+import { getEndedAt } from "../interactions/getEndedAt";
 
 /** Who an interaction was with. Many entries share one. */
 export type Party = {
@@ -37,7 +37,7 @@ export const toLedgerEntry = (interaction: Interaction): LedgerEntry | null => {
     direction,
     startedAt,
     activityKey: getActivityKey(interaction),
-    countsFrom: kind === "meeting" ? getMeetingEnd(interaction) : startedAt,
+    countsFrom: kind === "meeting" ? getEndedAt(interaction) : startedAt,
     party: {
       recordIds: interaction.recordIds,
       name: interaction.matchedRecordName ?? "",

@@ -3,16 +3,7 @@ import * as TaskManager from "expo-task-manager";
 import { createNotifications } from "../../adapters/native/notifications";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationCategoryAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  registerTaskAsync: jest.fn(async () => null),
-  addNotificationResponseReceivedListener: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-}));
+jest.mock("expo-notifications", () => jest.requireActual("../mockNotifications"));
 
 const createNativeResponse = (actionIdentifier: string, userText?: string) =>
   ({

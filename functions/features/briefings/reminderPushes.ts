@@ -1,4 +1,4 @@
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getBriefPushText, getSummaryPromptPushText } from "../push/pushStrings";
 import { sendPush } from "../push/sendPush";
@@ -16,6 +16,6 @@ export const pushSummaryPrompt: ReminderChannel = (context, member, meeting) =>
   sendPush(context, member, {
     ...getSummaryPromptPushText(meeting),
     kind: "meeting_summary",
-    key: `summary_${meeting.id}_${getMeetingEnd(meeting)}`,
+    key: `summary_${meeting.id}_${getEndedAt(meeting)}`,
     path: `interactions/${meeting.id}`,
   });

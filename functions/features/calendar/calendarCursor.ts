@@ -1,4 +1,5 @@
-import { getMeetingEnd, type TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
+import { type TimeRange } from "@ringnote/domains/meetings/meetingTime";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments } from "../../core/documents";
@@ -45,7 +46,7 @@ export const rebuildCursor = async (
   for (const interaction of interactions) {
     const origin = interaction.meeting?.origin;
     if (origin?.calendarId !== calendarId) continue;
-    const endAt = getMeetingEnd(interaction);
+    const endAt = getEndedAt(interaction);
     entries[interaction.id] = { eventId: origin.eventId, hash: null, endAt, isStored: false };
   }
   return { calendarId, entries, settingsHash: null, settingsReadAt: 0 };

@@ -16,7 +16,7 @@ import {
   removeMeeting,
   reviseMeeting,
 } from "@ringnote/domains/meetings/meetingRevision";
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, getMemberCollection } from "../../core/documents";
 import type { CaptureSettings } from "../connections/syncRun";
@@ -47,7 +47,7 @@ const createMeeting = (
   now: number,
 ): Interaction | null => {
   const content = createMeetingContent(sources);
-  const isImported = getMeetingEnd(content) < connection.connectedAt;
+  const isImported = getEndedAt(content) < connection.connectedAt;
   if (!captureRule.logMeetings || content.startedAt < member.captureAfter) return null;
   if (isImported && !workspace.importHistory) return null;
 

@@ -2,7 +2,7 @@ import { getMeetingDates, selectNextMeetings } from "@ringnote/domains/briefings
 import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
 import { getBriefOperation } from "@ringnote/domains/briefings/operations";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { lightFormat } from "date-fns/lightFormat";
 import { useMemo, useState, type ReactElement } from "react";
@@ -47,7 +47,7 @@ export const BriefingScreen = (): ReactElement => {
 
   const storedMeetings = useAgenda(now);
   const meetings = useMemo(
-    () => storedMeetings?.filter((meeting) => getMeetingEnd(meeting) > now),
+    () => storedMeetings?.filter((meeting) => getEndedAt(meeting) > now),
     [storedMeetings, now],
   );
   const meetingsByDate = useMemo(() => groupByDate(meetings ?? []), [meetings]);

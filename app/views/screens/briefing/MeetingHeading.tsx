@@ -1,5 +1,5 @@
 import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
@@ -17,8 +17,7 @@ const CountdownBadge = ({ meeting, now }: MeetingHeadingProps): ReactElement => 
       <Badge tone="error" icon="calendar-remove-outline" label={t("briefing.meeting.cancelled")} />
     );
   }
-  if (now >= getMeetingEnd(meeting))
-    return <Badge icon="check" label={t("briefing.meeting.ended")} />;
+  if (now >= getEndedAt(meeting)) return <Badge icon="check" label={t("briefing.meeting.ended")} />;
   if (now >= meeting.startedAt) {
     return <Badge tone="success" icon="circle-medium" label={t("briefing.meeting.running")} />;
   }

@@ -1,5 +1,5 @@
 import type { AgendaMeeting, BriefAttendee } from "@ringnote/domains/briefings/brief";
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
@@ -38,7 +38,7 @@ export const formatTimeRange = (meeting: AgendaMeeting): string => {
       ? t("briefing.meeting.allDay")
       : t("briefing.meeting.range", { start, end });
   }
-  const endAt = getMeetingEnd(meeting);
+  const endAt = getEndedAt(meeting);
   const start = formatTime(startedAt);
   if (!isSameDay(startedAt, endAt)) {
     return t("briefing.meeting.range", { start, end: formatDayAndTime(endAt) });

@@ -4,7 +4,7 @@ import { MAX_HISTORY_COUNT } from "@ringnote/domains/briefings/buildBrief";
 import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import type { HistoryEntry, RecordDetail } from "@ringnote/domains/crm/recordDetail";
-import { getMeetingEnd } from "@ringnote/domains/meetings/meetingTime";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
 import type { KnownBlock } from "@slack/types";
 import { capitalize } from "es-toolkit";
@@ -84,7 +84,7 @@ const formatMeetingTime = (meeting: AgendaMeeting, reader: Reader): string => {
   const day = formatDay(meeting.startedAt, reader);
   return meeting.allDay
     ? `${day}, all day`
-    : `${day}, ${formatTime(meeting.startedAt, reader)} – ${formatTime(getMeetingEnd(meeting), reader)}`;
+    : `${day}, ${formatTime(meeting.startedAt, reader)} – ${formatTime(getEndedAt(meeting), reader)}`;
 };
 
 const buildBackground = (
