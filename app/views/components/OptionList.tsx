@@ -59,6 +59,7 @@ export const OptionList = <Value extends string | null>({
           <Row
             title={item.label}
             subtitle={item.description}
+            subtitleLineCount={2}
             trailing={item.value === value && <Icon name="check" color="primary" />}
             onPress={() => onChange(item.value)}
           />

@@ -12,7 +12,7 @@ import { StackHeader } from "../../components/StackHeader";
 import { useActivity } from "../../hooks/useActivity";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
-import { getRegionName, getTimezoneName } from "./locationOptions";
+import { formatRegion, getTimezoneName } from "./locationOptions";
 import { SimRow } from "./SimRow";
 import { useAccountActions } from "./useAccountActions";
 import { useUpdateProfile } from "./useUpdateProfile";
@@ -65,7 +65,7 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
         <Row
           icon="earth"
           title={t("settings.region")}
-          value={getRegionName(member.region)}
+          value={formatRegion(member.region)}
           onPress={() => navigation.navigate("Region")}
         />
         <Row
@@ -80,7 +80,7 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
       <SectionTitle title={t("settings.sections.account")} />
       <RowGroup>
         <Row
-          icon="message-draw"
+          icon="comment-text-outline"
           title={t("settings.feedback.title")}
           onPress={() => navigation.navigate("Feedback")}
         />
@@ -93,7 +93,7 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
       </RowGroup>
       <RowGroup>
         <Row
-          icon="eraser"
+          icon="delete-outline"
           title={t("settings.deleteData.title")}
           subtitle={t("settings.deleteData.detail")}
           isDestructive

@@ -5,7 +5,9 @@ import type { Option } from "../../components/option";
 const compareLabels = (first: { label: string }, second: { label: string }): number =>
   first.label.localeCompare(second.label);
 
-export const getRegionName = (region: CountryCode): string => getCountry(region)?.name ?? region;
+/** "US (+1)": a country's full name does not fit in a row. */
+export const formatRegion = (region: CountryCode): string =>
+  `${region} (+${getCountryCallingCode(region)})`;
 
 /** "Los Angeles" for `America/Los_Angeles`. */
 export const getTimezoneName = (timezone: string): string =>
@@ -16,7 +18,7 @@ export const listRegionOptions = (): Option<CountryCode>[] =>
     .filter((region) => getCountry(region))
     .map((region) => ({
       value: region,
-      label: getRegionName(region),
+      label: getCountry(region)?.name ?? region,
       description: `+${getCountryCallingCode(region)}`,
     }))
     .sort(compareLabels);
