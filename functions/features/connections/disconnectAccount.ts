@@ -20,7 +20,7 @@ export const disconnectAccount = async (
   const connections = getConnectionCollection(context, workspaceId);
   for (const service of services) {
     const id = getConnectionId(memberId, service);
-    // The cursor stays for a reconnection: it records the meetings that the member deleted.
+    // The cursor stays for a reconnection: the next poll resumes from it.
     const cursorReference = getCursorCollection(context, workspaceId).doc(id);
     await tryConditionalWrite(cursorReference.update({ connectedAt: null }));
     await connections.doc(id).delete();

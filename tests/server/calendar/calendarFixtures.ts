@@ -1,6 +1,6 @@
 import type { NewFakeMeeting } from "@ringnote/dev/fakes/calendar/createFakeCalendar";
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
-import type { Team } from "@ringnote/dev/seed/createTeam";
+import { createTeam, type Team } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
 import type { Member } from "@ringnote/domains/accounts/member";
@@ -21,7 +21,7 @@ import { test as serverTest } from "../../support/serverFixtures";
 export const NOW = Date.parse("2027-02-01T18:00:00Z");
 export const TOMORROW = NOW + DAY_MS;
 
-export const createCalendarDriver = (server: TestServer, team: Team, org: FakeSalesforceOrg) => {
+const createCalendarDriver = (server: TestServer, team: Team, org: FakeSalesforceOrg) => {
   const { context } = server;
   const fake = server.fakes.google.calendar;
   const interactions = getInteractionCollection(context, team.workspaceId);
@@ -81,12 +81,16 @@ export const createCalendarDriver = (server: TestServer, team: Team, org: FakeSa
   };
 };
 
-export type CalendarDriver = ReturnType<typeof createCalendarDriver>;
+type CalendarDriver = ReturnType<typeof createCalendarDriver>;
 
 /** `calendar` starts at `NOW` with Salesforce connected and no calendar connected. */
-export const test = serverTest.extend<{ calendar: CalendarDriver }>({
-  calendar: async ({ server, team, crm }, use) => {
+export const test = serverTest.extend<{ team: Team; calendar: CalendarDriver }>({
+  // The clock is set before anything is stored, so that no test depends on the real date.
+  team: async ({ server }, use) => {
     server.setTime(NOW);
+    await use(await createTeam(server));
+  },
+  calendar: async ({ server, team, crm }, use) => {
     await use(createCalendarDriver(server, team, crm.org));
   },
 });

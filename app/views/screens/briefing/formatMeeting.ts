@@ -10,6 +10,7 @@ import {
   formatRelativeTime,
   formatTime,
   formatWeekday,
+  joinDetails,
 } from "../../../i18n/formatters";
 
 const longDateFormat = new Intl.DateTimeFormat(undefined, {
@@ -56,7 +57,8 @@ export const formatStart = ({ allDay, startedAt }: AgendaMeeting, listedAt: numb
   if (isOnListedDay) return time;
   const day = allDay?.firstDate ?? startedAt;
   const isWithinWeek = differenceInCalendarDays(startedAt, listedAt) < 7;
-  return isWithinWeek ? `${formatWeekday(day)} ${time}` : formatDate(day);
+  if (!isWithinWeek) return formatDate(day);
+  return allDay ? joinDetails(formatWeekday(day), time) : `${formatWeekday(day)} ${time}`;
 };
 
 /** "emailed 1 h ago" */
