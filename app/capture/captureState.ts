@@ -22,11 +22,14 @@ const cursorSchema = object({
 
 export const CAPTURE_STATE_FORMAT: StoredFormat<CaptureState> = {
   version: 1,
+  hasBackup: true,
   schema: object({
     cursors: object({ call: cursorSchema, text: cursorSchema }).nullable().defined(),
     couldReadCalls: boolean().required(),
     isStalled: boolean().required(),
-    sims: array(object({ id: string().required(), name: string().nullable().defined() })).required(),
+    sims: array(
+      object({ id: string().required(), name: string().nullable().defined() }),
+    ).required(),
     selectedSimId: string().nullable().defined(),
   }),
 };

@@ -15,7 +15,7 @@ const changeSchema = object({ exclusion: exclusionSchema, isRemoval: boolean().r
 type ExclusionChange = InferType<typeof changeSchema>;
 
 const CHANGE_FORMAT = toCollectionFormat<ExclusionChange>({ version: 1, schema: changeSchema });
-const LIST_FORMAT = { version: 1, schema: array(exclusionSchema).required() };
+const LIST_FORMAT = { version: 1, schema: array(exclusionSchema).required(), hasBackup: true };
 
 /** The member's exclusions: the server's list with the queued changes applied. */
 export type Exclusions = {

@@ -3,7 +3,12 @@ import type { KeyValueStorage } from "../adapters/adapters";
 import { logError } from "../adapters/logger";
 
 /** One kind of AsyncStorage value. A change to `schema` needs a new `version` and a migration. */
-export type StoredFormat<Value> = { version: number; schema: Schema<Value> };
+export type StoredFormat<Value> = {
+  version: number;
+  schema: Schema<Value>;
+  /** Stores a second copy, for a single value whose loss would drop a call or upload a personal one. */
+  hasBackup?: boolean;
+};
 
 export type StoredValue<Value> = {
   /** Resolves to null when the value is absent or unreadable. */
@@ -35,11 +40,21 @@ export const createStoredValue = <Value>(
   storage: KeyValueStorage,
   key: string,
   format: StoredFormat<Value>,
-): StoredValue<Value> => ({
-  read: async () => {
-    const text = await storage.getItem(key);
-    return text === null ? null : parseValue(format, text);
-  },
-  write: (value) => storage.setItem(key, serializeValue(format, value)),
-  remove: () => storage.removeItem(key),
-});
+): StoredValue<Value> => {
+  const keys = format.hasBackup ? [key, `${key}.backup`] : [key];
+  return {
+    read: async () => {
+      for (const copyKey of keys) {
+        const text = await storage.getItem(copyKey);
+        const value = text === null ? null : parseValue(format, text);
+        if (value !== null) return value;
+      }
+      return null;
+    },
+    write: async (value) => {
+      const text = serializeValue(format, value);
+      await Promise.all(keys.map((copyKey) => storage.setItem(copyKey, text)));
+    },
+    remove: () => storage.multiRemove(keys),
+  };
+};

@@ -1,4 +1,5 @@
 import { uniqBy } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 import type { Exclusion } from "../capture/exclusion";
 import {
   getEmailDomain,
@@ -6,12 +7,14 @@ import {
   isExcludedAddress,
   isFreeMailAddress,
   isInternalAddress,
+  normalizeEmailAddress,
 } from "./address";
 import type { MailAddress, MailMessage } from "./mailMessage";
 
 const MAX_PARTICIPANT_COUNT = 50;
 
 const AUTOMATED_HEADER_NAMES = ["list-unsubscribe", "list-id", "x-autoreply", "x-autorespond"];
+const GROUP_HEADER_NAMES = ["list-unsubscribe", "list-id", "precedence"];
 const AUTOMATED_PRECEDENCE = /^(bulk|list|junk|auto_reply)/i;
 const DELIVERY_REPORT_TYPE = /^multipart\/report/i;
 /** Exchange exposes no headers for mail that it generated within the organization. */
@@ -52,11 +55,28 @@ const isTeamAddress = (address: string, rules: ScreeningRules): boolean => {
   );
 };
 
-/** Returns the direction and external people of `message`, or null when it is not captured. */
+/**
+ * Returns a message that one of the team's Google Groups forwarded as its author sent it. A group
+ * adds list headers, and replaces the sender of a domain that has a strict DMARC policy.
+ */
+const unwrapGroupMessage = (message: MailMessage, rules: ScreeningRules): MailMessage => {
+  const { headers, from } = message;
+  const groupAddress = /^list (\S+);/.exec(headers["mailing-list"] ?? "")?.[1]?.toLowerCase();
+  if (!groupAddress || !isTeamAddress(groupAddress, rules)) return message;
+  const author = normalizeEmailAddress(headers["x-original-sender"] ?? "");
+  return {
+    ...message,
+    headers: omit(headers, GROUP_HEADER_NAMES),
+    from: author && from?.email === groupAddress ? { email: author, name: null } : from,
+  };
+};
+
+/** Returns the direction and external people of a message, or null when it is not captured. */
 export const screenMessage = (
-  message: MailMessage,
+  receivedMessage: MailMessage,
   rules: ScreeningRules,
 ): ScreenedMessage | null => {
+  const message = unwrapGroupMessage(receivedMessage, rules);
   const { from, location, recipients } = message;
   if (!from || location === "excluded" || message.receivedAt < rules.earliestAt) return null;
   if (message.isCalendarMessage || isAutomatedMessage(message)) return null;

@@ -55,6 +55,26 @@ test("a member's free-mail domain is not internal", () => {
   expect(screen({ from: toAddress("priya@gmail.com") }, rules)).not.toBeNull();
 });
 
+const createGroupHeaders = (domain: string) => ({
+  "mailing-list": `list sales@${domain}; contact sales+owners@${domain}`,
+  "list-id": `<sales.${domain}>`,
+  "list-unsubscribe": "<mailto:unsubscribe@googlegroups.example>",
+  precedence: "list",
+  "x-original-sender": CUSTOMER.email,
+});
+
+test.for([CUSTOMER.email, "sales@fernhill.example"])(
+  "a customer's message through the team's Google Group is inbound with the sender %s",
+  (sender) => {
+    const headers = createGroupHeaders("fernhill.example");
+
+    expect(screen({ from: toAddress(sender), headers })).toMatchObject({
+      direction: "inbound",
+      participants: [CUSTOMER],
+    });
+  },
+);
+
 test("participants are limited to 50", () => {
   const recipients = Array.from({ length: 80 }, (_, index) => toAddress(`p${index}@acme.example`));
 
@@ -71,6 +91,7 @@ test.for<[string, Partial<MailMessage>]>([
   ["mail before `earliestAt`", { receivedAt: 999 }],
   ["mail without a sender", { from: null }],
   ["a mailing list post", { headers: { "list-id": "<news.larkfield.example>" } }],
+  ["a post to another company's Google Group", { headers: createGroupHeaders("other.example") }],
   ["bulk precedence", { headers: { precedence: "Bulk" } }],
   ["a delivery report", { headers: { "content-type": "multipart/report; report-type=x" } }],
   ["an Outlook automatic reply", { subject: "Automatic reply: Pricing" }],

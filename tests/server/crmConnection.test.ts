@@ -73,6 +73,13 @@ describe("connection", () => {
     });
   });
 
+  test("an external id that is not unique counts as missing", async ({ server, team }) => {
+    const { org } = createTeamOrg(server, team, { hasUniqueExternalId: false });
+    await authorizeSalesforce(server, team.admin, org);
+    const { problem } = await server.call(getCrmStatusOperation, team.admin, {});
+    expect(problem).toBe("external_id_missing");
+  });
+
   test("a setup check clears the problem once the field exists", async ({ server, team }) => {
     const { org } = createTeamOrg(server, team, { hasExternalIdField: false });
     await authorizeSalesforce(server, team.admin, org);

@@ -62,6 +62,25 @@ test("concurrent sends of one key deliver once", async ({ server, team }) => {
   expect(server.fakes.fcm.listDeliveries()).toHaveLength(1);
 });
 
+test("the schedule sends the push of a function that was killed", async ({ server, team }) => {
+  await registerDevice(server, team.rep);
+  await new Promise<void>((resolve) => {
+    const send = () => new Promise<string>(() => resolve());
+    void sendPush({ ...server.context, messaging: { send } }, team.rep, MESSAGE);
+  });
+  server.advanceTime(MINUTE_MS);
+  await server.runJobs("sendDuePushes");
+  expect(server.fakes.fcm.listDeliveries()).toHaveLength(1);
+});
+
+test("the schedule does not repeat a delivered push", async ({ server, team }) => {
+  await registerDevice(server, team.rep);
+  await sendPush(server.context, team.rep, MESSAGE);
+  server.advanceTime(MINUTE_MS);
+  await server.runJobs("sendDuePushes");
+  expect(server.fakes.fcm.listDeliveries()).toHaveLength(1);
+});
+
 test("two members each receive the same key", async ({ server, team }) => {
   for (const member of [team.rep, team.manager]) {
     await registerDevice(server, member);

@@ -4,8 +4,10 @@ import type { KeyValueStorage } from "../../app/adapters/adapters";
 export const createFakeStorage = () => {
   const values = new Map<string, string>();
   let remainingWriteCount = Infinity;
+  let interceptWrite: (() => Promise<void>) | null = null;
 
   const write = async (change: () => void) => {
+    if (interceptWrite) await interceptWrite();
     if (remainingWriteCount <= 0) throw new Error("database or disk is full");
     remainingWriteCount -= 1;
     change();
@@ -25,5 +27,8 @@ export const createFakeStorage = () => {
     values,
     /** Every write after the next `writeCount` fails. `Infinity` restores the storage. */
     failAfterWrites: (writeCount: number) => void (remainingWriteCount = writeCount),
+    /** Each write awaits `interceptor` first, and fails when it rejects. */
+    setWriteInterceptor: (interceptor: typeof interceptWrite) =>
+      void (interceptWrite = interceptor),
   };
 };

@@ -73,6 +73,7 @@ const consumeFault = ({ faults }: AccountState, service: FakeService): ApiFailur
     return null;
   }
   fault.count -= 1;
+  fault.onFire?.();
   return fault.failure;
 };
 

@@ -29,4 +29,6 @@ export type ApiFault = {
   count?: number;
   /** How many requests succeed before the first failure. Default: 0. */
   skipCount?: number;
+  /** Called for each request that fails. */
+  onFire?: () => void;
 };

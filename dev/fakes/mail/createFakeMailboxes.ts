@@ -53,6 +53,7 @@ export const createFakeMailboxes = (getTime: () => number): FakeMailboxes => {
         threadId: id,
         folder: toAddress(from).address === owner ? "sent" : "inbox",
         receivedAt: getTime(),
+        modifiedAt: fields.receivedAt ?? getTime(),
         subject: "Next steps",
         text: "",
         headers: {},
@@ -71,6 +72,7 @@ export const createFakeMailboxes = (getTime: () => number): FakeMailboxes => {
     move: (owner, email, folder) => {
       if (email.folder === "spam") addHistory(owner, { email, type: "removedFromSpam" });
       email.folder = folder;
+      email.modifiedAt = getTime();
     },
     deletePermanently: (owner, email) => {
       const mailbox = getMailbox(owner);

@@ -10,6 +10,8 @@ export type StoredEmail = {
   threadId: string;
   folder: FakeFolder;
   receivedAt: number;
+  /** When the email entered its folder. Default: `receivedAt`. */
+  modifiedAt: number;
   from: FakeAddress;
   to: FakeAddress[];
   cc: FakeAddress[];

@@ -15,15 +15,21 @@ const DEFAULT_PAGE_SIZE = 10;
 const MAX_PAGE_SIZE = 1000;
 const EXPLICIT_ONLY_FIELDS = ["uniqueBody", "internetMessageHeaders"];
 
+const TIME_FIELDS: Record<string, "receivedAt" | "modifiedAt"> = {
+  receivedDateTime: "receivedAt",
+  lastModifiedDateTime: "modifiedAt",
+};
+
 type EmailFilter = (email: StoredEmail) => boolean;
 
 /** Returns null for a clause that the fake does not implement. */
 const parseClause = (clause: string): EmailFilter | null => {
   if (clause === "isDraft eq false") return (email) => email.folder !== "drafts";
-  const [, operator, bound] = /^receivedDateTime (ge|le) (\S+Z)$/.exec(clause) ?? [];
-  if (!bound) return null;
-  return ({ receivedAt }) => {
-    const difference = Date.parse(formatGraphInstant(receivedAt)) - Date.parse(bound);
+  const [, property = "", operator, bound] = /^(\w+) (ge|le) (\S+Z)$/.exec(clause) ?? [];
+  const field = TIME_FIELDS[property];
+  if (!field || !bound) return null;
+  return (email) => {
+    const difference = Date.parse(formatGraphInstant(email[field])) - Date.parse(bound);
     return operator === "ge" ? difference >= 0 : difference <= 0;
   };
 };
@@ -55,17 +61,18 @@ export const createGraphMailRouter = (mailboxes: FakeMailboxes, origin: string):
     const clauses = query.get("$filter")?.split(" and ") ?? [];
     const filters = clauses.map(parseClause);
     const pageSize = Number(query.get("$top") ?? DEFAULT_PAGE_SIZE);
-    const isSupportedOrder = query.get("$orderby") === "receivedDateTime desc";
-    if (filters.includes(null) || !isSupportedOrder || pageSize > MAX_PAGE_SIZE) {
+    const [, orderProperty = ""] = /^(\w+) desc$/.exec(query.get("$orderby") ?? "") ?? [];
+    const orderField = TIME_FIELDS[orderProperty];
+    if (filters.includes(null) || !orderField || pageSize > MAX_PAGE_SIZE) {
       return sendGraphError(response, 400, "BadRequest", "Invalid $filter, $orderby or $top.");
     }
-    if (clauses[0] && !clauses[0].startsWith("receivedDateTime")) {
+    if (clauses[0] && !clauses[0].startsWith(orderProperty)) {
       return sendGraphError(response, 400, "InefficientFilter", "The restriction is too complex.");
     }
 
     const emails = listEmails(response)
       .filter((email) => filters.every((filter) => filter?.(email)))
-      .sort((first, second) => second.receivedAt - first.receivedAt);
+      .sort((first, second) => second[orderField] - first[orderField]);
     const start = Number(query.get("$skip") ?? 0);
     const end = start + pageSize;
     query.set("$skip", String(end));

@@ -38,6 +38,7 @@ export const toGraphMessage = (
     parentFolderId: getFolderId(WELL_KNOWN_FOLDER_NAMES[email.folder]),
     isDraft: email.folder === "drafts",
     receivedDateTime: formatGraphInstant(email.receivedAt),
+    lastModifiedDateTime: formatGraphInstant(email.modifiedAt),
     subject: isMalformed ? null : email.subject,
     from: isMalformed ? undefined : toRecipient(email.from),
     toRecipients: (isMalformed ? [{ address: "/O=EXCHANGE/CN=USER" }] : email.to).map(toRecipient),

@@ -20,6 +20,8 @@ export type SalesforceFault = FaultEffect & {
   requestPattern?: RegExp;
   /** Default: the data API. */
   endpoint?: "data" | "token";
+  /** Called for each request that meets the fault. */
+  onFire?: () => void;
 };
 
 const takeFault = (
@@ -55,6 +57,7 @@ export const respondWithFaults = async (
   const fault = takeFault(faults, endpoint, request);
   if (!fault) return sendResponse(response, handle());
 
+  fault.onFire?.();
   const committedResult = fault.afterCommit ? handle() : null;
   if (fault.type === "intercept") {
     await fault.run();

@@ -19,6 +19,7 @@ const getOptionalFields = (org: OrgState, type: ObjectType): FieldDefinitions =>
   const fields: FieldDefinitions = { ...org.customFields.get(type) };
   if (isActivityType(type) && org.options.hasExternalIdField) {
     fields[EXTERNAL_ID_FIELD] = { type: "string", length: 64, isUniqueExternalId: true };
+    fields.Last_Written__c = { type: "string", length: 64 };
   }
   if (isActivityType(type) && org.options.hasSharedActivities) {
     fields[`${type}WhoIds`] = { type: "junctionIdList", referenceTo: ["Contact", "Lead"] };
@@ -65,7 +66,7 @@ export const describeObject = (org: OrgState, type: ObjectType): unknown => {
       nillable: !field.isRequired && field.type !== "boolean",
       defaultedOnCreate: field.defaultValue !== undefined || field.name === "OwnerId",
       externalId: !!field.isUniqueExternalId,
-      unique: !!field.isUniqueExternalId,
+      unique: !!field.isUniqueExternalId && org.options.hasUniqueExternalId,
       referenceTo: field.referenceTo ?? [],
       restrictedPicklist: !!field.restrictedValues,
       picklistValues: (field.restrictedValues ?? []).map((value) => ({ active: true, value })),

@@ -14,6 +14,8 @@ export type OrgOptions = {
   name: string;
   /** Whether `Activity.Interaction_Id__c` is installed. */
   hasExternalIdField: boolean;
+  /** False: the field was created without Unique, so two activities can have one value. */
+  hasUniqueExternalId: boolean;
   hasSharedActivities: boolean;
   allowsMultidayEvents: boolean;
   rotatesRefreshTokens: boolean;
@@ -30,6 +32,7 @@ export type OrgOptions = {
 export const DEFAULT_ORG_OPTIONS: OrgOptions = {
   name: "Fernhill",
   hasExternalIdField: true,
+  hasUniqueExternalId: true,
   hasSharedActivities: true,
   allowsMultidayEvents: true,
   rotatesRefreshTokens: true,

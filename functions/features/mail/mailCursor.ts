@@ -5,7 +5,9 @@ import type { Mailbox, TimeRange } from "../../providers/mailbox";
 const HISTORY_IMPORT_MS = 30 * DAY_MS;
 const CATCH_UP_OVERLAP_MS = HOUR_MS;
 
-export type PendingMessage = { id: string; attemptCount: number };
+export type PendingMessage = { id: string; attemptCount: number; dueAt: number };
+
+export const toPendingMessage = (id: string): PendingMessage => ({ id, attemptCount: 0, dueAt: 0 });
 
 /** A time range that is still being read, page by page. */
 export type Backfill = TimeRange & { pageToken: string | null };
@@ -53,7 +55,7 @@ export const queueChanges = async (
 ): Promise<MailCursor> => {
   const changes = await mailbox.listChanges(cursor.changeToken);
   if (changes) {
-    const newMessages = [...new Set(changes.ids)].map((id) => ({ id, attemptCount: 0 }));
+    const newMessages = [...new Set(changes.ids)].map(toPendingMessage);
     const pendingMessages = [...newMessages, ...cursor.pendingMessages];
     return { ...cursor, changeToken: changes.changeToken, pendingMessages };
   }

@@ -1,4 +1,5 @@
 import type { MailMessage } from "@ringnote/domains/email/mailMessage";
+import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import pLimit from "p-limit";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
@@ -6,8 +7,12 @@ import { CredentialRevokedError, ProviderThrottledError } from "../../providers/
 import type { Mailbox } from "../../providers/mailbox";
 import type { PendingMessage } from "./mailCursor";
 
-/** One attempt per poll, so a message that always fails is dropped after about half an hour. */
-const MAX_ATTEMPT_COUNT = 30;
+/** With the backoff, a message that always fails leaves the cursor after about 30 days. */
+const MAX_ATTEMPT_COUNT = 40;
+
+/** The first retry is in the next poll. The delay then doubles, up to a day. */
+const getBackoffMs = (attemptCount: number): number =>
+  Math.min((2 ** (attemptCount - 1) - 1) * MINUTE_MS, DAY_MS);
 
 export type ReadResult = { messages: MailMessage[]; failedMessages: PendingMessage[] };
 
@@ -32,7 +37,8 @@ export const readMessages = async (
       const attemptCount = pendingMessage.attemptCount + 1;
       context.logger.warn("Message request failed", { attemptCount, ...describeError(error) });
       if (attemptCount < MAX_ATTEMPT_COUNT) {
-        result.failedMessages.push({ id: pendingMessage.id, attemptCount });
+        const dueAt = context.getTime() + getBackoffMs(attemptCount);
+        result.failedMessages.push({ id: pendingMessage.id, attemptCount, dueAt });
       }
     }
   };

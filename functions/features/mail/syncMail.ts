@@ -1,10 +1,12 @@
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
+import { difference } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
 import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../../providers/mailbox";
 import type { ServiceSync, SyncProgress, SyncRun } from "../connections/syncRun";
 import {
   createMailCursor,
   queueChanges,
+  toPendingMessage,
   type Backfill,
   type MailCursor,
   type PendingMessage,
@@ -31,10 +33,13 @@ const captureMessages = async (
   return { storedCount: await storeMessages(context, run, cursor, messages), failedMessages };
 };
 
+const listDueMessages = ({ context }: MailPoll, cursor: MailCursor): PendingMessage[] =>
+  cursor.pendingMessages.filter(({ dueAt }) => dueAt <= context.getTime());
+
 const captureNewMessages = async (poll: MailPoll, cursor: MailCursor): Promise<MailCursor> => {
-  const batch = cursor.pendingMessages.slice(0, MAX_CHANGE_COUNT);
+  const batch = listDueMessages(poll, cursor).slice(0, MAX_CHANGE_COUNT);
   const { failedMessages } = await captureMessages(poll, cursor, batch);
-  const pendingMessages = [...cursor.pendingMessages.slice(batch.length), ...failedMessages];
+  const pendingMessages = [...difference(cursor.pendingMessages, batch), ...failedMessages];
   return { ...cursor, pendingMessages };
 };
 
@@ -44,7 +49,7 @@ const captureBackfillPage = async (
   backfill: Backfill,
 ): Promise<MailProgress> => {
   const { ids, nextPageToken } = await poll.mailbox.listRange(backfill, backfill.pageToken);
-  const page = ids.map((id) => ({ id, attemptCount: 0 }));
+  const page = ids.map(toPendingMessage);
   const { storedCount, failedMessages } = await captureMessages(poll, cursor, page);
 
   const backfills = [
@@ -74,8 +79,11 @@ export const syncMail: ServiceSync<MailCursor> = async (context, run) => {
   const poll = { context, run, mailbox };
   const cursor = await readCursor(poll);
 
-  const hasWork = cursor.pendingMessages.length > 0 || cursor.backfills.length > 0;
-  if (!hasWork || !(await run.readCaptureSettings()).captureRule.logEmails) {
+  const dueCount = listDueMessages(poll, cursor).length;
+  if (dueCount === 0 && cursor.backfills.length === 0) {
+    return run.saveProgress({ cursor, importedCount: null });
+  }
+  if (!(await run.readCaptureSettings()).captureRule.logEmails) {
     const idleCursor = { ...cursor, pendingMessages: [], backfills: [] };
     return run.saveProgress({ cursor: idleCursor, importedCount: null });
   }
@@ -86,7 +94,7 @@ export const syncMail: ServiceSync<MailCursor> = async (context, run) => {
   };
   await run.saveProgress(progress);
 
-  const remainingCount = MAX_MESSAGE_COUNT_PER_POLL - cursor.pendingMessages.length;
+  const remainingCount = MAX_MESSAGE_COUNT_PER_POLL - dueCount;
   for (let pageCount = 1; pageCount * RANGE_PAGE_SIZE <= remainingCount; pageCount += 1) {
     const [backfill] = progress.cursor.backfills;
     if (!backfill || context.getTime() > deadline) return;

@@ -19,7 +19,8 @@ const MAX_TITLE_LENGTH = 120;
 const MAX_BODY_LENGTH = 400;
 
 const BRIEF_TIME_TO_LIVE_MS = 30 * MINUTE_MS;
-const RETRY_DELAY_MS = MINUTE_MS;
+export const RETRY_DELAY_MS = MINUTE_MS;
+const RECEIPT_LIFETIME_MS = 30 * DAY_MS;
 const RETRY_PERIOD_MS = 10 * MINUTE_MS;
 
 const toNotification = (id: string, { kind, title, body, path }: PushMessage): Notification => ({
@@ -41,7 +42,7 @@ const sendToDevice = async (
   return sendApnsNotification(context.settings.apns, device, notification, context.getTime());
 };
 
-/** Sends `message` to `devices`, deletes invalid tokens, and schedules a retry for failures. */
+/** Sends `message` to `devices`, deletes invalid tokens, and stores the result in the receipt. */
 export const deliverPush = async (
   context: ServerContext,
   receipt: PushReceipt,
@@ -64,10 +65,14 @@ export const deliverPush = async (
   );
 
   const now = context.getTime();
-  if (failedDeviceIds.length === 0 || now >= receipt.sendAt + RETRY_PERIOD_MS) return;
+  const isFinished = failedDeviceIds.length === 0 || now >= receipt.sendAt + RETRY_PERIOD_MS;
   await tryConditionalWrite(
     getPushCollection(context, receipt.workspaceId)
       .doc(receipt.id)
-      .update({ unsent: { message, deviceIds: failedDeviceIds }, dueAt: now + RETRY_DELAY_MS }),
+      .update(
+        isFinished
+          ? { unsent: null, dueAt: receipt.sendAt + RECEIPT_LIFETIME_MS }
+          : { unsent: { message, deviceIds: failedDeviceIds }, dueAt: now + RETRY_DELAY_MS },
+      ),
   );
 };

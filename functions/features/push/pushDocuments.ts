@@ -21,7 +21,7 @@ export type PushReceipt = {
   memberId: string;
   /** The first delivery attempt: the time of the call, or the end of quiet hours. */
   sendAt: number;
-  /** Set while `deviceIds` have not received the message: in quiet hours, or after a failure. */
+  /** Set until the delivery to `deviceIds` has succeeded or its retries have ended. */
   unsent: { message: PushMessage; deviceIds: string[] } | null;
   /** When the schedule next reads the receipt: to send `unsent`, or else to delete it. */
   dueAt: number;

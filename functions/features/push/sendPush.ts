@@ -1,12 +1,11 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { getPushTime } from "@ringnote/domains/push/pushRules";
-import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { readMember } from "../../core/documents";
-import { deliverPush } from "./deliverPush";
+import { deliverPush, RETRY_DELAY_MS } from "./deliverPush";
 import {
   getDeviceCollection,
   getPushCollection,
@@ -14,7 +13,6 @@ import {
   type PushReceipt,
 } from "./pushDocuments";
 
-const RECEIPT_LIFETIME_MS = 30 * DAY_MS;
 const MAX_RECEIPTS_PER_RUN = 200;
 
 /**
@@ -38,8 +36,9 @@ export const sendPush = async (
     workspaceId: member.workspaceId,
     memberId: member.id,
     sendAt,
-    unsent: isDelayed ? { message, deviceIds: devices.map(({ id }) => id) } : null,
-    dueAt: isDelayed ? sendAt : now + RECEIPT_LIFETIME_MS,
+    // Unsent until the delivery ends, so that the schedule completes the push of a killed function.
+    unsent: { message, deviceIds: devices.map(({ id }) => id) },
+    dueAt: isDelayed ? sendAt : now + RETRY_DELAY_MS,
   };
   const reference = getPushCollection(context, member.workspaceId).doc(receipt.id);
   const isFirstCall = await tryConditionalWrite(reference.create(receipt));
@@ -56,16 +55,16 @@ const processReceipt = async (
     return;
   }
   const claim = snapshot.ref.update(
-    { unsent: null, dueAt: receipt.sendAt + RECEIPT_LIFETIME_MS },
+    { dueAt: context.getTime() + RETRY_DELAY_MS },
     { lastUpdateTime: snapshot.updateTime },
   );
   if (!(await tryConditionalWrite(claim))) return;
 
   const { message, deviceIds } = receipt.unsent;
   const member = await readMember(context, receipt.memberId);
-  if (!member || member.mutedNotifications.includes(message.kind)) return;
-  const { docs } = await getDeviceCollection(context, member.id).get();
-  const devices = docs.filter(({ id }) => deviceIds.includes(id));
+  const isEnabled = member !== null && !member.mutedNotifications.includes(message.kind);
+  const { docs } = await getDeviceCollection(context, receipt.memberId).get();
+  const devices = docs.filter(({ id }) => isEnabled && deviceIds.includes(id));
   await deliverPush(context, receipt, message, devices);
 };
 

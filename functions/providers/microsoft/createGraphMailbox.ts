@@ -13,40 +13,50 @@ import {
 /** A message can become visible after a newer one, so each poll repeats this much time. */
 const OVERLAP_MS = 10 * MINUTE_MS;
 
-type ListedMessage = Pick<GraphMessage, "id" | "receivedDateTime">;
+type ChangedMessage = { id: string; parentFolderId: string; lastModifiedDateTime: string };
 
-/** `knownIds` are the messages since `since` that an earlier poll has returned. */
-type ChangeState = { since: number; knownIds: string[] };
+/** `knownKeys` are the messages changed since `since` that an earlier poll has returned. */
+type ChangeState = { since: number; knownKeys: string[] };
+
+/** A message in another folder counts as new, so that one moved out of Junk is read again. */
+const getChangeKey = ({ id, parentFolderId }: ChangedMessage): string => `${id}/${parentFolderId}`;
 
 const formatInstant = (instant: number): string =>
   new Date(instant).toISOString().replace(/\.\d+Z$/, "Z");
 
 /** Graph requires the `$orderby` property to lead `$filter`. */
-const buildListRequest = (start: number, end: number | null, pageSize: number): GraphRequest => ({
+const buildListRequest = (
+  property: "receivedDateTime" | "lastModifiedDateTime",
+  { start, end }: { start: number; end: number | null },
+  pageSize: number,
+): GraphRequest => ({
   path: "/me/messages",
   query: {
     $filter: [
-      `receivedDateTime ge ${formatInstant(start)}`,
-      ...(end === null ? [] : [`receivedDateTime le ${formatInstant(end)}`]),
+      `${property} ge ${formatInstant(start)}`,
+      ...(end === null ? [] : [`${property} le ${formatInstant(end)}`]),
       "isDraft eq false",
     ].join(" and "),
-    $orderby: "receivedDateTime desc",
-    $select: "receivedDateTime",
+    $orderby: `${property} desc`,
+    $select: `${property},parentFolderId`,
     $top: String(pageSize),
   },
 });
 
-const advanceState = (since: number, messages: ListedMessage[], now: number): ChangeState => {
-  const times = messages.map(({ receivedDateTime }) => Date.parse(receivedDateTime));
+const advanceState = (since: number, messages: ChangedMessage[], now: number): ChangeState => {
+  const times = messages.map(({ lastModifiedDateTime }) => Date.parse(lastModifiedDateTime));
   // `now` bounds the window, so that a message with a future date hides no later one.
   const nextSince = Math.max(since, Math.min(Math.max(...times), now) - OVERLAP_MS);
-  const knownIds = messages
-    .filter(({ receivedDateTime }) => receivedDateTime >= formatInstant(nextSince))
-    .map(({ id }) => id);
-  return { since: nextSince, knownIds };
+  const knownKeys = messages
+    .filter(({ lastModifiedDateTime }) => lastModifiedDateTime >= formatInstant(nextSince))
+    .map(getChangeKey);
+  return { since: nextSince, knownKeys };
 };
 
-/** Polls `/me/messages` by time. A delta query covers one folder and misses mail that rules move. */
+/**
+ * Polls `/me/messages` by modification time, which also finds mail that is moved or delivered with
+ * an earlier date. A delta query covers one folder and misses mail that rules move.
+ */
 export const createGraphMailbox = (context: ServerContext, callWithToken: TokenCaller): Mailbox => {
   const request = <Data>(graphRequest: GraphRequest): Promise<Data> =>
     callWithToken(({ accessToken }) =>
@@ -68,23 +78,27 @@ export const createGraphMailbox = (context: ServerContext, callWithToken: TokenC
     concurrency: 2,
 
     getChangeToken: async () =>
-      JSON.stringify({ since: context.getTime(), knownIds: [] } satisfies ChangeState),
+      JSON.stringify({ since: context.getTime(), knownKeys: [] } satisfies ChangeState),
 
     listChanges: async (changeToken) => {
-      const { since, knownIds } = JSON.parse(changeToken) as ChangeState;
-      const page = await request<GraphPage<ListedMessage>>(
-        buildListRequest(since, null, MAX_CHANGE_COUNT),
+      const { since, knownKeys } = JSON.parse(changeToken) as ChangeState;
+      const page = await request<GraphPage<ChangedMessage>>(
+        buildListRequest("lastModifiedDateTime", { start: since, end: null }, MAX_CHANGE_COUNT),
       );
       if (page["@odata.nextLink"]) return null;
       return {
-        ids: page.value.map(({ id }) => id).filter((id) => !knownIds.includes(id)),
+        ids: page.value
+          .filter((message) => !knownKeys.includes(getChangeKey(message)))
+          .map(({ id }) => id),
         changeToken: JSON.stringify(advanceState(since, page.value, context.getTime())),
       };
     },
 
-    listRange: async ({ start, end }, pageToken) => {
-      const page = await request<GraphPage<ListedMessage>>(
-        pageToken ? { path: pageToken } : buildListRequest(start, end, RANGE_PAGE_SIZE),
+    listRange: async (range, pageToken) => {
+      const page = await request<GraphPage<{ id: string }>>(
+        pageToken
+          ? { path: pageToken }
+          : buildListRequest("receivedDateTime", range, RANGE_PAGE_SIZE),
       );
       return {
         ids: page.value.map(({ id }) => id),

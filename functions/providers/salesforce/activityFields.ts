@@ -5,6 +5,7 @@ import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { FieldValues, RecordWrite } from "./client";
 import { mergeEventDescription } from "./eventDescription";
 import type { ActivitySchema, ActivityType } from "./orgSchema";
+import { getTaskContentFields, type StoredTaskContent } from "./taskContent";
 
 const MAX_RELATED_CONTACT_COUNT = 50;
 
@@ -13,7 +14,7 @@ export const MAX_EVENT_DAY_COUNT = 14;
 
 const TASK_SUBTYPES = { call: "Call", email: "Email", text: "Task", followUp: "Task" };
 
-export type ExistingActivity = { Id: string; Description?: string | null; IsClosed?: boolean };
+export type ExistingActivity = StoredTaskContent & { Id: string; IsClosed?: boolean };
 
 export type ActivityWrite = {
   key: string;
@@ -61,12 +62,11 @@ const getEventFields = (
 const getTaskFields = (
   schema: ActivitySchema,
   task: TaskActivity,
-  isNew: boolean,
+  existing: ExistingActivity | undefined,
 ): FieldValues => ({
-  ActivityDate: task.date,
-  Description: task.description,
+  ...getTaskContentFields(task, existing, schema.fields.Task.Description?.length ?? 0),
   // An update leaves the status alone: the rep may have completed the follow-up.
-  ...(isNew && {
+  ...(!existing && {
     TaskSubtype: TASK_SUBTYPES[task.kind],
     Status: task.kind === "followUp" ? schema.openTaskStatus : schema.closedTaskStatus,
   }),
@@ -97,7 +97,7 @@ export const toRecordWrite = (schema: ActivitySchema, write: ActivityWrite): Rec
     ...getPeopleFields(schema, activity),
     ...(activity.kind === "meeting"
       ? getEventFields(schema, activity, write)
-      : getTaskFields(schema, activity, !existing)),
+      : getTaskFields(schema, activity, existing)),
   };
 
   const fields: FieldValues = existing ? { Id: existing.Id } : { [EXTERNAL_ID_FIELD]: key };

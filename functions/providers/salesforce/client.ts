@@ -32,6 +32,7 @@ export type FieldDescription = {
   createable: boolean;
   updateable: boolean;
   nillable: boolean;
+  unique: boolean;
   defaultedOnCreate: boolean;
   picklistValues?: { value: string; label: string | null; active: boolean }[];
 };

@@ -34,6 +34,8 @@ const describeCreateableFields = async (
   Object.fromEntries(
     (await client.describeFields(type))
       .filter(({ createable }) => createable)
+      // Only its uniqueness stops the retry of a committed request from creating a duplicate.
+      .filter(({ name, unique }) => name !== EXTERNAL_ID_FIELD || unique)
       .map(({ name, length, updateable }) => [name, { length, isUpdateable: updateable }]),
   );
 

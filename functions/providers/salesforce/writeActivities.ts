@@ -17,6 +17,7 @@ import {
 import { isRefusal } from "./errors";
 import type { ActivitySchema, ActivityType } from "./orgSchema";
 import { formatSoqlList } from "./soql";
+import { LAST_WRITTEN_FIELD } from "./taskContent";
 
 /** `id` is the record that the key has after a successful write, or null when it has none. */
 export type ActivityResult = { id: string | null; error: unknown };
@@ -32,19 +33,26 @@ type Attempt = ActivityPlan & { maxEventDayCount: number };
 type Keyed<Payload> = { key: string; payload: Payload };
 type Results = Map<string, ActivityResult>;
 
-const LOOKUP_FIELDS: Record<ActivityType, string> = { Task: "IsClosed", Event: "Description" };
+/** Querying a field that the org lacks would fail the whole lookup. */
+const getLookupFields = ({ fields }: ActivitySchema): Record<ActivityType, string> => ({
+  Task:
+    fields.Task[LAST_WRITTEN_FIELD] && fields.Task.Description
+      ? `IsClosed, Description, ${LAST_WRITTEN_FIELD}`
+      : "IsClosed",
+  Event: "Description",
+});
 
 const findExistingActivities = async (
-  client: SalesforceClient,
+  { client, schema }: ActivityWriter,
   changes: ActivityChange[],
 ): Promise<Map<string, ExistingActivity>> => {
   const activities = new Map<string, ExistingActivity>();
-  for (const [type, field] of Object.entries(LOOKUP_FIELDS)) {
+  for (const [type, fields] of Object.entries(getLookupFields(schema))) {
     const keys = changes.filter(({ kind }) => getActivityType(kind) === type).map(({ key }) => key);
     for (const chunk of splitIntoChunks(keys, MAX_COLLECTION_SIZE)) {
       // `includeDeleted` also returns archived activities, whose keys are still taken.
       const rows = await client.query<ExistingActivity & { [EXTERNAL_ID_FIELD]: string }>(
-        `SELECT Id, ${EXTERNAL_ID_FIELD}, ${field} FROM ${type} ` +
+        `SELECT Id, ${EXTERNAL_ID_FIELD}, ${fields} FROM ${type} ` +
           `WHERE IsDeleted = false AND ${EXTERNAL_ID_FIELD} IN ${formatSoqlList(chunk)}`,
         { includeDeleted: true },
       );
@@ -91,7 +99,7 @@ const runAttempts = async (
   const lookupChanges = attempts.flatMap(({ mayExist, changes }) => (mayExist ? changes : []));
   let existingActivities: Map<string, ExistingActivity>;
   try {
-    existingActivities = await findExistingActivities(client, lookupChanges);
+    existingActivities = await findExistingActivities(writer, lookupChanges);
   } catch (error) {
     const changes = attempts.flatMap((attempt) => attempt.changes);
     changes.forEach(({ key }) => results.set(key, { id: null, error }));

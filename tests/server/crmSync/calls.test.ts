@@ -82,6 +82,13 @@ describe("edits", () => {
     ]);
   });
 
+  test("a new summary keeps the notes typed in Salesforce", async ({ sync, crm }) => {
+    const id = await sync.log({ summary: "First" });
+    crm.org.updateRecord(sync.listTasks()[0]!.Id, { Description: "First\r\nManager's note" });
+    await sync.edit(id, { summary: "Second" });
+    expect(sync.listTasks()).toMatchObject([{ Description: "Second\n\nManager's note" }]);
+  });
+
   test("choosing a lead moves the Task off the opportunity", async ({ sync, crm }) => {
     await sync.edit(await sync.log(), { chosenRecordId: crm.recordIds.jonas });
     expect(sync.listTasks()).toMatchObject([{ WhoId: crm.recordIds.jonas, WhatId: null }]);
@@ -139,6 +146,14 @@ describe("follow-ups", () => {
     expect(sync.listTasks().filter((task) => !task.IsClosed)).toMatchObject([
       { Interaction_Id__c: `${id}:follow-up`, ActivityDate: "2027-06-08" },
     ]);
+  });
+
+  test("a new summary keeps a date that was moved in Salesforce", async ({ sync, crm }) => {
+    const id = await sync.log(FOLLOW_UP);
+    const followUpId = (await sync.read(id))!.crmFollowUpId!;
+    crm.org.updateRecord(followUpId, { ActivityDate: "2027-07-15" });
+    await sync.edit(id, { summary: "Edited" });
+    expect(crm.org.getRecord(followUpId).ActivityDate).toBe("2027-07-15");
   });
 
   test("another outcome deletes the open Task", async ({ sync }) => {

@@ -131,6 +131,16 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     expect(await mailbox.listSubjects()).toEqual(["intact"]);
   });
 
+  test("mail that leaves spam is captured", async ({ mailbox }) => {
+    const email = mailbox.deliver({ subject: "not spam", folder: "spam" });
+    await mailbox.poll();
+
+    mailbox.mail.move(mailbox.member.email, email, "inbox");
+    await mailbox.poll();
+
+    expect(await mailbox.listSubjects()).toEqual(["not spam"]);
+  });
+
   test("a message whose request failed is read by the next poll", async ({ mailbox }) => {
     const email = mailbox.deliver({ subject: "retried", defect: "server_error" });
     await mailbox.poll();
@@ -196,16 +206,6 @@ describe("capture settings", () => {
     await mailbox.poll();
 
     expect(await mailbox.listSubjects()).toEqual(["after"]);
-  });
-
-  test("mail that leaves spam is captured", async ({ mailbox }) => {
-    const email = mailbox.deliver({ subject: "not spam", folder: "spam" });
-    await mailbox.poll();
-
-    mailbox.mail.move(mailbox.member.email, email, "inbox");
-    await mailbox.poll();
-
-    expect(await mailbox.listSubjects()).toEqual(["not spam"]);
   });
 
   test("the text of a message that is parsed only in part is kept", async ({ mailbox }) => {

@@ -32,9 +32,9 @@ export const createMailboxDriver = (
     /** By default the sender is a CRM contact. */
     deliver: (email: Partial<FakeEmail> = {}) =>
       mail.deliver(member.email, { from: CUSTOMERS.priya.email, ...email }),
-    /** Runs the next minute's poll and everything that it triggers. */
-    poll: async () => {
-      server.advanceTime(MINUTE_MS);
+    /** Advances the clock, then runs the poll and everything that it triggers. */
+    poll: async (elapsedMs = MINUTE_MS) => {
+      server.advanceTime(elapsedMs);
       await server.runJobs("requestScheduledSyncs");
     },
   };

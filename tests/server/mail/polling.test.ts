@@ -1,6 +1,6 @@
 import { ACCOUNT_PROVIDERS } from "@ringnote/domains/connections/connection";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
-import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getWorkspaceCollection } from "@ringnote/functions/core/documents";
 import { requestScheduledSyncs } from "@ringnote/functions/features/connections/requestSync";
 import { describe, expect } from "vitest";
@@ -92,6 +92,30 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     await mailbox.poll();
 
     expect(await mailbox.listSubjects()).toEqual(["late", "newer"]);
+  });
+
+  test("a message that arrives an hour late is captured", async ({ server, mailbox }) => {
+    await mailbox.connect();
+    const receivedAt = server.context.getTime() + MINUTE_MS;
+    server.advanceTime(HOUR_MS);
+    mailbox.deliver({ subject: "newer" });
+    await mailbox.poll();
+    mailbox.deliver({ subject: "late", receivedAt, modifiedAt: server.context.getTime() });
+
+    await mailbox.poll();
+
+    expect(await mailbox.listSubjects()).toEqual(["late", "newer"]);
+  });
+
+  test("a message that cannot be read for 31 polls is captured later", async ({ mailbox }) => {
+    await mailbox.connect();
+    const email = mailbox.deliver({ subject: "recovered", defect: "server_error" });
+    for (let minute = 0; minute < 31; minute += 1) await mailbox.poll();
+    email.defect = null;
+
+    await mailbox.poll(HOUR_MS);
+
+    expect(await mailbox.listSubjects()).toEqual(["recovered"]);
   });
 
   test("throttling backs off and stays connected", async ({ mailbox }) => {

@@ -1,0 +1,37 @@
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { expect } from "vitest";
+import type { TestPhone } from "../support/createTestPhone";
+import { PRIYA, test } from "./phoneFixtures";
+
+const corruptValue = ({ storage }: TestPhone, name: string) => {
+  const key = [...storage.values.keys()].find((candidate) => candidate.endsWith(`/${name}`));
+  if (!key) throw new Error(`No stored value is named "${name}"`);
+  storage.values.set(key, '{"version":1,"val');
+};
+
+test("a corrupt exclusion list uploads no call to an excluded number", async ({
+  team,
+  phone,
+  listUploads,
+}) => {
+  await phone.activity.addExclusion({ type: "phone", value: PRIYA.phoneE164, label: null });
+  await phone.activity.refresh();
+  await phone.kill();
+  corruptValue(phone, "exclusions");
+  await phone.device.addCall({ phoneNumber: PRIYA.phone });
+
+  await phone.launch(team.rep);
+
+  expect(await listUploads()).toEqual([]);
+});
+
+test("a corrupt scan cursor loses no call", async ({ server, team, phone, listUploads }) => {
+  await phone.kill();
+  corruptValue(phone, "capture");
+  await phone.device.addCall({ phoneNumber: PRIYA.phone });
+  server.advanceTime(MINUTE_MS);
+
+  await phone.launch(team.rep);
+
+  expect(await listUploads()).toHaveLength(1);
+});
