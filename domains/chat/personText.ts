@@ -8,9 +8,10 @@ import { derivePersonName } from "../suggestions/personName";
 /** The values of the chat form. A contact's `company` is the name of an account. */
 export type RecordFormValues = Omit<NewRecord, "accountId">;
 
-const EMAIL_PATTERN = /[\p{L}\d][\p{L}\d._%+'-]*@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/u;
-const PHONE_PATTERN = /\(?\+?\d[\d ()./-]{5,}\d(?: ?(?:x|ext\.?) ?\d+)?/i;
-const LABEL_PATTERN = /\b(?:name|company|e-?mail|phone|mobile|cell|tel)\s*[:=]/gi;
+const EMAIL_PATTERN = /[\p{L}\d][\p{L}\d._%+'-]*@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu;
+const PHONE_PATTERN = /\(?\+?\d[\d ()./-]{5,}\d(?: ?(?:x|ext\.?) ?\d+)?/gi;
+const URL_PATTERN = /\b(?:https?:\/\/|www\.)\S+/gi;
+const LABEL_PATTERN = /\b(?:name|company|mailto|e-?mail|phone|mobile|cell|tel)\s*[:=]/gi;
 const SEPARATOR_PATTERN = /[,;|·()<>"“”\n\t]|\s(?:[-–—/@]|at|from)(?=\s)/i;
 /** What remains of `email jo@acme.com and phone 555 0150` without its values. */
 const FILLER_PATTERN = /^(?:(?:e-?mail|phone|mobile|cell|tel|and|is|on)\b|[\s.:-])*$/i;
@@ -43,10 +44,10 @@ const selectCompany = (segments: string[]): string =>
 
 /** Extracts form values from free `text`, such as `Jo Doe at Acme, jo@acme.com`. */
 export const parsePersonText = (type: CrmRecordType, text: string): RecordFormValues => {
-  const email = EMAIL_PATTERN.exec(text)?.[0].toLowerCase() ?? "";
-  const textWithoutEmail = text.replace(EMAIL_PATTERN, ",");
-  const phone = PHONE_PATTERN.exec(textWithoutEmail)?.[0] ?? "";
-  const segments = splitSegments(textWithoutEmail.replace(PHONE_PATTERN, ","));
+  const email = text.match(EMAIL_PATTERN)?.[0].toLowerCase() ?? "";
+  const textWithoutAddresses = text.replace(EMAIL_PATTERN, ",").replace(URL_PATTERN, ",");
+  const phone = textWithoutAddresses.match(PHONE_PATTERN)?.[0] ?? "";
+  const segments = splitSegments(textWithoutAddresses.replace(PHONE_PATTERN, ","));
 
   const domainName = email && !isFreeMailAddress(email) ? deriveCompanyName(email) : "";
   const [name = "", ...otherSegments] =

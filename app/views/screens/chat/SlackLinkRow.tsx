@@ -14,7 +14,7 @@ export const SlackLinkRow = ({ onPress }: { onPress?: () => void }): ReactElemen
       title={t("chat.title")}
       subtitle={t(member.chatUserId ? "chat.detail.linked" : "chat.detail.notLinked")}
       subtitleLineCount={0}
-      trailing={<ChatLinkBadge member={member} />}
+      badge={<ChatLinkBadge member={member} />}
       onPress={onPress}
     />
   );

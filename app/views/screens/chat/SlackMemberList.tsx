@@ -26,7 +26,7 @@ export const SlackMemberList = (): ReactElement => {
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
             subtitle={member.email}
-            trailing={<ChatLinkBadge member={member} />}
+            badge={<ChatLinkBadge member={member} />}
             onPress={() => navigation.navigate("SlackUser", { memberId: member.id })}
           />
         ))}

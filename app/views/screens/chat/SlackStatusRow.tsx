@@ -18,7 +18,7 @@ export const SlackStatusRow = ({ onPress }: { onPress?: () => void }): ReactElem
       title={t("chat.title")}
       subtitle={chatConnected ? status?.teamName : t(`chat.detail.${disconnectedState}`)}
       subtitleLineCount={chatConnected ? 1 : 0}
-      trailing={
+      badge={
         <Badge
           label={t(`chat.status.${chatConnected ? "connected" : disconnectedState}`)}
           tone={chatConnected ? "success" : "neutral"}
