@@ -10,7 +10,7 @@ const STYLE = `
   button { background: #1d56e8; color: #fff; cursor: pointer }
   table { width: 100%; border-collapse: collapse }
   th, td { padding: 6px 8px; border-top: 1px solid #e4e1da; text-align: left; vertical-align: top }
-  [role=status] { position: sticky; top: 8px; padding: 12px; background: #e8eefe; border-radius: 12px }`;
+  [role=status] { position: fixed; right: 24px; bottom: 12px; padding: 12px; background: #e8eefe; border-radius: 12px }`;
 
 const renderField = ([name, field]: [string, ControlField]): string => {
   const options = field.options?.map((option) => `<option>${escapeHtml(option)}</option>`);

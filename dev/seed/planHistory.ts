@@ -2,7 +2,7 @@ import { Faker, en } from "@faker-js/faker";
 import type { Member } from "@ringnote/domains/accounts/member";
 import { createInteraction, type Interaction } from "@ringnote/domains/interactions/interaction";
 import { isBusinessDay } from "@ringnote/domains/reports/businessDays";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
 import { CUSTOMERS, OPPORTUNITIES, type CustomerKey, type OwnerKey } from "./customerData";
 import type { Team } from "./createTeam";
@@ -113,6 +113,31 @@ const getExchangeCount = (
   return rep === "thirdRep" && daysAgo <= 7 ? 1 : number.int({ min: 2, max: daysAgo < 30 ? 6 : 4 });
 };
 
+/** What the first rep did on the phone just now, so that Activity opens with calls at any hour. */
+const planLatestExchanges = (now: number): [CustomerKey, Exchange][] => [
+  [
+    "owen",
+    {
+      kind: "call",
+      direction: "outbound",
+      startedAt: now - 18 * MINUTE_MS,
+      durationSec: 540,
+      outcome: "connected",
+      summary: "Legal is reviewing the data agreement. Send the revised quote by Friday.",
+    },
+  ],
+  ["jonas", { kind: "call", direction: "missed", startedAt: now - 50 * MINUTE_MS }],
+  [
+    "amara",
+    {
+      kind: "text",
+      direction: "inbound",
+      startedAt: now - 95 * MINUTE_MS,
+      summary: "Thursday at 3 works for me.",
+    },
+  ],
+];
+
 /** Returns the reps' interactions of the last 90 days. The same `now` gives the same plan. */
 export const planHistory = (team: Team, now: number): PlannedInteraction[] => {
   const faker = new Faker({ locale: en });
@@ -120,7 +145,10 @@ export const planHistory = (team: Team, now: number): PlannedInteraction[] => {
   const planned: PlannedInteraction[] = [];
 
   const addExchange = (member: Member, customerKey: CustomerKey, exchange: Exchange[]): void => {
-    if (exchange.some(({ startedAt }) => startedAt > now - 2 * HOUR_MS)) return;
+    if (
+      exchange.some(({ startedAt, durationSec = 0 }) => startedAt + durationSec * SECOND_MS > now)
+    )
+      return;
     for (const fields of exchange) {
       const identity = { id: faker.string.uuid(), memberId: member.id, source: "device" } as const;
       planned.push({
@@ -168,5 +196,6 @@ export const planHistory = (team: Team, now: number): PlannedInteraction[] => {
       ]);
     }
   }
+  for (const [key, exchange] of planLatestExchanges(now)) addExchange(team.rep, key, [exchange]);
   return planned;
 };

@@ -5,7 +5,7 @@ import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
 const DEV_MARKERS = [
   TEST_PASSWORD,
   DEV_PROJECT_ID,
-  "fernhill",
+  "fernhill.example",
   "createFake",
   SALESFORCE_CLIENT.clientSecret,
 ];

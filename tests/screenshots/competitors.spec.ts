@@ -1,0 +1,117 @@
+import { seedCompetitors } from "@ringnote/dev/seed/competitors";
+import { CUSTOMERS, type CustomerKey } from "@ringnote/dev/seed/customerData";
+import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
+import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
+import { getButton, getTextField } from "../support/activityScreens";
+import { getChoice } from "../support/alertScreens";
+import { expect, test } from "../support/browserFixtures";
+import { storeMessage, type MessageFields } from "../support/storeMessage";
+
+const MESSAGES: [ageInDays: number, CustomerKey, string, MessageFields?][] = [
+  [0, "priya", "How does your routing compare with Brightpath?"],
+  [2, "mei", "Finance asked us to trial Brightpath before we renew."],
+  [3, "amara", "They left Brightpath over support.", { kind: "call" }],
+  [5, "siobhan", "Brightpath quoted 15% less for the same seats."],
+  [8, "priya", "Does Brightpath export to our warehouse too?"],
+  [10, "henrik", "Our field teams still use BP Suite."],
+  [12, "mei", "Brightpath offered a free migration."],
+  [16, "elias", "The board asked why not Brightpath."],
+  [23, "priya", "We have a Brightpath demo next week."],
+  [41, "mei", "Brightpath called us again."],
+  [4, "priya", "Unlike Brightpath, we include onboarding.", { direction: "outbound" }],
+  [1, "tomas", "Corvane is also on our shortlist."],
+  [6, "rafael", "Corvane has a driver app."],
+  [19, "tomas", "Corvane sent their pricing."],
+  [35, "tomas", "We tried Corvane last year."],
+  [9, "grace", "Dealwright gives schools a discount."],
+  [7, "claire", "Quotaline pitched us this week."],
+];
+
+test("competitors", async ({ server, team, crm, phone, page }) => {
+  await seedCompetitors(server, team);
+  for (const [ageInDays, customer, text, fields] of MESSAGES) {
+    const { owner, account } = CUSTOMERS[customer];
+    await storeMessage(server.context, team[owner], text, {
+      customer,
+      isImported: true,
+      accountId: crm.accountIds[account!],
+      startedAt: Date.now() - ageInDays * DAY_MS,
+      ...fields,
+    });
+  }
+  const mentions = getMentionCollection(server.context, team.workspaceId);
+  await expect
+    .poll(async () => (await mentions.get()).size, { timeout: 120_000 })
+    .toBe(MESSAGES.length);
+
+  await phone.signIn(team.admin, { path: "reports" });
+  await getButton(page, "See all competitors").evaluate((button) =>
+    button.scrollIntoView({ block: "center" }),
+  );
+  await phone.capture("competitors/reports-card");
+  await getButton(page, "See all competitors").click();
+  await getChoice(page, "30 days").last().click();
+  await page.getByText("Customers raised 9").waitFor();
+  await phone.capture("competitors/list");
+
+  await page.getByText("Customers raised 9").click();
+  await expect(page.getByTestId("quote-row").first()).toBeVisible();
+  await phone.capture("competitors/detail");
+  await getButton(page, "Show more quotes").evaluate((button) =>
+    button.scrollIntoView({ block: "end" }),
+  );
+  await phone.capture("competitors/detail-quotes");
+  await page
+    .getByText("By rep", { exact: true })
+    .last()
+    .evaluate((title) => title.scrollIntoView());
+  await phone.capture("competitors/detail-breakdown");
+  await getButton(page, "Actions for the quote from Halden Foods").click();
+  await phone.capture("competitors/quote-actions");
+
+  await phone.launch({ path: "competitors/dealwright?periodDays=7" });
+  await expect(page.getByText("No customer raised Dealwright")).toBeVisible();
+  await phone.capture("competitors/detail-empty");
+  await phone.launch({ path: "competitors/brightpath?periodDays=90" });
+  await expect(page.getByTestId("quote-row").first()).toBeVisible();
+  await phone.setOnline(false);
+  await phone.capture("competitors/detail-offline");
+
+  await phone.launch({ path: "team/competitors" });
+  await expect(getButton(page, "Track Quotaline")).toBeVisible();
+  await phone.capture("competitors/tracked");
+  await page.getByText("Also BP Suite").click();
+  await getTextField(page, "Other names").fill("BP Suite, Corvane");
+  await getButton(page, "Save").click();
+  await expect(page.getByText("is already tracked")).toBeVisible();
+  await phone.capture("competitors/form");
+  await page.getByText("Merge into another competitor").click();
+  await getChoice(page, "Corvane").click();
+  await phone.capture("competitors/merge");
+
+  await getCompetitorSettingsReference(server.context, team.workspaceId).update({
+    recount: { names: [], cursor: null, checkedCount: 1400 },
+  });
+  await phone.launch({ path: "competitors" });
+  await expect(page.getByText("Recounting past messages")).toBeVisible();
+  await phone.capture("competitors/recounting");
+});
+
+test("competitors without data", async ({ team, phone, page }) => {
+  await phone.signIn(team.admin, { path: "competitors" });
+  await expect(page.getByText("No competitors tracked")).toBeVisible();
+  await phone.capture("competitors/list-empty");
+  await getButton(page, "Track competitors").click();
+  await phone.capture("competitors/tracked-empty");
+  await getButton(page, "Add competitor").click();
+  await getButton(page, "Save").click();
+  await phone.capture("competitors/form-invalid");
+
+  await phone.launch({ path: "competitors/removed" });
+  await expect(page.getByText("no longer tracked")).toBeVisible();
+  await phone.capture("competitors/detail-error");
+  await page.route("**/api", () => undefined);
+  await getChoice(page, "90 days").click();
+  await phone.capture("competitors/detail-loading");
+});
