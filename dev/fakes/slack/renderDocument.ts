@@ -11,7 +11,7 @@ const STYLE = `
   hr { border: 0; border-top: 1px solid #ddd }
   button { padding: 5px 12px; border: 1px solid #bbb; border-radius: 6px; background: #fff; font: bold 13px system-ui; cursor: pointer }
   button.primary { border-color: #007a5a; background: #007a5a; color: #fff }
-  input, select { width: 100%; padding: 9px 12px; border: 1px solid #999; border-radius: 6px; font: inherit }
+  input, select { width: 100%; padding: 9px 12px; border: 1px solid #999; border-radius: 6px; font: 15px system-ui }
   label { display: block; margin: 12px 0; font-weight: bold }
   nav { flex: 0 0 220px; padding: 8px; background: #3f0e40; color: #fff }
   nav > * { display: block; margin: 0; padding: 5px 12px; border-radius: 6px; color: #e8dfe8 }

@@ -6,6 +6,7 @@ import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
 import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { deleteCalendarCursor } from "../calendar/deleteCalendarCursor";
+import { deleteChatUnlink } from "../chat/linkChatUsers";
 import { deleteConnections } from "../connections/disconnectAccount";
 import { deleteDailySummaryDate } from "../reports/dailySummary";
 import { deleteSignalData } from "../signals/deleteSignalData";
@@ -56,6 +57,9 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
 export const MEMBERSHIP_DELETERS: MemberDataDeleter[] = [
   // Mailbox and calendar connections
   deleteConnections,
+
+  // Chat
+  deleteChatUnlink,
 
   createCollectionDeleter("feedback"),
   createCollectionDeleter("leadLists"),

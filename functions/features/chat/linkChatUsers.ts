@@ -4,25 +4,10 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { FieldValue } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import { getMemberCollection, readDocuments, readMember, readMembers } from "../../core/documents";
+import type { MemberDataDeleter } from "../../core/feature";
+import { storeMemberLink } from "../workspaces/storeMemberLink";
 import { callSlack, catchRefusal } from "./callSlack";
 import { getChatTeamCollection, readChatTeam, type ChatTeam } from "./chatDocuments";
-
-/** Returns false when another member has `chatUserId`, or the member has left the workspace. */
-const storeLink = (
-  context: ServerContext,
-  { id, workspaceId }: Member,
-  chatUserId: string | null,
-): Promise<boolean> =>
-  context.firestore.runTransaction(async (transaction) => {
-    const members = getMemberCollection(context);
-    const { docs } = await transaction.get(members.where("workspaceId", "==", workspaceId));
-    const isTaken = docs.some(
-      (other) => chatUserId !== null && other.id !== id && other.data().chatUserId === chatUserId,
-    );
-    if (isTaken || !docs.some((snapshot) => snapshot.id === id)) return false;
-    transaction.update(members.doc(id), { chatUserId });
-    return true;
-  });
 
 /** Links the unlinked members whose address one of `users` has confirmed, and returns them. */
 export const linkMembersByEmail = async (
@@ -34,7 +19,7 @@ export const linkMembersByEmail = async (
   for (const member of await readMembers(context, team.workspaceId)) {
     if (member.chatUserId !== null || team.unlinkedMemberIds.includes(member.id)) continue;
     const user = users.find(({ email }) => email === member.email.toLowerCase());
-    if (user && (await storeLink(context, member, user.id))) {
+    if (user && (await storeMemberLink(context, member, "chatUserId", user.id))) {
       linkedMembers.push({ ...member, chatUserId: user.id });
     }
   }
@@ -109,5 +94,15 @@ export const setChatUserLink = async (
   } else if (!(await callSlack(context, workspaceId, (client) => client.findUser(chatUserId)))) {
     throw new OperationError("chat_user_not_found");
   }
-  if (!(await storeLink(context, member, chatUserId))) throw new OperationError("chat_user_taken");
+  if (!(await storeMemberLink(context, member, "chatUserId", chatUserId)))
+    throw new OperationError("chat_user_taken");
+};
+
+/** Forgets that an admin unlinked a member who has left the workspace. */
+export const deleteChatUnlink: MemberDataDeleter = async (context, { id, workspaceId }) => {
+  const team = await readChatTeam(context, workspaceId);
+  if (!team?.unlinkedMemberIds.includes(id)) return;
+  await getChatTeamCollection(context)
+    .doc(team.id)
+    .update({ unlinkedMemberIds: FieldValue.arrayRemove(id) });
 };

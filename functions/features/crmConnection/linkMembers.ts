@@ -4,34 +4,12 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { FieldValue } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
-import {
-  getMemberCollection,
-  readDocument,
-  readMember,
-  readMembers,
-  readWorkspace,
-} from "../../core/documents";
+import { readDocument, readMember, readMembers, readWorkspace } from "../../core/documents";
 import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
+import { storeMemberLink } from "../workspaces/storeMemberLink";
 import { getCrmOrgReference } from "./crmOrg";
 import { getSalesforceClient, throwCrmOperationError } from "./salesforceClient";
-
-/** Returns false when another member has `crmUserId`, or the member has left the workspace. */
-const storeLink = (
-  context: ServerContext,
-  { id, workspaceId }: Member,
-  crmUserId: string | null,
-): Promise<boolean> =>
-  context.firestore.runTransaction(async (transaction) => {
-    const members = getMemberCollection(context);
-    const { docs } = await transaction.get(members.where("workspaceId", "==", workspaceId));
-    const isTaken = docs.some(
-      (other) => crmUserId !== null && other.id !== id && other.data().crmUserId === crmUserId,
-    );
-    if (isTaken || !docs.some((snapshot) => snapshot.id === id)) return false;
-    transaction.update(members.doc(id), { crmUserId });
-    return true;
-  });
 
 /**
  * Links each unlinked one of `members` whose verified email belongs to exactly one active user.
@@ -56,7 +34,7 @@ export const linkMembersByEmail = async (
   });
   for (const member of unlinked) {
     const [user, ...others] = users.filter(({ email }) => email === member.email.toLowerCase());
-    if (user && others.length === 0) await storeLink(context, member, user.id);
+    if (user && others.length === 0) await storeMemberLink(context, member, "crmUserId", user.id);
   }
 };
 
@@ -98,6 +76,7 @@ export const setCrmUserLink = async (
   } else if (!(await listCrmUsers(context, workspaceId)).some(({ id }) => id === crmUserId)) {
     throw new OperationError("crm_user_not_found");
   }
-  if (!(await storeLink(context, member, crmUserId))) throw new OperationError("crm_user_taken");
+  if (!(await storeMemberLink(context, member, "crmUserId", crmUserId)))
+    throw new OperationError("crm_user_taken");
   await releasePendingInteractions(context, workspaceId, [memberId]);
 };

@@ -3,6 +3,7 @@ import { createApplicant, createTeam } from "@ringnote/dev/seed/createTeam";
 import {
   deleteAccountOperation,
   joinWorkspaceOperation,
+  removeMemberOperation,
 } from "@ringnote/domains/accounts/operations";
 import {
   disconnectChatOperation,
@@ -11,6 +12,7 @@ import {
   listChatUsersOperation,
 } from "@ringnote/domains/chat/operations";
 import { readMember } from "@ringnote/functions/core/documents";
+import { readChatTeam } from "@ringnote/functions/features/chat/chatDocuments";
 import { BOT_SCOPES } from "@ringnote/functions/providers/slack/slackOAuthProvider";
 import { describe, expect } from "vitest";
 import manifest from "../../../slack-manifest.json" with { type: "json" };
@@ -169,6 +171,21 @@ describe("links", () => {
     });
 
     expect(await chat.run("report")).toContain(UNLINKED_TEXT);
+  });
+
+  test("removing an unlinked member leaves no record of the unlink", async ({
+    server,
+    team,
+    chat: _chat,
+  }) => {
+    const memberId = team.rep.id;
+    await server.call(linkChatUserOperation, team.admin, { memberId, chatUserId: null });
+
+    await server.call(removeMemberOperation, team.admin, { memberId });
+
+    expect(await readChatTeam(server.context, team.workspaceId)).toMatchObject({
+      unlinkedMemberIds: [],
+    });
   });
 
   test("one Slack user cannot act as two members", async ({ server, team, chat }) => {

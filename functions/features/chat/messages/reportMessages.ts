@@ -28,7 +28,7 @@ import {
 } from "./format";
 
 const MAX_ROW_COUNT = 10;
-const FULL_BAR_LENGTH = 12;
+const FULL_BAR_LENGTH = 8;
 
 type ReportOptions = { command: ReportCommand; isTeamReport: boolean; readerId: string };
 
@@ -41,10 +41,9 @@ const formatChange = (value: number, previousValue: number): string => {
     : `${percent > 0 ? "▲" : "▼"} ${formatNumber(Math.abs(percent))}%`;
 };
 
-/** A code span is monospaced, so the bars of a list have one width. */
 const formatBar = (value: number, maxValue: number): string => {
   const length = value > 0 ? Math.ceil((value / maxValue) * FULL_BAR_LENGTH) : 0;
-  return `\`${"█".repeat(length).padEnd(FULL_BAR_LENGTH, "░")}\``;
+  return "█".repeat(length).padEnd(FULL_BAR_LENGTH, "░");
 };
 
 const buildFrame = (
@@ -100,6 +99,7 @@ const formatKeyFigures = ({ activity, responses, pipeline, leads }: Report): str
 
 const formatMemberRows = ({ activity: { members } }: Report): string[] =>
   members
+    .filter(({ count }) => count > 0)
     .slice(0, MAX_ROW_COUNT)
     .map(({ displayName, count, previousCount }) =>
       joinDetails(
@@ -136,10 +136,7 @@ export const buildReportMessage = (report: Report, options: ReportOptions): Slac
   return buildFrame(isTeamReport ? "Team report" : "Your report", report.period.current, options, [
     ...buildList("Needs attention", attentionRows),
     buildFields(formatKeyFigures(report)),
-    ...buildList(
-      "Most active",
-      isTeamReport && report.activity.count > 0 ? formatMemberRows(report) : [],
-    ),
+    ...buildList("Most active", isTeamReport ? formatMemberRows(report) : []),
     ...buildList("Pipeline by stage", formatStageRows(report)),
     ...buildList("Most engaged accounts", accountRows),
   ]);
