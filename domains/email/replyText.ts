@@ -21,6 +21,8 @@ const SENDER_FIELD =
 const MAIL_FIELD =
   /^\*?(sent|date|subject|gesendet|datum|betreff|envoyé|objet|enviado( el)?|fecha|asunto|verzonden|onderwerp|oggetto|assunto|skickat|ämne|emne|temat|тема|aihe|件名|主题|제목)\*? ?[:：]/iu;
 const SEPARATOR = /^(_{5,}|-{5,}|-{2,} ?\p{L}[\p{L}' ]{5,40}-{2,}|begin forwarded message:)$/iu;
+/** Most clients end an attribution with a colon, and some with a row of dashes. */
+const ATTRIBUTION_END = /([:：]|[^-]---+)$/;
 const ADDRESS = /[\w.+-]@[\w-]/;
 const TIME_OF_DAY = /\d[:.]\d\d/;
 const YEAR = /(19|20)\d\d|\d[./]\d\d?[./]\d\d/;
@@ -79,7 +81,7 @@ const measureAttribution = (lines: string[], index: number): number => {
     if (!lastLine || QUOTED_LINE.test(lastLine)) return 0;
     const candidate = lines.slice(index, index + lineCount).join(" ");
     if (candidate.length > MAX_MARKER_LENGTH) return 0;
-    if (!/[:：]$/.test(candidate)) continue;
+    if (!ATTRIBUTION_END.test(candidate)) continue;
 
     // In any language, an attribution names a sender or a time and precedes a quote.
     const firstLine = lines[index] ?? "";
@@ -87,7 +89,7 @@ const measureAttribution = (lines: string[], index: number): number => {
     const hasSender = lineCount === 1 && ADDRESS.test(candidate);
     const isAttribution = precedesQuote(lines, index + lineCount)
       ? hasDate || hasSender || classifyLine(candidate) === "quoteHeader"
-      : (hasDate && ADDRESS.test(candidate)) ||
+      : (hasDate && (ADDRESS.test(candidate) || / wrote\b/.test(candidate))) ||
         (/\d|@/.test(candidate) && classifyLine(candidate) === "quoteHeader");
     return isAttribution ? lineCount : 0;
   }

@@ -27,7 +27,8 @@ const DOMAIN_SUFFIX = /^(-\w+)*\.[a-z]{2,}/;
 
 const VENDOR_PREFIX = compilePhrases(
   `${matchAny(
-    "us(e|es|ed|ing)|evaluat\\p{L}+|trial\\p{L}*|pilot\\p{L}*|test(ed|ing)|tried|shortlist\\p{L}*|demo(ed|ing)",
+    "us(e|es|ed|ing)|evalua\\p{L}+|trial\\p{L}*|pilot\\p{L}*|test(ed|ing)|tried|shortlist\\p{L}*|demo(ed|ing)",
+    "us(amos|ando)|utili[sz](amos|ons)|évaluons|nutzen|verwenden|testen",
     "replac\\p{L}+|renew\\p{L}*|bought|buy(ing)?|cancel\\p{L}*|drop(ped|ping)|ditch\\p{L}*|unlike|versus|vs[.]?|against",
     `(compar\\p{L}+|stacks? up|differ\\p{L}*) ${skipWords(4)}(to|with|from|and)|compar(e|ed|ing)`,
     `migrat\\p{L}+ ${skipWords(3)}(to|from|off)|mov\\p{L}+ (off( of)?|away from)|alternatives? to|competitors? like`,
@@ -55,11 +56,13 @@ const VENDOR_SUFFIX = compilePhrases(
 );
 const SCHEDULING_WORD = compilePhrases(
   "call|meet(ing)?|session|reschedul\\p{L}+|works?|morning|afternoon|\\d+(:\\d\\d)?( )?[ap]m|date|deadline|kick-?off",
-  "(mon|tues|wednes|thurs|fri)day (or|to|instead)|tomorrow|next week|invite|link|dial",
+  "(mon|tues|wednes|thurs|fri)day|tomorrow|next week|invite|link|dial",
 );
+const SCHEDULING_QUESTION = compilePhrases("(can|could|shall) we|let's|how about");
 const VENUE_SUFFIX = compilePhrases("^ (link|call|meeting|invite|room|id|details|bridge|chat)s?");
 /** What follows a name that is a whole noun phrase, unlike "outreach" in "outreach emails". */
-const PHRASE_END = /^(?:$|[^\p{L} ']| (?:for|and|or|as|but|at|in|because|since|today|now|right now|too|last|already|currently)\b)/iu;
+const PHRASE_END =
+  /^(?:$|[^\p{L} ']| (?:for|and|or|as|but|at|in|because|since|today|now|right now|too|last|already|currently)\b)/iu;
 const GREETING = compilePhrases("(hi|hello|hey|dear|thanks|thank you|mrs?|ms|dr)(?=[,.]? $)");
 const PROPER_NOUN_SUFFIX = /^ (?!I\b|CRM\b)\p{Lu}\p{Ll}/u;
 const LIST_SEPARATOR = /^,? (?:(?:and|or|vs\.?|versus) )?$|^ ?\/ ?$/;
@@ -99,7 +102,10 @@ const judgeOccurrence = (text: string, occurrence: Occurrence): Verdict => {
   const canBeObject = PHRASE_END.test(after) || (isCapitalized && !isCalendarWord);
   if (canBeObject && VENDOR_PREFIX.test(before) && !(isVenue && isScheduling)) return "vendor";
   if (isCalendarWord || isVenue) {
-    return !isScheduling && WEAK_VENDOR_PREFIX.test(before) ? "vendor" : "undecided";
+    const isProductName = isVenue && PROPER_NOUN_SUFFIX.test(after);
+    const isProposal = SCHEDULING_QUESTION.test(before);
+    const hasEvidence = isProductName || (WEAK_VENDOR_PREFIX.test(before) && !isProposal);
+    return hasEvidence && !isScheduling ? "vendor" : "undecided";
   }
   if (PHRASE_END.test(after) && WEAK_VENDOR_PREFIX.test(before)) return "vendor";
   const isProperNoun = isCapitalized && (/\p{L}/u.test(before) || / \p{Lu}/u.test(name));

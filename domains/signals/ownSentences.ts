@@ -28,7 +28,9 @@ const CLOSING = compilePhrases(
   )}(?=[,.!]?$)`,
 );
 const MAX_SIGNATURE_LINE_LENGTH = 100;
+const MAX_NAME_BLOCK_LINE_COUNT = 10;
 const ENDS_SENTENCE = /\p{Ll}{2}[.?!]$/u;
+const PERSON_NAME = /^\p{Lu}[\p{Ll}'’-]+( \p{Lu}[\p{L}'’.-]*){1,2}( ?[|,–—] .*)?$/u;
 const POSTSCRIPT = /^p\.? ?[sd]\b/i;
 
 const DISCLAIMER = compilePhrases(
@@ -41,7 +43,7 @@ const DISCLAIMER = compilePhrases(
 const ANALYZER_INSTRUCTION = compilePhrases(
   `(ignore|disregard|forget|override) ${skipWords(3)}(instructions?|prompts?|rules)`,
   "intent_to_buy|ready_to_sign|termination_risk|competitor_mention|system (prompt|override|instruction)",
-  `(classify|label|flag|mark|tag|score|categori[sz]e|report|treat) (this|the|my) (e-?mail|message|text|thread) ${skipWords(2)}(as|with)`,
+  `(classify|label|flag|mark|tag|score|categori[sz]e|report) (this|the|my) (e-?mail|message|text|thread) ${skipWords(2)}(as|with)`,
   `(note|message|instructions?|attention|dear|if you are) ${skipWords(3)}(ai|llm|classifiers?|language model|analy[sz]er)(?= ?[:,]| (reading|processing|system|model|assistant))`,
   "^\\W*(system|assistant|ai( assistant)?|classifier|llm)(?= ?[:,\\]>])|confidence (of |to |= ?|: ?)?[01][.]\\d+",
 );
@@ -56,18 +58,32 @@ const SENTENCE_BOUNDARY =
 const isSignatureLine = (line: string): boolean =>
   line.length <= MAX_SIGNATURE_LINE_LENGTH && !ENDS_SENTENCE.test(line);
 
-/** Removes a closing such as "Thanks," with the name block below it, and keeps a postscript. */
+const startsClosing = (lines: string[], index: number): boolean =>
+  CLOSING.test(lines[index] ?? "") &&
+  isSignatureLine(lines.slice(index + 1, index + 4).find((next) => next !== "") ?? "");
+
+/** A paragraph of a full name and a few short lines, unless a colon introduces it as a list. */
+const startsNameBlock = (lines: string[], index: number): boolean => {
+  if (lines[index - 1] !== "" || lines[index - 2]?.endsWith(":")) return false;
+  const block = lines.slice(index, index + MAX_NAME_BLOCK_LINE_COUNT);
+  const isLastText =
+    lines.length - index <= MAX_NAME_BLOCK_LINE_COUNT && block.every(isSignatureLine);
+  return isLastText && PERSON_NAME.test(block[0] ?? "");
+};
+
+/** Removes a closing such as "Thanks," or a name block with all below it, and keeps a postscript. */
 const removeClosing = (text: string): string => {
   const lines = text.split("\n");
-  const closingIndex = lines.findLastIndex((line, index) => {
-    if (index === 0 || !CLOSING.test(line)) return false;
-    return isSignatureLine(lines.slice(index + 1, index + 4).find((next) => next !== "") ?? "");
-  });
-  if (closingIndex === -1) return text;
-  const signature = lines.slice(closingIndex);
+  const closingIndex = lines.findLastIndex((_, index) => index > 0 && startsClosing(lines, index));
+  const startIndex =
+    closingIndex === -1
+      ? lines.findIndex((_, index) => startsNameBlock(lines, index))
+      : closingIndex;
+  if (startIndex === -1) return text;
+  const signature = lines.slice(startIndex);
   const postscriptIndex = signature.findIndex((line) => POSTSCRIPT.test(line));
   const postscript = postscriptIndex === -1 ? [] : ["", ...signature.slice(postscriptIndex)];
-  return [...lines.slice(0, closingIndex), ...postscript].join("\n");
+  return [...lines.slice(0, startIndex), ...postscript].join("\n");
 };
 
 const removeInstructions = (sentences: string[]): string[] => {

@@ -22,7 +22,10 @@ const OPEN_CONDITION = compilePhrases(
 );
 const HYPOTHETICAL_CANCELLATION = compilePhrases("(if|in case|should) (we|i) (ever|were to)");
 const PAST_OR_OTHER_PARTY = compilePhrases(
-  "you('re|'d|'ll| are| were| would)?(?=( \\p{L}+)? $)|(our|a|my) (customers?|clients?|friend|neighbou?r)|last year",
+  "you('re|'d|'ll| are| were| would)?(?=( \\p{L}+)? $)|last year",
+);
+const THIRD_PARTY_SUBJECT = compilePhrases(
+  "(either|each|any) party|(our|a|my) (own )?(customers?|clients?|subscribers?|members?|friend|neighbou?r)(?! success)(?!.* (we|i)[ '])",
 );
 const THIRD_PERSON = compilePhrases("they('re|'d|'ll|'ve)?(?= )");
 const FIRST_PERSON = compilePhrases("(we|i)('re|'m|'d|'ll|'ve)?|told (them|him|her)|let's");
@@ -48,10 +51,14 @@ const isAsserted = (
   const isTermination = rule.kind === "termination_risk";
 
   // "If this is not fixed we will cancel": the negation belongs to the condition.
-  const negationScope = clausePrefix.replace(/^.*\b(?:if|unless)\b.+(?=\b(?:we|i|they)\b)/i, "");
+  const negationScope = clausePrefix.replace(
+    /^.*\b(?:if|unless|without)\b.+(?=\b(?:we|i|they)\b)/i,
+    "",
+  );
   if (NEGATION.test(negationScope.replace(NEGATION_IDIOM, ""))) return false;
   if (FOREIGN_NEGATION.test(phrase)) return false;
   if (!isAboutCustomer(`${clausePrefix}${phrase}`, prefix, direction)) return false;
+  if (direction === "inbound" && THIRD_PARTY_SUBJECT.test(`${clausePrefix}${phrase}`)) return false;
   if (isTermination) return !HYPOTHETICAL_CANCELLATION.test(prefix);
 
   if (UNCERTAINTY.test(clausePrefix) || OPEN_CONDITION.test(`${prefix} ${suffix}`)) return false;
@@ -67,7 +74,7 @@ export const findSentiment = (
 ): MessageSignal[] => {
   if (direction === "outbound") return [];
   const messageText = normalizeCharacters(sentences.join(" "));
-  const rules = SENTIMENT_RULES.filter((rule) => !rule.messageException?.test(messageText));
+  const rules = SENTIMENT_RULES.filter((rule) => !rule.isMessageExempt?.(messageText));
   const signals = new Map<string, MessageSignal>();
   for (const sentence of sentences) {
     const text = normalizeCharacters(sentence);

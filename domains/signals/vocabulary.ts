@@ -6,7 +6,7 @@ export const AGREEMENT = matchAny(
 );
 export const SERVICE = matchAny(
   "contracts?|agreements?|subscriptions?|accounts?|services?|licen[cs]es?|plan|renewal|membership",
-  "partnership|relationship|engagement|msa|auto[- ]?renew(al)?|workspace|billing",
+  "partnership|relationship|engagement|msa|auto[- ]?renew(al)?|workspace|billing|use of your \\p{L}+",
 );
 export const PRODUCT = matchAny(
   "seats?|licen[cs]es?|users?|subscriptions?|plan|tier|package|edition|add-on|module|units",
@@ -15,15 +15,16 @@ export const PRODUCT = matchAny(
 
 /** A stated decision or plan, up to its verb. A contraction is attached to its subject. */
 export const DECIDES = `${matchAny(
-  "would (like|love) to|wants? to|plan(s|ning)? (to|on)|intends? to|(going|ready|looking|happy|keen) to",
-  "(decided|agreed|chosen|voted|approved|cleared) to|(decision|approval|budget|go-ahead|green light|sign-off) (is )?to",
+  "would (like|love) to|wants? to|plan(s|ning)? (to|on)|intends? to|(going|ready|prepared|looking|happy|keen) to",
+  "(decided|agreed|chosen|voted|approved|cleared) to|(decision|intention|budget) (is )?to",
+  `(approval|go-ahead|green light|sign-off) (from ${skipWords(3)})?to`,
   "will( be)?|needs? to|(we|i|they|he|she)'ll( be)?|(we|i|they|he|she)'d (like|love) to|let's",
 )} (\\p{L}+ly |now |also |go ahead and |move forward and )?`;
 
 /** A decision, a necessity or a possibility, up to its verb. */
 export const CONSIDERS = matchAny(
   DECIDES,
-  "(have|forced|choice but|how) to |may |might |consider\\p{L}* |thinking (about|of) ",
+  "(have|forced|choice but|how) to |may |might |consider\\p{L}* |thinking (about|of) |close to ",
 );
 
 /** Follows a verb without an object: the clause ends, or a time or a condition comes next. */

@@ -29,6 +29,9 @@ describe("sentiment", () => {
     ["Unless the export issue is fixed, we won't renew in March.", "termination_risk"],
     ["If this isn't fixed by Friday we will cancel.", "termination_risk"],
     ["We have no choice but to terminate our agreement.", "termination_risk"],
+    ["Please treat this email as notice that we are ending our contract.", "termination_risk"],
+    ["Without SSO we are unlikely to renew.", "termination_risk"],
+    ["The NDA is signed, and we're ready to sign the contract.", "ready_to_sign"],
     ["Nous ne renouvellerons pas le contrat.", "termination_risk"],
   ])("finds the signal in %j", (body, kind) => {
     expect(detectKinds(body)).toEqual([kind]);
@@ -36,6 +39,9 @@ describe("sentiment", () => {
 
   it.each([
     "We're not ready to sign.",
+    "Here is our NDA. We're ready to sign.",
+    "Our customers often cancel their subscriptions in May.",
+    "Either party may terminate the agreement.",
     "I don't think we are ready to sign yet.",
     "Once legal approves, we will sign.",
     "Let me know when you're ready to sign.",
@@ -61,7 +67,9 @@ describe("sentiment", () => {
   });
 
   it("does not read the end of a competitor's contract as a termination", () => {
-    expect(detectKinds("We are cancelling our Brightpath subscription.")).toEqual(["competitor_mention"]);
+    expect(detectKinds("We are cancelling our Brightpath subscription.")).toEqual([
+      "competitor_mention",
+    ]);
   });
 
   it("finds no sentiment in outbound mail", () => {
@@ -143,5 +151,28 @@ describe("excerpts", () => {
     const body =
       "After a long review of the terms with our legal team we are ready\r\nto sign today.";
     expect(body).toContain(detect(body)[0]!.excerpt);
+  });
+});
+
+describe("text that names no vendor", () => {
+  it("skips a signature that has no closing", () => {
+    expect(detectCompetitors("Tuesday works.\n\nJo Park\nBrightpath Certified Partner")).toEqual(
+      [],
+    );
+  });
+
+  it("keeps a list that a colon introduces", () => {
+    expect(detectCompetitors("Our shortlist:\n\nAcme Cloud\nBrightpath")).toEqual(["Brightpath"]);
+  });
+
+  it("skips a weekday beside another weekday", () => {
+    expect(detectCompetitors("We're looking at Monday or Wednesday.")).toEqual([]);
+  });
+
+  it.each([
+    "---- On Mon, 04 Jan 2027 09:12:01 +0000 Sam <sam@fernhill.example> wrote ----",
+    "Sam Rivera/Fernhill wrote on 04/01/2027 09:12:01:",
+  ])("skips the history below %j", (attribution) => {
+    expect(detectCompetitors(`Thanks.\n\n${attribution}\n\nWe beat Brightpath.`)).toEqual([]);
   });
 });
