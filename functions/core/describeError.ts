@@ -3,7 +3,11 @@ const MAX_FRAME_COUNT = 4;
 /** Returns log fields for `error` without its message, which can quote a customer's data. */
 export const describeError = (error: unknown): Record<string, string> => {
   if (!(error instanceof Error)) return { errorName: typeof error };
-  const frames = (error.stack ?? "").split("\n").filter((line) => line.startsWith("    at "));
+  // The stack starts with the message, whose own lines can look like frames.
+  const frames = (error.stack ?? "")
+    .replace(error.message, "")
+    .split("\n")
+    .filter((line) => line.startsWith("    at "));
   return {
     errorName: error.name,
     errorCode: "code" in error ? String(error.code) : "",

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { SimpleFaker } from "@faker-js/faker";
 import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { formatContent } from "./oracle";
+import { EMAIL_TEXT, formatContent } from "./oracle";
 import type { Scenario } from "./scenario";
 
 const SHARING_PROBABILITY = 0.3;
@@ -33,7 +33,7 @@ export const createAccountWorkload = (scenario: Scenario, random: SimpleFaker) =
         to: accounts.map(({ member }) => member.email),
         messageId: `<${randomUUID()}@customer.example>`,
         subject: formatContent(serial),
-        text: `${formatContent(serial)}: please send the quote.`,
+        text: EMAIL_TEXT,
       };
       for (const { member, provider } of accounts) {
         const { mail } = fakes[provider];

@@ -1,5 +1,7 @@
 import type { Feature } from "../../core/feature";
-import { fetchMatchedTextTrigger } from "./fetchMatchedText";
+import { fetchDelayedTextsTrigger, fetchMatchedTextTrigger } from "./fetchMatchedText";
 
 /** `syncMail` runs in the poll fan-out of `features/connections`. */
-export const mailFeature: Feature = { triggers: [fetchMatchedTextTrigger] };
+export const mailFeature: Feature = {
+  triggers: [fetchMatchedTextTrigger, fetchDelayedTextsTrigger],
+};

@@ -1,4 +1,4 @@
-import { getConnectionId } from "@ringnote/domains/connections/connection";
+import { getConnectionId, type Connection } from "@ringnote/domains/connections/connection";
 import { extractReplyText } from "@ringnote/domains/email/replyText";
 import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interactions/interaction";
 import type { ServerContext } from "../../core/context";
@@ -6,6 +6,7 @@ import {
   getConnectionCollection,
   getInteractionCollection,
   readDocument,
+  readDocuments,
 } from "../../core/documents";
 import type { DocumentTrigger } from "../../core/feature";
 import { CredentialRevokedError } from "../../providers/errors";
@@ -40,31 +41,53 @@ const fetchText = async (
   }
 };
 
+const storeMissingText = async (
+  context: ServerContext,
+  workspaceId: string,
+  interaction: Interaction,
+): Promise<void> => {
+  const { id, memberId, email } = interaction;
+  if (!email || !isMissingText(interaction)) return;
+  const text = await fetchText(context, workspaceId, memberId, email.providerMessageId);
+  if (text === null) return;
+
+  const reference = getInteractionCollection(context, workspaceId).doc(id);
+  await context.firestore.runTransaction(async (transaction) => {
+    const current = (await transaction.get(reference)).data();
+    if (!current?.email || !isMissingText(current)) return;
+    transaction.update(reference, {
+      email: { ...current.email, text },
+      revision: current.revision + 1,
+      syncState: "pending",
+      nextAttemptAt: current.isImported ? context.getTime() : DUE_IMMEDIATELY,
+      updatedAt: context.getTime(),
+    });
+  });
+};
+
 /** Adds the text to an email that was stored without one and has since matched a CRM record. */
 export const fetchMatchedTextTrigger: DocumentTrigger<Interaction> = {
   functionName: "processInteraction",
   collection: "interactions",
   handle: async (context, { workspaceId, after }) => {
-    if (!after?.email || !isMissingText(after)) return;
-    const text = await fetchText(
-      context,
-      workspaceId,
-      after.memberId,
-      after.email.providerMessageId,
-    );
-    if (text === null) return;
+    if (after) await storeMissingText(context, workspaceId, after);
+  },
+};
 
-    const reference = getInteractionCollection(context, workspaceId).doc(after.id);
-    await context.firestore.runTransaction(async (transaction) => {
-      const current = (await transaction.get(reference)).data();
-      if (!current?.email || !isMissingText(current)) return;
-      transaction.update(reference, {
-        email: { ...current.email, text },
-        revision: current.revision + 1,
-        syncState: "pending",
-        nextAttemptAt: current.isImported ? context.getTime() : DUE_IMMEDIATELY,
-        updatedAt: context.getTime(),
-      });
-    });
+/** Adds the texts that could not be fetched while the mailbox's grant was revoked. */
+export const fetchDelayedTextsTrigger: DocumentTrigger<Connection> = {
+  functionName: "syncConnection",
+  collection: "connections",
+  handle: async (context, { workspaceId, before, after }) => {
+    if (after?.service !== "mail" || after.status !== "active" || before?.status !== "revoked")
+      return;
+    const interactions = await readDocuments(
+      getInteractionCollection(context, workspaceId)
+        .where("memberId", "==", after.memberId)
+        .where("teamVisible", "==", true)
+        .where("email.text", "==", null),
+    );
+    for (const interaction of interactions)
+      await storeMissingText(context, workspaceId, interaction);
   },
 };

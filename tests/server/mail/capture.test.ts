@@ -104,6 +104,28 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     ]);
   });
 
+  test("a reconnection fetches the text of a match made while revoked", async ({
+    crm,
+    mailbox,
+  }) => {
+    mailbox.deliver({ from: STRANGER, text: "Writing from my other address." });
+    await mailbox.poll();
+    mailbox.identity.revokeGrants(mailbox.member.email);
+    const { docs } = await mailbox.interactions.get();
+    await docs[0]?.ref.update({
+      chosenRecordId: crm.recordIds.priya,
+      revision: 2,
+      nextAttemptAt: 0,
+    });
+    await mailbox.poll();
+
+    await mailbox.connect();
+
+    expect(crm.org.listRecords("Task")).toMatchObject([
+      { Description: "Writing from my other address." },
+    ]);
+  });
+
   test("drafts, spam, bulk, automatic and internal mail are skipped", async ({ team, mailbox }) => {
     mailbox.deliver({ subject: "draft", folder: "drafts" });
     mailbox.deliver({ subject: "spam", folder: "spam" });
