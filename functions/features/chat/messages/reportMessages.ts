@@ -28,7 +28,7 @@ import {
 } from "./format";
 
 const MAX_ROW_COUNT = 10;
-const FULL_BAR_LENGTH = 8;
+const FULL_BAR_LENGTH = 10;
 
 type ReportOptions = { command: ReportCommand; isTeamReport: boolean; readerId: string };
 
@@ -43,7 +43,7 @@ const formatChange = (value: number, previousValue: number): string => {
 
 const formatBar = (value: number, maxValue: number): string => {
   const length = value > 0 ? Math.ceil((value / maxValue) * FULL_BAR_LENGTH) : 0;
-  return "█".repeat(length).padEnd(FULL_BAR_LENGTH, "░");
+  return "■".repeat(length).padEnd(FULL_BAR_LENGTH, "□");
 };
 
 const buildFrame = (
