@@ -31,4 +31,5 @@ const getContext = once((): ServerContext => ({
   getTime: Date.now,
 }));
 
+/** @public Loaded by Cloud Functions. */
 export default createFunctions(getContext);

@@ -12,4 +12,5 @@ const context = createDevContext({
   getTime: Date.now,
 });
 
+/** @public Loaded by Cloud Functions. */
 export default createFunctions(() => context);

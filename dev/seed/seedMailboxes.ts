@@ -9,7 +9,7 @@ import { MAIL_THREADS, type MailThread } from "./mailThreads";
 const REPLY_DELAY_MS = 100 * MINUTE_MS;
 
 /** One rep uses Microsoft, so that the demo runs both providers. */
-export const getDemoProvider = (team: Team, member: Member): AccountProvider =>
+const getDemoProvider = (team: Team, member: Member): AccountProvider =>
   member.id === team.secondRep.id ? "microsoft" : "google";
 
 const deliverThread = (server: DevServer, team: Team, thread: MailThread): void => {

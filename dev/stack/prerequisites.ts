@@ -25,7 +25,7 @@ export const findCommand = (commands: string[], installHint: string): string => 
   return commandPath;
 };
 
-export const isPortFree = (address: StackAddress, service: ServiceName): Promise<boolean> =>
+const isPortFree = (address: StackAddress, service: ServiceName): Promise<boolean> =>
   new Promise((resolve) => {
     const server = createServer();
     server.once("error", () => resolve(false));

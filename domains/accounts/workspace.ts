@@ -8,11 +8,7 @@ import {
 } from "../shared/fields";
 
 /** Why a workspace that has connected Salesforce cannot log to it. */
-export const CRM_PROBLEMS = [
-  "authorization_revoked",
-  "external_id_missing",
-  "api_disabled",
-] as const;
+const CRM_PROBLEMS = ["authorization_revoked", "external_id_missing", "api_disabled"] as const;
 
 /** `workspaces/{workspaceId}`. Only the server writes it. */
 export const workspaceSchema = object({

@@ -15,7 +15,6 @@ const REPORT_LISTS = [
   "waiting",
   "newLeads",
 ] as const;
-export type ReportList = (typeof REPORT_LISTS)[number];
 
 const reportRowsQuerySchema = reportScopeSchema.shape({
   list: string().oneOf(REPORT_LISTS).required(),

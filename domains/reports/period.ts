@@ -35,13 +35,6 @@ export const listDates = ({ firstDate, lastDate }: DateRange): string[] =>
     addDaysToDate(firstDate, index),
   );
 
-/** Returns the `yyyy-MM` month of a `yyyy-MM-dd` date. */
-export const getMonth = (date: string): string => date.slice(0, 7);
-
-export const listMonths = (range: DateRange): string[] => [
-  ...new Set(listDates(range).map(getMonth)),
-];
-
 /** Splits `range` into ranges of `dayCount` days that end on its last date. The first can be shorter. */
 export const splitRange = (range: DateRange, dayCount: number): DateRange[] => {
   const ranges: DateRange[] = [];

@@ -24,7 +24,7 @@ export type CodeFlow = {
 };
 
 /** The token endpoint answered with the OAuth error `code`. The message holds no provider text. */
-export class TokenRequestRefusedError extends ProviderUnavailableError {
+class TokenRequestRefusedError extends ProviderUnavailableError {
   override name = "TokenRequestRefusedError";
   readonly code: string;
   readonly response: OAuthErrorResponse;
