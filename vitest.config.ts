@@ -9,9 +9,13 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: "unit", include: ["{domains,functions,dev}/tests/**/*.test.ts"] },
+        test: {
+          name: "unit",
+          include: ["{domains,functions,dev}/tests/**/*.test.ts", "tests/release/*.test.ts"],
+          exclude: ["tests/release/appBundles.test.ts"],
+        },
       },
-      { extends: true, test: { name: "release", include: ["tests/release/*.test.ts"] } },
+      { extends: true, test: { name: "bundles", include: ["tests/release/appBundles.test.ts"] } },
       {
         extends: true,
         test: {
