@@ -1,12 +1,12 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
-import { groupBy } from "es-toolkit";
+import { groupBy, partition } from "es-toolkit";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import { HttpsError, onCall, onRequest, type CallableRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { ServerContext } from "./core/context";
 import { describeError } from "./core/describeError";
-import type { DocumentTrigger } from "./core/feature";
+import type { DocumentTrigger, ScheduledJob } from "./core/feature";
 import type { OperationHandler } from "./core/operations";
 import { runJobs } from "./core/runJobs";
 import { FEATURES } from "./features/features";
@@ -77,6 +77,11 @@ const createTriggerFunction = (
   );
 };
 
+const createScheduledFunction = (getContext: ContextGetter, jobs: ScheduledJob[]): unknown =>
+  onSchedule({ schedule: "every 1 minutes", timeoutSeconds: EVENT_TIMEOUT_SECONDS }, () =>
+    runJobs(getContext(), jobs),
+  );
+
 /** Returns the Cloud Functions of all features by name. `getContext` is called at request time. */
 export const createFunctions = (getContext: ContextGetter): Record<string, unknown> => {
   const functions: Record<string, unknown> = {};
@@ -100,11 +105,11 @@ export const createFunctions = (getContext: ContextGetter): Record<string, unkno
     );
   }
 
+  // Cloud Scheduler starts a run only after the previous run of that schedule has ended.
   const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
-  functions.runScheduledJobs = onSchedule(
-    { schedule: "every 1 minutes", timeoutSeconds: EVENT_TIMEOUT_SECONDS },
-    () => runJobs(getContext(), jobs),
-  );
+  const [timeCriticalJobs, otherJobs] = partition(jobs, (job) => job.isTimeCritical === true);
+  functions.runTimeCriticalJobs = createScheduledFunction(getContext, timeCriticalJobs);
+  functions.runScheduledJobs = createScheduledFunction(getContext, otherJobs);
 
   return functions;
 };

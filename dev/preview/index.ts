@@ -17,7 +17,7 @@ const address = { host: location.hostname, portBase: Number(location.port) - POR
 
 const options: PreviewOptions = globalThis.previewOptions ?? {
   platform: new URLSearchParams(location.search).get("platform") === "ios" ? "ios" : "android",
-  pushToken: "browser-preview",
+  pushToken: `browser-preview-${Date.now()}`,
 };
 
 let clockOffsetMs = 0;

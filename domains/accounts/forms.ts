@@ -12,7 +12,7 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_INVITE_TEXT_LENGTH = 1000;
 const MAX_TIMEZONE_LENGTH = 64;
 
-const isValidTimezone = (timezone: string): boolean => {
+export const isValidTimezone = (timezone: string): boolean => {
   try {
     new Intl.DateTimeFormat("en", { timeZone: timezone });
     return true;

@@ -15,6 +15,7 @@ import {
 } from "@ringnote/domains/shared/paths";
 import type { CollectionReference, DocumentReference, Query } from "firebase-admin/firestore";
 import type { ServerContext } from "./context";
+import { MEMBER_CONVERTER } from "./memberConverter";
 
 type CollectionGetter<Document> = (
   context: ServerContext,
@@ -40,7 +41,7 @@ export const getWorkspaceCollection = (context: ServerContext): CollectionRefere
   context.firestore.collection("workspaces") as CollectionReference<Workspace>;
 
 export const getMemberCollection = (context: ServerContext): CollectionReference<Member> =>
-  context.firestore.collection("members") as CollectionReference<Member>;
+  context.firestore.collection("members").withConverter(MEMBER_CONVERTER);
 
 export const getCaptureRuleReference = (
   context: ServerContext,

@@ -20,8 +20,13 @@ export type DocumentTrigger<Document> = {
   handle(context: ServerContext, change: DocumentChange<Document>): Promise<void>;
 };
 
-/** Runs every minute, and runs can overlap. A slower job stores its own due time. */
-export type ScheduledJob = { name: string; run: (context: ServerContext) => Promise<void> };
+/** Runs every minute. A job with a longer interval stores its own due time. */
+export type ScheduledJob = {
+  name: string;
+  run: (context: ServerContext) => Promise<void>;
+  /** Runs on a separate schedule, which no import or backlog delays. It must end within seconds. */
+  isTimeCritical?: boolean;
+};
 
 export type HttpEndpoint = {
   functionName: string;

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { CollectionReference } from "firebase-admin/firestore";
-import { deleteDocuments } from "./batches";
 import type { ServerContext } from "./context";
 
 export type RateLimit = { name: string; maxRequestCount: number; windowMs: number };
@@ -32,9 +31,3 @@ export const enforceRateLimit = (
     }
     transaction.set(reference, { requestCount: requestCount + 1, expiresAt });
   });
-
-export const deleteExpiredRateLimits = (context: ServerContext): Promise<void> =>
-  deleteDocuments(
-    context,
-    getRateLimitCollection(context).where("expiresAt", "<=", context.getTime()),
-  );

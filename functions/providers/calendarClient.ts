@@ -1,6 +1,5 @@
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import type { TimeRange } from "@ringnote/domains/meetings/meetingTime";
-import { ResourceNotFoundError } from "./errors";
 
 /** Read-only access to one account's primary calendar. */
 export type CalendarClient = {
@@ -14,8 +13,3 @@ export type CalendarClient = {
 export type TokenCaller = <Result>(
   request: (credential: { accessToken: string }) => Promise<Result>,
 ) => Promise<Result>;
-
-export const ignoreNotFound = (error: unknown): null => {
-  if (error instanceof ResourceNotFoundError) return null;
-  throw error;
-};

@@ -44,6 +44,7 @@ test("the built functions load outside the repository", () => {
       "crmCreateRecord",
       "crmLogActivity",
       "runScheduledJobs",
+      "runTimeCriticalJobs",
     ]),
   );
 }, 60_000);

@@ -131,3 +131,21 @@ test("Delete my data deletes the member's receipts", async ({ server, team }) =>
   await server.call(deleteMyDataOperation, team.rep, {});
   expect((await getPushCollection(server.context, team.workspaceId).get()).size).toBe(0);
 });
+
+test("a phone on which another member has signed in gets no push of the previous member", async ({
+  server,
+  team,
+}) => {
+  const token = await registerDevice(server, team.rep);
+  await getDeviceCollection(server.context, team.secondRep.id).add({
+    platform: "android",
+    token,
+    environment: "development",
+    updatedAt: server.context.getTime(),
+  });
+
+  await sendPush(server.context, team.rep, { ...MESSAGE, title: "For the previous member" });
+  await sendPush(server.context, team.secondRep, MESSAGE);
+
+  expect(server.fakes.fcm.listDeliveries(token)).toMatchObject([{ title: MESSAGE.title }]);
+});

@@ -8,7 +8,7 @@ const MAX_RELATED_CONTACT_COUNT = 50;
 const createIntegrityError = (field: string, message: string): SalesforceApiError =>
   new SalesforceApiError("FIELD_INTEGRITY_EXCEPTION", message, { fields: [field] });
 
-const getWhoIds = ({ type, fields }: StoredRecord): string[] => {
+export const getWhoIds = ({ type, fields }: StoredRecord): string[] => {
   const whoIds = fields[`${type}WhoIds`];
   if (Array.isArray(whoIds)) return whoIds;
   return typeof fields.WhoId === "string" ? [fields.WhoId] : [];

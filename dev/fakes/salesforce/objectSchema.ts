@@ -12,6 +12,7 @@ export const isActivityType = (type: ObjectType): boolean => type === "Task" || 
 export const findObjectType = (org: OrgState, name: string): ObjectType | undefined => {
   const types = Object.keys(STANDARD_OBJECTS) as ObjectType[];
   const type = types.find((candidate) => candidate.toLowerCase() === name.toLowerCase());
+  if (type === "TaskRelation" && !org.options.hasSharedActivities) return undefined;
   return type === "CurrencyType" && !isMultiCurrency(org) ? undefined : type;
 };
 

@@ -157,6 +157,20 @@ export const STANDARD_OBJECTS = {
       IsReminderSet: FLAG,
     },
   },
+  TaskRelation: {
+    keyPrefix: "0RT",
+    isWritable: false,
+    fields: { TaskId: defineReference("Task"), RelationId: defineReference("Contact", "Lead") },
+  },
+  EventRelation: {
+    keyPrefix: "0RE",
+    isWritable: false,
+    fields: {
+      EventId: defineReference("Event"),
+      RelationId: defineReference("Contact", "Lead"),
+      IsParent: FLAG,
+    },
+  },
   User: {
     keyPrefix: "005",
     isWritable: false,

@@ -4,7 +4,7 @@ import {
 } from "@ringnote/domains/accounts/operations";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
-import { deleteExpiredRateLimits } from "../../core/rateLimit";
+import { deleteExpiredDocuments } from "./deleteExpiredDocuments";
 import { requestAccountDeletion, requestDataDeletion } from "./requestDeletion";
 import { resumeDeletions, runDeletion } from "./runDeletion";
 
@@ -24,6 +24,6 @@ export const accountsFeature: Feature = {
   ],
   jobs: [
     { name: "resumeDeletions", run: resumeDeletions },
-    { name: "deleteExpiredRateLimits", run: deleteExpiredRateLimits },
+    { name: "deleteExpiredDocuments", run: deleteExpiredDocuments },
   ],
 };

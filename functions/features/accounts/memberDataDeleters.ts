@@ -2,13 +2,15 @@ import {
   getWorkspaceCollectionPath,
   type WorkspaceCollection,
 } from "@ringnote/domains/shared/paths";
-import { deleteDocuments } from "../../core/batches";
+import { deleteDocuments, writeInBatches } from "../../core/batches";
+import { getInteractionCollection } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
 import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { deleteCalendarCursor } from "../calendar/deleteCalendarCursor";
 import { deleteChatUnlink } from "../chat/linkChatUsers";
 import { deleteConnections } from "../connections/disconnectAccount";
 import { deleteDailySummaryDate } from "../reports/dailySummary";
+import { resetLedgers } from "../reports/resetLedgers";
 import { deleteSignalData } from "../signals/deleteSignalData";
 
 /** Returns a deleter of the documents in `collection` whose `memberId` is the member's id. */
@@ -22,32 +24,46 @@ const createCollectionDeleter =
         .where("memberId", "==", id),
     );
 
+/** Like `createCollectionDeleter`, but keeps a document whose `field` is a remaining interaction. */
+const createDerivedDeleter =
+  (collection: WorkspaceCollection, field: string): MemberDataDeleter =>
+  async (context, { id, workspaceId }) => {
+    const { docs } = await context.firestore
+      .collection(getWorkspaceCollectionPath(workspaceId, collection))
+      .where("memberId", "==", id)
+      .select(field)
+      .get();
+    const interactions = await getInteractionCollection(context, workspaceId)
+      .where("memberId", "==", id)
+      .select()
+      .get();
+    const remainingIds = new Set(interactions.docs.map((snapshot) => snapshot.id));
+    const orphans = docs.filter((snapshot) => !remainingIds.has(snapshot.get(field)));
+    await writeInBatches(context, orphans, (batch, { ref }) => batch.delete(ref));
+  };
+
 /**
- * What "Delete my data" deletes, in order. Interactions are first, so that no trigger derives new
- * data from them after a later deleter has run.
+ * What "Delete my data" deletes after the interactions, in order. An interaction that was captured
+ * after the request remains, with what is derived from it.
  */
 export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
-  createCollectionDeleter("interactions"),
-
   // Salesforce
   deleteRecordRequests,
 
   // Calendar, briefings and push
   deleteCalendarCursor,
-  createCollectionDeleter("meetingReminders"),
+  createDerivedDeleter("meetingReminders", "interactionId"),
   createCollectionDeleter("pushes"),
 
   // Mail and suggestions
-  createCollectionDeleter("suggestions"),
+  createDerivedDeleter("suggestions", "sourceInteractionId"),
 
   // Signals, alerts and competitors
   deleteSignalData,
-  createCollectionDeleter("alerts"),
+  createDerivedDeleter("alerts", "interactionId"),
 
   // Reports and risk
-  createCollectionDeleter("ledgers"),
-  createCollectionDeleter("ledgers"),
-  createCollectionDeleter("ledgerChanges"),
+  resetLedgers,
 
   // Chat
   createCollectionDeleter("chatRequests"),

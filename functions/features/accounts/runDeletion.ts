@@ -1,10 +1,12 @@
 import type { Member } from "@ringnote/domains/accounts/member";
+import type { Timestamp } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
 import { disconnectChat } from "../chat/disconnectChat";
 import { deleteCrmConnection } from "../crmConnection/salesforceConnector";
+import { deleteInteractions } from "./deleteInteractions";
 import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
 import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
 
@@ -12,12 +14,16 @@ const deleteMemberDocuments = async (
   context: ServerContext,
   member: Member,
   scopes: DeletionScope[],
+  requestedAt: Timestamp,
 ): Promise<void> => {
+  const endsMembership = scopes.includes("membership");
   // Connections go before interactions, so that no poll stores new ones afterwards.
-  if (scopes.includes("membership")) {
+  if (endsMembership) {
     for (const deleteData of MEMBERSHIP_DELETERS) await deleteData(context, member);
     await context.firestore.recursiveDelete(getMemberCollection(context).doc(member.id));
   }
+  // Before the derived data, so that no trigger derives it again after its deleter has run.
+  await deleteInteractions(context, member, endsMembership ? null : requestedAt);
   for (const deleteData of MEMBER_DATA_DELETERS) await deleteData(context, member);
   if (scopes.includes("workspace")) {
     await disconnectChat(context, member.workspaceId);
@@ -38,9 +44,11 @@ const deleteUser = async (context: ServerContext, userId: string): Promise<void>
 export const runDeletion = async (context: ServerContext, userId: string): Promise<void> => {
   const snapshot = await getDeletionRequestCollection(context).doc(userId).get();
   const request = snapshot.data();
-  if (!request) return;
+  if (!request || !snapshot.updateTime) return;
 
-  if (request.member) await deleteMemberDocuments(context, request.member, request.scopes);
+  if (request.member) {
+    await deleteMemberDocuments(context, request.member, request.scopes, snapshot.updateTime);
+  }
   if (request.scopes.includes("account")) await deleteUser(context, userId);
 
   // The precondition keeps a request that was replaced by a wider one during this run.

@@ -14,5 +14,5 @@ export const briefingsFeature: Feature = {
   triggers: [
     { functionName: "processInteraction", collection: "interactions", handle: scheduleReminders },
   ],
-  jobs: [{ name: "sendMeetingReminders", run: sendDueReminders }],
+  jobs: [{ name: "sendMeetingReminders", run: sendDueReminders, isTimeCritical: true }],
 };

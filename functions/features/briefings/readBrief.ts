@@ -13,7 +13,7 @@ import {
   readDocument,
   readDocuments,
 } from "../../core/documents";
-import { readRecordDetails } from "../crmRecords/readRecordDetail";
+import { readCheckedDetails } from "../crmRecords/readRecordDetail";
 
 /** Bounds the reads of one brief. Further attendees are listed by name. */
 const MAX_RECORD_COUNT = 10;
@@ -66,6 +66,11 @@ export const readBrief = async (
 
   const recordIds = interaction.recordIds.slice(0, MAX_RECORD_COUNT);
   // One more than is shown, because a meeting that has begun is in its own history.
-  const details = await readRecordDetails(context, member, recordIds, MAX_HISTORY_COUNT + 1);
-  return buildBrief(interaction, details, await readAlerts(context, member, details));
+  const results = await readCheckedDetails(context, member, recordIds, MAX_HISTORY_COUNT + 1);
+  const details = results.filter(({ canRead }) => canRead).map(({ detail }) => detail);
+  const brief = buildBrief(interaction, details, await readAlerts(context, member, details));
+  // A record whose access check could not run is left out, and its history with it.
+  return results.some(({ canRead }) => canRead === null)
+    ? { ...brief, isHistoryComplete: false }
+    : brief;
 };

@@ -93,7 +93,7 @@ export const storeOccurrences = async (
     // Read again, because "Delete my data" or a removal may have begun during the poll.
     const memberReference = getMemberCollection(context).doc(run.connection.memberId);
     const member = (await transaction.get(memberReference)).data();
-    if (!member) return confirmedIds;
+    if (member?.workspaceId !== run.workspaceId) return confirmedIds;
     const now = context.getTime();
 
     /** Returns `stored` itself when nothing changes, and null when no document must exist. */

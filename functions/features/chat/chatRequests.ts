@@ -1,6 +1,5 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
-import { deleteDocuments } from "../../core/batches";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { MAX_REQUEST_AGE_MS } from "../../providers/slack/signature";
@@ -34,9 +33,3 @@ export const claimChatTask = async (
   const claim = snapshot.ref.update({ task: null }, { lastUpdateTime: snapshot.updateTime });
   return (await tryConditionalWrite(claim)) !== null;
 };
-
-export const deleteExpiredChatRequests = (context: ServerContext): Promise<void> =>
-  deleteDocuments(
-    context,
-    context.firestore.collectionGroup("chatRequests").where("expiresAt", "<=", context.getTime()),
-  );

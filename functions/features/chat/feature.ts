@@ -7,7 +7,6 @@ import {
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { readChatTeam } from "./chatDocuments";
-import { deleteExpiredChatRequests } from "./chatRequests";
 import { disconnectChat } from "./disconnectChat";
 import { listChatUsers, setChatUserLink } from "./linkChatUsers";
 import { runChatCommandTrigger } from "./runChatCommand";
@@ -36,5 +35,4 @@ export const chatFeature: Feature = {
   ],
   endpoints: [slackBotEndpoint],
   triggers: [runChatCommandTrigger],
-  jobs: [{ name: "deleteExpiredChatRequests", run: deleteExpiredChatRequests }],
 };

@@ -5,11 +5,13 @@ import {
   type AccountProvider,
   type ConnectionService,
 } from "@ringnote/domains/connections/connection";
+import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import {
   getConnectionCollection,
   readDocument,
   readDocumentsById,
+  readMember,
   readWorkspace,
 } from "../../core/documents";
 import { GOOGLE_SERVICE_SCOPES } from "../../providers/google/googleOAuthProvider";
@@ -18,7 +20,7 @@ import { verifyIdentity } from "../../providers/oauth/verifyIdentity";
 import { storeCredential } from "../credentials/credentialStore";
 import { getAccountCredentialKey, getCursorCollection } from "./connectionDocuments";
 import type { Connector } from "./connector";
-import { disconnectAccount } from "./disconnectAccount";
+import { deleteConnections, disconnectAccount } from "./disconnectAccount";
 
 const SERVICE_SCOPES = { google: GOOGLE_SERVICE_SCOPES, microsoft: MICROSOFT_SERVICE_SCOPES };
 
@@ -110,6 +112,11 @@ export const createAccountConnector = (provider: AccountProvider): Connector => 
       grantedServices.map((service) => activateConnection(context, member, service, account)),
     );
 
+    // A removal during the code exchange has already run its deleters.
+    if ((await readMember(context, member.id))?.workspaceId !== member.workspaceId) {
+      await deleteConnections(context, member);
+      throw new OperationError("forbidden");
+    }
     if (missingServices.length === 0) return { status: "connected" };
     await disconnectAccount(context, member, missingServices);
     return { status: "partly_granted", missingServices };

@@ -3,7 +3,6 @@ import type { ConsentRefusal, OAuthProviderId } from "@ringnote/domains/connecti
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { CollectionReference } from "firebase-admin/firestore";
-import { deleteDocuments } from "../../core/batches";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
@@ -117,6 +116,3 @@ export const completeConsentFlow = async <Result>(
     throw new OperationError("authorization_failed");
   }
 };
-
-export const deleteExpiredFlows = (context: ServerContext): Promise<void> =>
-  deleteDocuments(context, getFlowCollection(context).where("expiresAt", "<=", context.getTime()));

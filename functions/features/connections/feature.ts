@@ -9,7 +9,6 @@ import {
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { completeAuthorization, startAuthorization } from "./authorization";
-import { deleteExpiredFlows } from "./consentFlow";
 import { disconnectAccount } from "./disconnectAccount";
 import { oauthCallbackEndpoint } from "./oauthCallback";
 import { requestMemberSync, requestScheduledSyncs } from "./requestSync";
@@ -37,8 +36,5 @@ export const connectionsFeature: Feature = {
   ],
   endpoints: [oauthCallbackEndpoint],
   triggers: [syncConnectionTrigger],
-  jobs: [
-    { name: "requestScheduledSyncs", run: requestScheduledSyncs },
-    { name: "deleteExpiredFlows", run: deleteExpiredFlows },
-  ],
+  jobs: [{ name: "requestScheduledSyncs", run: requestScheduledSyncs, isTimeCritical: true }],
 };

@@ -47,7 +47,7 @@ const pollConnection = async (
 
   const run = createSyncRun(context, { workspaceId, connection }, snapshot, lease);
   try {
-    await SERVICE_SYNCS[connection.service]?.sync(context, run);
+    await SERVICE_SYNCS[connection.service].sync(context, run);
     await run.saveChanges({ failureCount: 0 }, { lastSyncedAt: context.getTime() });
   } catch (error) {
     if (error instanceof ConnectionReplacedError) throw error;

@@ -25,9 +25,14 @@ export const createCredentialCaller = (
   key: CredentialKey,
 ): CredentialCaller => {
   let latestTokens: OAuthTokens | null = null;
+  let pendingRefresh: Promise<OAuthTokens> | null = null;
 
   const refresh = async ({ accessToken }: OAuthTokens): Promise<OAuthTokens> => {
-    latestTokens = await refreshCredential(context, key, accessToken);
+    // Concurrent requests share one refresh, so none still waits for the lease after a failure.
+    pendingRefresh ??= refreshCredential(context, key, accessToken).finally(() => {
+      pendingRefresh = null;
+    });
+    latestTokens = await pendingRefresh;
     return latestTokens;
   };
 

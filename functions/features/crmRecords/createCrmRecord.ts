@@ -3,7 +3,7 @@ import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { NewRecord } from "@ringnote/domains/crm/newRecord";
 import type { CreateRecordInput, CreateRecordResult } from "@ringnote/domains/crm/operations";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
-import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
 import type { CollectionReference } from "firebase-admin/firestore";
@@ -29,10 +29,12 @@ import { markIndexChanged, storePeople } from "./storePeople";
 
 const CREATE_LEASE = { durationMs: 2 * MINUTE_MS, timeoutMs: 30 * SECOND_MS };
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+const REQUEST_LIFETIME_MS = 30 * DAY_MS;
 
 /** `members/{memberId}/crmCreateRequests/{requestId}`. It is written before Salesforce is called. */
-type CreateRequest =
-  { recordId: null; sentAt: number; firstName: string; lastName: string } | { recordId: string };
+type CreateRequest = { expiresAt: number } & (
+  { recordId: null; sentAt: number; firstName: string; lastName: string } | { recordId: string }
+);
 
 type Creation = { context: ServerContext; member: Member; client: SalesforceClient };
 
@@ -101,7 +103,9 @@ const createOnce = async (
 
   const defaults = (await readCrmDefaults(context, member.workspaceId))[record.type];
   const { firstName, lastName } = record;
-  await reference.set({ recordId: null, sentAt: context.getTime(), firstName, lastName });
+  const sentAt = context.getTime();
+  const expiresAt = sentAt + REQUEST_LIFETIME_MS;
+  await reference.set({ recordId: null, sentAt, firstName, lastName, expiresAt });
   let recordId: string;
   try {
     recordId = await createPerson(client, record, { ownerCrmUserId, defaults, allowDuplicate });
@@ -113,7 +117,7 @@ const createOnce = async (
     const duplicates = ids.length > 0 ? await queryPeopleById(client, ids) : [];
     return { status: "duplicate", records: await indexPeople(creation, duplicates) };
   }
-  await reference.set({ recordId });
+  await reference.set({ recordId, expiresAt });
   return toCreatedResult(creation, recordId);
 };
 

@@ -6,20 +6,19 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { uniqBy } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
 import { readMembers } from "../../core/documents";
-import { queryActivityHistory } from "../../providers/salesforce/activityHistory";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { fetchActivities, filterReadableActivities } from "./crmActivities";
 import { findOpportunities, findRecordsById } from "./findRecords";
 import { getCrmUserId } from "./preconditions";
 import { checkRecordAccess, type AccessChecker } from "./recordAccess";
 import { mergeHistory, readVisibleInteractions } from "./recordHistory";
-import { tryCrmRequest } from "./tryCrmRequest";
 
 const RECORD_HISTORY_LIMIT = 30;
 
 /** `canRead` is null when the access check could not run. */
 type CheckedDetail = { detail: RecordDetail; canRead: boolean | null };
 
-const readCheckedDetails = async (
+/** Returns the details of `recordIds` in their order. The caller must test each `canRead`. */
+export const readCheckedDetails = async (
   context: ServerContext,
   member: Member,
   recordIds: string[],
@@ -39,16 +38,20 @@ const readCheckedDetails = async (
     const request = { member, records: [...records, ...opportunities] };
     return [opportunities, await checkRecordAccess(context, workspaceId, [request])];
   };
-  const historyOptions = { limit: historyLimit * ids.length, now: context.getTime() };
   const [[opportunities, canRead], activities, interactionLists, members] = await Promise.all([
     readOpportunitiesAndAccess(),
-    tryCrmRequest(
-      context,
-      queryActivityHistory(getSalesforceClient(context, workspaceId), ids, historyOptions),
-    ),
+    fetchActivities(context, workspaceId, ids, historyLimit * ids.length),
     Promise.all(ids.map((id) => readVisibleInteractions(context, member, id, historyLimit))),
     readMembers(context, workspaceId),
   ]);
+
+  const accountIds = records
+    .filter((record) => canRead(member, record))
+    .map(({ accountId }) => accountId);
+  const readableActivities = await filterReadableActivities(context, member, activities ?? [], {
+    accountIds,
+    opportunities,
+  });
 
   const details = records.map((record, index) => ({
     record,
@@ -57,24 +60,13 @@ const readCheckedDetails = async (
     ),
     history: mergeHistory(member, {
       interactions: interactionLists[index] ?? [],
-      activities: activities?.filter(({ recordId }) => recordId === record.id) ?? [],
+      activities: readableActivities.filter((activity) => activity.recordIds.includes(record.id)),
       members,
     }).slice(0, historyLimit),
     isHistoryComplete: activities !== null,
   }));
   return details.map((detail) => ({ detail, canRead: canRead(member, detail.record) }));
 };
-
-/** Returns the details of those of `recordIds` that `member` may read, in their order. */
-export const readRecordDetails = async (
-  context: ServerContext,
-  member: Member,
-  recordIds: string[],
-  historyLimit: number,
-): Promise<RecordDetail[]> =>
-  (await readCheckedDetails(context, member, recordIds, historyLimit))
-    .filter(({ canRead }) => canRead)
-    .map(({ detail }) => detail);
 
 export const readRecordDetail = async (
   context: ServerContext,

@@ -42,7 +42,22 @@ const sendToDevice = async (
   return sendApnsNotification(context.settings.apns, device, notification, context.getTime());
 };
 
-/** Sends `message` to `devices`, deletes invalid tokens, and stores the result in the receipt. */
+/** A member who signed out offline left the token behind, and the phone's next member has it now. */
+const isTokenReassigned = async (
+  context: ServerContext,
+  device: QueryDocumentSnapshot<Device>,
+): Promise<boolean> => {
+  const { docs } = await context.firestore
+    .collectionGroup("devices")
+    .where("token", "==", device.data().token)
+    .select()
+    .get();
+  return docs.some(
+    ({ ref, updateTime }) => ref.path !== device.ref.path && updateTime > device.updateTime,
+  );
+};
+
+/** Sends `message` to `devices`, deletes obsolete tokens, and stores the result in the receipt. */
 export const deliverPush = async (
   context: ServerContext,
   receipt: PushReceipt,
@@ -54,7 +69,10 @@ export const deliverPush = async (
   await Promise.all(
     devices.map(async (device) => {
       try {
-        if ((await sendToDevice(context, device.data(), notification)) !== "invalid_token") return;
+        const isObsolete =
+          (await isTokenReassigned(context, device)) ||
+          (await sendToDevice(context, device.data(), notification)) === "invalid_token";
+        if (!isObsolete) return;
         // The precondition keeps a token that the phone has replaced since the read.
         await tryConditionalWrite(device.ref.delete({ lastUpdateTime: device.updateTime }));
       } catch (error) {

@@ -1,4 +1,6 @@
 import type { Feature } from "../../core/feature";
 import { processDueReceipts } from "./sendPush";
 
-export const pushFeature: Feature = { jobs: [{ name: "sendDuePushes", run: processDueReceipts }] };
+export const pushFeature: Feature = {
+  jobs: [{ name: "sendDuePushes", run: processDueReceipts, isTimeCritical: true }],
+};

@@ -1,7 +1,8 @@
 import { calendar } from "@googleapis/calendar";
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import type { ServerSettings } from "../../core/settings";
-import { ignoreNotFound, type CalendarClient, type TokenCaller } from "../calendarClient";
+import type { CalendarClient, TokenCaller } from "../calendarClient";
+import { catchNotFound } from "../errors";
 import { getProviderSettings } from "../oauth/providerSettings";
 import { requestGoogle } from "./googleRequest";
 import { toMeeting } from "./toMeeting";
@@ -42,6 +43,6 @@ export const createGoogleCalendar = (
         requestGoogle(accessToken, (options) =>
           events.get({ calendarId: "primary", eventId }, options),
         ),
-      ).then(toMeeting, ignoreNotFound),
+      ).then(toMeeting, catchNotFound),
   };
 };

@@ -1,6 +1,7 @@
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import type { ServerSettings } from "../../core/settings";
-import { ignoreNotFound, type CalendarClient, type TokenCaller } from "../calendarClient";
+import type { CalendarClient, TokenCaller } from "../calendarClient";
+import { catchNotFound } from "../errors";
 import { requestGraph, type GraphPage, type GraphRequest } from "./graphClient";
 import { GRAPH_EVENT_FIELDS, toMeeting, type GraphEvent } from "./toMeeting";
 
@@ -44,6 +45,6 @@ export const createGraphCalendar = (
       fetchResource<GraphEvent>({
         path: `/me/events/${encodeURIComponent(eventId)}`,
         query: { $select: SELECTED_FIELDS },
-      }).then(toMeeting, ignoreNotFound),
+      }).then(toMeeting, catchNotFound),
   };
 };

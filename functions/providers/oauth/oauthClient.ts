@@ -100,7 +100,8 @@ const requestGrant = async (
       expiresAt: expires_in ? context.getTime() + expires_in * SECOND_MS : null,
       metadata: { ...metadata, ...getOAuthProvider(provider).readMetadata?.(response) },
     },
-    scopes: scope?.split(/[ ,]/) ?? [],
+    // RFC 6749 lets a response omit `scope` when all requested scopes were granted.
+    scopes: (scope ?? getOAuthProvider(provider).authorizationParameters.scope ?? "").split(/[ ,]/),
     idToken: typeof unverified_id_token === "string" ? unverified_id_token : null,
   };
 };
@@ -141,6 +142,9 @@ export const refreshTokens = async (
   { refreshToken, metadata }: OAuthTokens,
 ): Promise<OAuthTokens> => {
   if (!refreshToken) throw new CredentialRevokedError("The credential has no refresh token");
+  if (!context.settings[provider]) {
+    throw new ProviderUnavailableError(`Provider "${provider}" is no longer configured`);
+  }
   try {
     const { tokens } = await requestGrant(context, { provider, metadata }, "refresh_token", {
       refresh_token: refreshToken,

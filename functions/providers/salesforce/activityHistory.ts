@@ -1,12 +1,17 @@
 import type { Direction } from "@ringnote/domains/interactions/interaction";
 import type { SalesforceClient } from "./client";
 import { runQueries } from "./compositeQuery";
+import type { ActivityType } from "./orgSchema";
 import { formatSoqlDateTime, formatSoqlList } from "./soql";
 
 /** A completed Task or a past Event. */
 export type SalesforceActivity = {
   id: string;
-  recordId: string;
+  /** The contacts, or the lead, that it is related to. */
+  recordIds: string[];
+  /** The account, opportunity or other record that it is related to. */
+  relatedRecordId: string | null;
+  ownerCrmUserId: string;
   kind: "call" | "email" | "meeting" | "task";
   direction: Direction | null;
   subject: string | null;
@@ -18,15 +23,20 @@ export type SalesforceActivity = {
   ownerName: string | null;
 };
 
+type Relations = { records: { RelationId: string }[] } | null;
+
 type ActivityRow = {
   Id: string;
   WhoId: string;
+  WhatId: string | null;
+  OwnerId: string;
   Subject: string | null;
   Description: string | null;
   ActivityDate: string | null;
   Owner: { Name: string } | null;
 };
 type TaskRow = ActivityRow & {
+  TaskRelations?: Relations;
   TaskSubtype: string;
   CallType: string | null;
   CallDurationInSeconds: number | null;
@@ -34,27 +44,33 @@ type TaskRow = ActivityRow & {
   CreatedDate: string;
 };
 type EventRow = ActivityRow & {
+  EventRelations?: Relations;
   StartDateTime: string;
   DurationInMinutes: number | null;
   IsAllDayEvent: boolean;
 };
 
-const COMMON_FIELDS = "Id, WhoId, Subject, Description, ActivityDate, Owner.Name";
+const COMMON_FIELDS = "Id, WhoId, WhatId, OwnerId, Subject, Description, ActivityDate, Owner.Name";
+const TASK_FIELDS = `${COMMON_FIELDS}, TaskSubtype, CallType, CallDurationInSeconds, CompletedDateTime, CreatedDate`;
+const EVENT_FIELDS = `${COMMON_FIELDS}, StartDateTime, DurationInMinutes, IsAllDayEvent`;
 const TASK_KINDS: Record<string, SalesforceActivity["kind"]> = { Call: "call", Email: "email" };
 const DIRECTIONS: Record<string, Direction> = { Inbound: "inbound", Outbound: "outbound" };
 
 const parseActivity = (
   row: ActivityRow,
-): Pick<SalesforceActivity, "id" | "recordId" | "subject" | "description" | "ownerName"> => ({
+  relations: Relations | undefined,
+): Omit<SalesforceActivity, "kind" | "direction" | "date" | "instant" | "durationSec"> => ({
   id: row.Id,
-  recordId: row.WhoId,
+  recordIds: relations?.records.map(({ RelationId }) => RelationId) ?? [row.WhoId],
+  relatedRecordId: row.WhatId,
+  ownerCrmUserId: row.OwnerId,
   subject: row.Subject,
   description: row.Description,
   ownerName: row.Owner?.Name ?? null,
 });
 
 const parseTask = (row: TaskRow): SalesforceActivity => ({
-  ...parseActivity(row),
+  ...parseActivity(row, row.TaskRelations),
   kind: TASK_KINDS[row.TaskSubtype] ?? "task",
   direction: DIRECTIONS[row.CallType ?? ""] ?? null,
   date: row.ActivityDate,
@@ -63,7 +79,7 @@ const parseTask = (row: TaskRow): SalesforceActivity => ({
 });
 
 const parseEvent = (row: EventRow): SalesforceActivity => ({
-  ...parseActivity(row),
+  ...parseActivity(row, row.EventRelations),
   kind: "meeting",
   direction: null,
   date: row.IsAllDayEvent ? row.ActivityDate : null,
@@ -71,20 +87,35 @@ const parseEvent = (row: EventRow): SalesforceActivity => ({
   durationSec: (row.DurationInMinutes ?? 0) * 60,
 });
 
-/** Returns the newest `limit` Tasks and `limit` Events whose main person is among `recordIds`. */
+type HistoryOptions = { limit: number; now: number; hasSharedActivities: boolean };
+
+/** With Shared Activities, `WhoId` names only the first of an activity's contacts. */
+const getSelection = (
+  type: ActivityType,
+  fields: string,
+  recordIds: string[],
+  hasSharedActivities: boolean,
+): string => {
+  const idList = formatSoqlList(recordIds);
+  if (!hasSharedActivities) return `SELECT ${fields} FROM ${type} WHERE WhoId IN ${idList}`;
+
+  // An `EventRelation` that is not a parent is only an invitee.
+  const condition = `RelationId IN ${idList}${type === "Event" ? " AND IsParent = true" : ""}`;
+  return `SELECT ${fields}, (SELECT RelationId FROM ${type}Relations WHERE ${condition})
+    FROM ${type} WHERE Id IN (SELECT ${type}Id FROM ${type}Relation WHERE ${condition})`;
+};
+
+/** Returns the newest `limit` Tasks and `limit` Events that are related to any of `recordIds`. */
 export const queryActivityHistory = async (
   client: SalesforceClient,
   recordIds: string[],
-  { limit, now }: { limit: number; now: number },
+  { limit, now, hasSharedActivities }: HistoryOptions,
 ): Promise<SalesforceActivity[]> => {
-  const condition = `WhoId IN ${formatSoqlList(recordIds)}`;
   const [tasks, events] = await runQueries<[TaskRow, EventRow]>(client, [
-    `SELECT ${COMMON_FIELDS}, TaskSubtype, CallType, CallDurationInSeconds, CompletedDateTime, CreatedDate
-      FROM Task WHERE ${condition} AND IsClosed = true
+    `${getSelection("Task", TASK_FIELDS, recordIds, hasSharedActivities)} AND IsClosed = true
       ORDER BY ActivityDate DESC NULLS LAST, CreatedDate DESC LIMIT ${limit}`,
-    `SELECT ${COMMON_FIELDS}, StartDateTime, DurationInMinutes, IsAllDayEvent
-      FROM Event WHERE ${condition} AND StartDateTime <= ${formatSoqlDateTime(now)}
-      ORDER BY StartDateTime DESC LIMIT ${limit}`,
+    `${getSelection("Event", EVENT_FIELDS, recordIds, hasSharedActivities)}
+      AND StartDateTime <= ${formatSoqlDateTime(now)} ORDER BY StartDateTime DESC LIMIT ${limit}`,
   ]);
   return [...tasks.map(parseTask), ...events.map(parseEvent)];
 };

@@ -1,3 +1,4 @@
+import { seedCompetitors } from "@ringnote/dev/seed/competitors";
 import {
   deleteAccountOperation,
   deleteMyDataOperation,
@@ -59,7 +60,14 @@ describe("Delete my data", () => {
   }) => {
     const traces = [CONTENT_MARKER, ...activity.interactionIds];
     expect(await findCollections(server, traces)).toEqual(
-      expect.arrayContaining(["alerts", "interactions", "ledgers", "mentions", "suggestions"]),
+      expect.arrayContaining([
+        "alerts",
+        "chatRequests",
+        "interactions",
+        "ledgers",
+        "mentions",
+        "suggestions",
+      ]),
     );
 
     await server.call(deleteMyDataOperation, team.rep, {});
@@ -109,6 +117,40 @@ describe("Delete my data", () => {
     await server.runJobs("resumeDeletions");
 
     expect(await findCollections(server, [CONTENT_MARKER, "deletionRequests/"])).toEqual([]);
+  });
+
+  test("keeps what was captured after the request, and what is derived from it", async ({
+    server,
+    team,
+    sync,
+  }) => {
+    await seedCompetitors(server, team);
+    await requestDataDeletion(server.context, team.rep);
+    const id = await sync.log({ summary: "They are ready to sign, and also evaluating Corvane." });
+    await server.runJobs("updateLedgers");
+    const collections = await findCollections(server, [id]);
+
+    server.advanceTime(2 * MINUTE_MS);
+    await server.runJobs("resumeDeletions");
+    await server.runJobs("updateLedgers");
+
+    expect(collections).toEqual(
+      expect.arrayContaining(["alerts", "interactions", "ledgers", "mentions"]),
+    );
+    expect(await findCollections(server, [id])).toEqual(collections);
+  });
+
+  test("deletes a call that a phone with a wrong clock dated in the future", async ({
+    server,
+    team,
+    sync,
+  }) => {
+    const futureTime = server.context.getTime() + 60 * MINUTE_MS;
+    const id = await sync.log({ startedAt: futureTime, capturedAt: futureTime });
+
+    await server.call(deleteMyDataOperation, team.rep, {});
+
+    expect(await sync.read(id)).toBeUndefined();
   });
 
   test("keeps a teammate's interactions", async ({ server, team, sync }) => {

@@ -1,5 +1,6 @@
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
+import { connectSlack } from "@ringnote/dev/seed/connectSlack";
 import type { Team } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
@@ -56,6 +57,10 @@ export const test = syncTest.extend<{ activity: { interactionIds: string[] } }>(
     createMeeting(server, team);
     await runNextMinute(server);
     await runNextMinute(server);
+
+    // No trigger runs, so the stored request still holds the command's text.
+    const slack = await connectSlack(server, team);
+    await slack.runCommand(slack.userIds.rep, `brief ${CONTENT_MARKER}`);
 
     const interactions = await readDocuments(
       getInteractionCollection(server.context, team.workspaceId),

@@ -3,8 +3,10 @@ import { createTimedRange } from "@ringnote/dev/seed/meetings";
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { Brief } from "@ringnote/domains/briefings/brief";
 import { getBriefOperation } from "@ringnote/domains/briefings/operations";
-import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { checkCrmSetupOperation } from "@ringnote/domains/crmConnection/operations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { raiseAlert } from "@ringnote/functions/features/alerts/raiseAlert";
+import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
 import { expect } from "vitest";
 import { NOW, test as calendarTest } from "./calendarFixtures";
 
@@ -116,4 +118,86 @@ test("a manager cannot open a rep's brief", async ({ calendar, team, loadBrief }
   calendar.createMeeting();
 
   await expect(loadBrief(team.manager)).rejects.toMatchObject({ reason: "meeting_not_found" });
+});
+
+test("an activity with two contacts is in the brief of the second", async ({
+  calendar,
+  crm,
+  loadBrief,
+}) => {
+  crm.org.insertRecord("Task", {
+    Subject: "Workshop notes",
+    TaskWhoIds: [crm.recordIds.leila, crm.recordIds.tomas],
+    Status: "Completed",
+  });
+  calendar.createMeeting({ attendees: [tomas] });
+
+  expect((await loadBrief()).history).toMatchObject([{ subject: "Workshop notes" }]);
+});
+
+test("an org without Shared Activities has a history too", async ({
+  calendar,
+  crm,
+  server,
+  team,
+  loadBrief,
+}) => {
+  crm.org.options.hasSharedActivities = false;
+  await server.call(checkCrmSetupOperation, team.admin, {});
+  crm.org.insertRecord("Task", {
+    Subject: "Quote",
+    WhoId: crm.recordIds.tomas,
+    Status: "Completed",
+  });
+  calendar.createMeeting({ attendees: [tomas] });
+
+  expect((await loadBrief()).history).toMatchObject([{ subject: "Quote" }]);
+});
+
+test("an activity on an opportunity that the rep may not read is left out", async ({
+  calendar,
+  crm,
+  loadBrief,
+}) => {
+  for (const [subject, canRead] of [
+    ["Shared", true],
+    ["Confidential", false],
+  ] as const) {
+    const opportunityId = crm.org.insertRecord("Opportunity", {
+      Name: subject,
+      StageName: "Closed Won",
+      CloseDate: "2027-01-05",
+    });
+    crm.org.setAccess(crm.userIds.rep, opportunityId, canRead);
+    crm.org.insertRecord("Task", {
+      Subject: subject,
+      WhoId: crm.recordIds.tomas,
+      WhatId: opportunityId,
+      Status: "Completed",
+    });
+  }
+  calendar.createMeeting({ attendees: [tomas] });
+
+  expect((await loadBrief()).history).toMatchObject([{ subject: "Shared" }]);
+});
+
+test("a brief says that history is missing when access to a record cannot be checked", async ({
+  calendar,
+  crm,
+  server,
+  team,
+  loadBrief,
+}) => {
+  crm.org.updateRecord(crm.recordIds.tomas, { OwnerId: crm.userIds.secondRep });
+  await refreshCrmData(server.context, team.workspaceId);
+  calendar.createMeeting({ attendees: [tomas], time: createTimedRange(NOW + DAY_MS, 30) });
+  await calendar.connect();
+
+  server.advanceTime(2 * HOUR_MS);
+  crm.org.injectFault({ type: "status", status: 503, count: 100 });
+
+  expect(await loadBrief()).toMatchObject({
+    isHistoryComplete: false,
+    attendees: [{ record: null }],
+  });
 });

@@ -62,7 +62,7 @@ describe("stored requests", () => {
     await server.runTriggers();
 
     server.advanceTime(4 * MINUTE_MS);
-    await server.runJobs("deleteExpiredChatRequests");
+    await server.runJobs("deleteExpiredDocuments");
     const retry = await chat.slack.deliver(request);
     await server.runTriggers();
 
@@ -103,7 +103,7 @@ describe("stored requests", () => {
     await chat.run("competitors");
 
     server.advanceTime(10 * MINUTE_MS);
-    await server.runJobs("deleteExpiredChatRequests");
+    await server.runJobs("deleteExpiredDocuments");
 
     expect(await chat.listRequests()).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import type { Member } from "@ringnote/domains/accounts/member";
 import { deleteAccountOperation } from "@ringnote/domains/accounts/operations";
+import { removeMemberOperation } from "@ringnote/domains/accounts/operations";
 import { ACCOUNT_PROVIDERS, type AccountProvider } from "@ringnote/domains/connections/connection";
 import {
   completeAuthorizationOperation,
@@ -147,4 +148,19 @@ test("account deletion leaves no connection data", async ({ server, team: { rep 
   for (const collection of ["connections", "connectionCursors", "credentials"]) {
     expect((await server.context.firestore.collectionGroup(collection).get()).size).toBe(0);
   }
+});
+
+test("a member who is removed during consent keeps no connection and no grant", async ({
+  server,
+  team: { rep, admin },
+}) => {
+  await server.call(removeMemberOperation, admin, { memberId: rep.id });
+
+  // `connectAccount` passes the Member document that was read before the removal.
+  await expect(connectAccount(server, rep, "google")).rejects.toMatchObject({
+    reason: "forbidden",
+  });
+
+  expect(await readConnection(server, rep, "mail")).toBeNull();
+  expect(server.fakes.google.identity.hasGrant(rep.email)).toBe(false);
 });

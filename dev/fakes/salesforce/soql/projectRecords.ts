@@ -1,9 +1,10 @@
 import type { FieldType, Subquery } from "@jetstreamapp/soql-parser-js";
-import { findRecord, listLiveRecords, type OrgState, type StoredRecord } from "../orgState";
+import { findRecord, type OrgState, type StoredRecord } from "../orgState";
 import { SalesforceApiError } from "../SalesforceApiError";
 import type { ObjectType } from "../standardObjects";
 import { resolveFieldPath, type FieldPath } from "./fieldPath";
 import { createMalformedQueryError } from "./literals";
+import { listQueryableRecords } from "./queryableRecords";
 import { compileSelection } from "./selectRecords";
 
 export const DATA_API_PATH = "/services/data/v66.0";
@@ -16,6 +17,8 @@ const CHILD_RELATIONSHIPS: Record<string, { type: ObjectType; referenceField: st
     type: "OpportunityContactRole",
     referenceField: "OpportunityId",
   },
+  "Task.TaskRelations": { type: "TaskRelation", referenceField: "TaskId" },
+  "Event.EventRelations": { type: "EventRelation", referenceField: "EventId" },
   "Lead.Tasks": { type: "Task", referenceField: "WhoId" },
   "Lead.Events": { type: "Event", referenceField: "WhoId" },
   "Opportunity.Tasks": { type: "Task", referenceField: "WhatId" },
@@ -46,7 +49,7 @@ const compileSubquery = (org: OrgState, parentType: ObjectType, subquery: Subque
     throw new SalesforceApiError("INVALID_TYPE", message);
   }
   const childrenByParentId = new Map<unknown, StoredRecord[]>();
-  for (const child of listLiveRecords(org, relationship.type)) {
+  for (const child of listQueryableRecords(org, relationship.type)) {
     const parentId = child.fields[relationship.referenceField];
     childrenByParentId.set(parentId, [...(childrenByParentId.get(parentId) ?? []), child]);
   }

@@ -1,12 +1,13 @@
 import type { OrderByFieldClause, Query, QueryBase } from "@jetstreamapp/soql-parser-js";
 import type { FieldValue } from "../fieldDefinitions";
 import { findObjectType } from "../objectSchema";
-import { listLiveRecords, type OrgState, type StoredRecord } from "../orgState";
+import { type OrgState, type StoredRecord } from "../orgState";
 import { SalesforceApiError } from "../SalesforceApiError";
 import type { ObjectType } from "../standardObjects";
 import { compileWhere } from "./compileWhere";
 import { readFieldPath, resolveFieldPath } from "./fieldPath";
 import { createMalformedQueryError, toComparable } from "./literals";
+import { listQueryableRecords } from "./queryableRecords";
 
 type Comparator = (first: StoredRecord, second: StoredRecord) => number;
 
@@ -37,7 +38,7 @@ const selectValues = (org: OrgState, query: Query): FieldValue[] => {
     throw createMalformedQueryError("The inner select must name one id or reference field");
   }
   const path = resolveFieldPath(org, type, selected.field);
-  const records = compileSelection(org, type, query)(listLiveRecords(org, type));
+  const records = compileSelection(org, type, query)(listQueryableRecords(org, type));
   return records.map((record) => readFieldPath(org, record, path));
 };
 

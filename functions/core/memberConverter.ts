@@ -1,0 +1,18 @@
+import { isValidTimezone } from "@ringnote/domains/accounts/forms";
+import type { Member } from "@ringnote/domains/accounts/member";
+import { memoize } from "es-toolkit";
+import type { FirestoreDataConverter } from "firebase-admin/firestore";
+
+const isKnownTimezone = memoize(isValidTimezone);
+
+/**
+ * Reads a time zone that this runtime does not know as UTC. The member writes the field, the rules
+ * can check only its form, and an invalid date would fail the batches that the whole team shares.
+ */
+export const MEMBER_CONVERTER: FirestoreDataConverter<Member> = {
+  toFirestore: (member) => member,
+  fromFirestore: (snapshot) => {
+    const member = snapshot.data() as Member;
+    return isKnownTimezone(member.timezone) ? member : { ...member, timezone: "UTC" };
+  },
+};
