@@ -24,7 +24,7 @@ export type LedgerChange = {
 };
 
 export const getLedgerCollection = defineWorkspaceCollection<Ledger>("ledgers");
-const getLedgerChangeCollection = defineWorkspaceCollection<LedgerChange>("ledgerChanges");
+export const getLedgerChangeCollection = defineWorkspaceCollection<LedgerChange>("ledgerChanges");
 
 /**
  * Marks the entry as outdated and stores none of its values, so duplicate and reordered events do
