@@ -5,6 +5,7 @@ import type { PreviewOptions } from "@ringnote/dev/previewApi";
 import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
 import { ROOT_DIRECTORY } from "@ringnote/dev/stack/directories";
 import { expectAccessible } from "./accessibility";
+import { showSystemBars } from "./showSystemBars";
 
 type DeviceControls = Omit<FakeDevice, "adapters">;
 
@@ -64,6 +65,7 @@ export const createPhone = (page: Page) => {
       page.evaluate((value) => previewControls.advanceTime(value), durationMs),
     /** Writes `screenshots/<name>-dark.png` and `screenshots/<name>-light.png`. */
     capture: async (name: string) => {
+      await showSystemBars(page);
       for (const colorScheme of ["dark", "light"] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(PAINT_DELAY_MS);

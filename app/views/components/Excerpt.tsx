@@ -31,7 +31,7 @@ export const Excerpt = ({
   return (
     <AppText variant={variant} color="onSurfaceVariant" numberOfLines={numberOfLines}>
       {text.slice(0, start)}
-      <AppText variant={variant} style={{ fontFamily: FONT_FAMILIES.semiBold }}>
+      <AppText variant={variant} color="onSurface" style={{ fontFamily: FONT_FAMILIES.semiBold }}>
         {text.slice(start, end)}
       </AppText>
       {text.slice(end)}

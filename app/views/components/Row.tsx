@@ -43,7 +43,7 @@ export const Row = ({
   return (
     <Container onPress={onPress} aria-label={accessibilityLabel} testID={testID} style={styles.row}>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? "error" : undefined} />)}
-      <View style={styles.text}>
+      <View style={[styles.text, value !== undefined && styles.textBesideValue]}>
         <AppText
           variant="rowTitle"
           color={isDestructive ? "error" : "onSurface"}
@@ -77,8 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 13,
   },
-  text: { flex: 1, gap: 1 },
-  value: { maxWidth: "45%" },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  textBesideValue: { flexBasis: "auto", flexShrink: 0, maxWidth: "60%" },
+  value: { flexShrink: 1 },
   badge: { marginRight: -SPACING.sm },
   trailing: { alignItems: "flex-end", gap: SPACING.xs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { t } from "../../i18n";
 import { DetailScaffold } from "../components/DetailScaffold";
-import { EmptyState } from "../components/EmptyState";
+import { OfflineState } from "../components/OfflineState";
 import { useIsOffline } from "../hooks/useIsOffline";
 
 /** Shown until the session is known. Only a phone with no stored membership waits for the server. */
@@ -12,12 +12,7 @@ export const LaunchScreen = (): ReactElement => {
   return (
     <DetailScaffold contentStyle={styles.content}>
       {isOffline ? (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="neutral"
-          title={t("common.offline.title")}
-          message={t("common.offline.launchMessage")}
-        />
+        <OfflineState message={t("common.offline.launchMessage")} />
       ) : (
         <ActivityIndicator aria-label={t("common.loading")} />
       )}

@@ -15,7 +15,8 @@ import { useSuggestionsBadge } from "./routes/suggestionRoutes";
 import type { TabParamList } from "./types";
 import { useOpenedPath } from "./useOpenedPath";
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 54;
+const MIN_BOTTOM_PADDING = 6;
 const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -51,7 +52,10 @@ export const MainTabs = (): ReactElement => {
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.badge, { color: colors.onError }],
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: [
+          styles.bar,
+          { height: TAB_BAR_HEIGHT + Math.max(insets.bottom, MIN_BOTTOM_PADDING) },
+        ],
       })}
     >
       <Tabs.Screen name="Activity" component={ActivityTabScreen} />
@@ -70,5 +74,5 @@ export const MainTabs = (): ReactElement => {
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, elevation: 0 },
   label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 15 },
-  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10 },
+  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10, end: -9 },
 });

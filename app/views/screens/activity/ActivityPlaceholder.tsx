@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
+import { OfflineState } from "../../components/OfflineState";
 import { SkeletonRows } from "../../components/Skeleton";
 import { useActivity } from "../../hooks/useActivity";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -35,14 +36,7 @@ export const ActivityPlaceholder = ({
     return <ErrorState error={new OperationError("offline")} onRetry={activity.refresh} />;
   }
   if (status === "loading" && isOffline) {
-    return (
-      <EmptyState
-        icon="history"
-        tone="neutral"
-        title={t("activity.empty.offline")}
-        message={t("activity.empty.offlineMessage")}
-      />
-    );
+    return <OfflineState message={t("activity.empty.offline")} />;
   }
   if (status === "loading") return <SkeletonRows rowCount={7} />;
   if (filter === "all") {

@@ -1,6 +1,9 @@
 import type { Alert, AlertView } from "@ringnote/domains/alerts/alert";
 import { getAlertStatus } from "@ringnote/domains/alerts/alertStatus";
-import { getMemberCollectionPath, getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import {
+  getMemberCollectionPath,
+  getWorkspaceCollectionPath,
+} from "@ringnote/domains/shared/paths";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native-paper";
 import { t } from "../../../i18n";
@@ -12,6 +15,7 @@ import { Card } from "../../components/Card";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { OfflineState } from "../../components/OfflineState";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SkeletonCards } from "../../components/Skeleton";
@@ -22,7 +26,6 @@ import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { AlertFacts, AlertLinks } from "./AlertFacts";
-import { AlertsUnavailable } from "./AlertListScaffold";
 import { AlertSummary } from "./AlertSummary";
 import { describeStatus } from "./alertText";
 import { useAlertActions } from "./useAlertActions";
@@ -47,7 +50,11 @@ export const AlertDetailScreen = ({
   if (alert === undefined) {
     return (
       <DetailScaffold header={header}>
-        {isOffline ? <AlertsUnavailable /> : <SkeletonCards cardCount={2} />}
+        {isOffline ? (
+          <OfflineState message={t("common.offline.notLoaded")} />
+        ) : (
+          <SkeletonCards cardCount={2} />
+        )}
       </DetailScaffold>
     );
   }
@@ -88,7 +95,11 @@ export const AlertDetailScreen = ({
         label={t("alerts.actions.snooze")}
         onPress={leaveAfter("snooze")}
       />
-      <Button isExpanded label={t("alerts.actions.acknowledge")} onPress={leaveAfter("acknowledge")} />
+      <Button
+        isExpanded
+        label={t("alerts.actions.acknowledge")}
+        onPress={leaveAfter("acknowledge")}
+      />
     </ButtonRow>
   );
   const reopenAction = { label: t("alerts.actions.reopen"), onPress: () => actions.reopen(item) };

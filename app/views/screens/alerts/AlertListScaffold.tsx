@@ -2,27 +2,19 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
 import { ListScaffold } from "../../components/ListScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { OfflineState } from "../../components/OfflineState";
 import { SkeletonCards } from "../../components/Skeleton";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import { SPACING } from "../../theme/metrics";
 import { AlertCard } from "./AlertCard";
 import { useAlertActions } from "./useAlertActions";
 import type { AlertList } from "./useAlerts";
 
 type AlertListScaffoldProps = AlertList & { header: ReactNode; emptyState: ReactElement };
-
-export const AlertsUnavailable = (): ReactElement => (
-  <EmptyState
-    icon="cloud-off-outline"
-    tone="neutral"
-    title={t("alerts.offline.title")}
-    message={t("alerts.offline.message")}
-  />
-);
 
 /** A screen of alert cards, with its loading and offline states. */
 export const AlertListScaffold = ({
@@ -34,12 +26,18 @@ export const AlertListScaffold = ({
   const actions = useAlertActions();
   const now = useCurrentTime();
   const isOffline = useIsOffline();
-  const loadingState = isOffline ? <AlertsUnavailable /> : <SkeletonCards />;
+  const syncAccounts = useSyncAccounts();
+  const loadingState = isOffline ? (
+    <OfflineState message={t("alerts.offline.message")} />
+  ) : (
+    <SkeletonCards />
+  );
 
   return (
     <ListScaffold
       header={header}
       hasItemGap
+      onRefresh={syncAccounts}
       data={items}
       keyExtractor={({ alert }) => alert.id}
       renderItem={({ item }) => <AlertCard item={item} actions={actions} now={now} />}

@@ -5,6 +5,7 @@ import type { Connection } from "@ringnote/domains/connections/connection";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
+import { OfflineState } from "../../components/OfflineState";
 import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
 import { useMembership } from "../../hooks/useSession";
 
@@ -42,14 +43,7 @@ export const AgendaPlaceholder = ({ placeholder }: { placeholder: Placeholder })
         </>
       );
     case "offline":
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="neutral"
-          title={t("common.offline.title")}
-          message={t("briefing.empty.offlineMessage")}
-        />
-      );
+      return <OfflineState message={t("briefing.empty.offlineMessage")} />;
     case "loggingOff":
       return (
         <EmptyState

@@ -5,13 +5,12 @@ import { t } from "../../../i18n";
 import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
-import { describeOpportunity } from "../records/describeOpportunity";
 import { HistoryRow } from "../records/HistoryRow";
+import { OpportunityRow } from "../records/OpportunityRow";
 import { BriefAlertRow } from "./BriefAlertRow";
 import { formatLastInteraction } from "./formatMeeting";
 
@@ -25,8 +24,7 @@ const AttendeeRow = ({ attendee, isLookedUp, now }: AttendeeRowProps): ReactElem
       <Row
         leading={<Avatar name={name} size={36} tone="neutral" />}
         title={name}
-        subtitle={name === email ? null : email}
-        trailing={isLookedUp && <Badge label={t("briefing.brief.notInCrm")} />}
+        subtitle={joinDetails(isLookedUp && t("records.notInCrm"), name !== email && email)}
       />
     );
   }
@@ -89,13 +87,7 @@ export const BriefSections = ({ brief, now }: { brief: Brief; now: number }): Re
         emptyText={hasContacts ? t("briefing.brief.noOpportunities") : undefined}
       >
         {brief.opportunities.map((opportunity) => (
-          <Row
-            key={opportunity.id}
-            leading={<Avatar icon="briefcase-outline" size={36} />}
-            title={opportunity.name}
-            subtitle={describeOpportunity(opportunity)}
-            subtitleLineCount={2}
-          />
+          <OpportunityRow key={opportunity.id} opportunity={opportunity} />
         ))}
       </Section>
       <Section

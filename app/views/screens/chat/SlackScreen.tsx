@@ -27,7 +27,7 @@ import { SlackStatusRow } from "./SlackStatusRow";
 const COMMANDS = [
   { name: "add", icon: "account-plus-outline" },
   { name: "brief", icon: "calendar-account-outline" },
-  { name: "report", icon: "chart-bar" },
+  { name: "report", icon: "chart-box-outline" },
   { name: "competitors", icon: "sword-cross" },
 ] as const;
 
@@ -97,7 +97,7 @@ export const SlackScreen = (): ReactElement => {
           </>
         ) : (
           <EmptyState
-            icon="server-off"
+            icon="power-plug-off-outline"
             tone="neutral"
             title={t("chat.unavailableTitle")}
             message={t("chat.unavailableMessage")}

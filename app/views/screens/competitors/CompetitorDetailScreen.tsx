@@ -7,11 +7,11 @@ import {
 } from "@ringnote/domains/competitors/operations";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
+import { ChartsSkeleton } from "../../components/charts/ChartsSkeleton";
 import { PeriodControl } from "../../components/charts/PeriodControl";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { ErrorState } from "../../components/ErrorState";
 import { IconButton } from "../../components/IconButton";
-import { SkeletonCards } from "../../components/Skeleton";
 import { showErrorSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
@@ -78,7 +78,7 @@ export const CompetitorDetailScreen = ({
   if (!data) {
     return (
       <DetailScaffold header={header}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards bodyHeight={80} />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ChartsSkeleton />}
       </DetailScaffold>
     );
   }

@@ -1,38 +1,35 @@
 import type { CompetitorDetail } from "@ringnote/domains/competitors/competitorReport";
 import type { PeriodDays } from "@ringnote/domains/reports/period";
-import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import {
-  formatCompactMoney,
-  formatDate,
-  formatNumber,
-  formatWeekday,
-} from "../../../i18n/formatters";
+import { formatCompactMoney, formatNumber } from "../../../i18n/formatters";
 import { Card } from "../../components/Card";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
-import { formatDateRange, type Comparison } from "../reports/formatComparison";
+import { formatBarLabel, formatDateRange, type Comparison } from "../reports/formatComparison";
 
 type CompetitorOverviewProps = { detail: CompetitorDetail; periodDays: PeriodDays };
 
-const toChartBar = (bucket: CompetitorDetail["trend"][number], isDaily: boolean): ChartBar => ({
-  // A date is formatted relative to itself, because a year would not fit below a bar.
-  label: isDaily
-    ? formatWeekday(bucket.lastDate)
-    : formatDate(bucket.lastDate, parseISO(bucket.lastDate).getTime()),
+const toChartBar = (
+  bucket: CompetitorDetail["trend"][number],
+  periodDays: PeriodDays,
+): ChartBar => ({
+  label: formatBarLabel(bucket, periodDays),
   values: [bucket.count],
   description: t("competitors.detail.bar", { range: formatDateRange(bucket), count: bucket.count }),
 });
 
 /** More mentions of a competitor are a warning. */
-const compareMentions = (detail: CompetitorDetail, days: PeriodDays): Comparison => {
-  const change = detail.customerCount - detail.previousCustomerCount;
-  if (change === 0) return { detail: t("competitors.change.same", { days }) };
-  const values = { days, value: formatNumber(Math.abs(change)) };
-  return change > 0
-    ? { detail: t("competitors.change.up", values), detailColor: "warning" }
-    : { detail: t("competitors.change.down", values), detailColor: "success" };
+const compareMentions = (detail: CompetitorDetail, count: PeriodDays): Comparison => {
+  const difference = detail.customerCount - detail.previousCustomerCount;
+  if (difference === 0) return { detail: t("reports.comparison.same", { count }) };
+  const change = t(difference > 0 ? "reports.change.up" : "reports.change.down", {
+    value: formatNumber(Math.abs(difference)),
+  });
+  return {
+    detail: t("reports.comparison.changed", { change, count }),
+    detailColor: difference > 0 ? "warning" : "success",
+  };
 };
 
 export const CompetitorOverview = ({
@@ -65,7 +62,7 @@ export const CompetitorOverview = ({
         <Card title={t(isDaily ? "competitors.detail.perDay" : "competitors.detail.perWeek")}>
           <BarChart
             series={[{ label: t("competitors.detail.series"), color: "tertiary" }]}
-            bars={trend.map((bucket) => toChartBar(bucket, isDaily))}
+            bars={trend.map((bucket) => toChartBar(bucket, periodDays))}
           />
         </Card>
       )}

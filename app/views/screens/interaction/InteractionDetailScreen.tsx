@@ -112,11 +112,11 @@ export const InteractionDetailScreen = ({
     <DetailScaffold header={<StackHeader title={t("activity.detail.title")} />}>
       {row === null && (
         <EmptyState
-          icon="file-hidden"
+          icon="file-question-outline"
           tone="neutral"
           title={t("activity.detail.missingTitle")}
           message={t("activity.detail.missingMessage")}
-          action={{ label: t("activity.detail.backToActivity"), onPress: navigation.goBack }}
+          action={{ label: t("common.goBack"), onPress: navigation.goBack }}
         />
       )}
       {row === undefined && isOffline && (

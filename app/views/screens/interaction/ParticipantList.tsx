@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { Participant } from "@ringnote/domains/interactions/details";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
+import { joinDetails } from "../../../i18n/formatters";
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
@@ -21,10 +21,9 @@ export const ParticipantList = ({
         {participants.map(({ email, name, recordId }) => (
           <Row
             key={email}
-            leading={<Avatar name={name} size={36} />}
+            leading={<Avatar name={name} size={36} tone={recordId ? undefined : "neutral"} />}
             title={name ?? email}
-            subtitle={name && email}
-            trailing={recordId ? undefined : <Badge label={t("activity.detail.notInCrm")} />}
+            subtitle={joinDetails(!recordId && t("records.notInCrm"), name && email)}
             onPress={recordId ? () => navigation.navigate("Record", { recordId }) : undefined}
           />
         ))}

@@ -9,6 +9,7 @@ import { Avatar } from "../../components/Avatar";
 import type { IconName } from "../../components/Icon";
 import { showSnackbar } from "../../components/Snackbar";
 import { Touchable } from "../../components/Touchable";
+import { useOpenInCrm } from "../../hooks/useOpenInCrm";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import { SPACING } from "../../theme/metrics";
@@ -45,11 +46,12 @@ export const ContactActions = ({
   crmId,
 }: ContactActionsProps): ReactElement | null => {
   const { activity, adapters } = useRuntime();
-  const { member, workspace } = useMembership();
+  const { member } = useMembership();
   const [pendingAction, setPendingAction] = useState<PhoneAction | null>(null);
   const [firstPhone] = phonesE164;
-  const crmUrl = workspace.crmInstanceUrl && crmId && `${workspace.crmInstanceUrl}/${crmId}`;
-  if (!firstPhone && !email && !crmUrl) return null;
+  const openInCrm = useOpenInCrm();
+  const openCrmTarget = openInCrm && crmId && (() => openInCrm(crmId));
+  if (!firstPhone && !email && !openCrmTarget) return null;
 
   const openUrl = (url: string): Promise<void> => adapters.openUrl(url).catch(reportOpenFailure);
 
@@ -71,7 +73,7 @@ export const ContactActions = ({
           />
         ))}
       {email && <ActionButton action="email" onPress={() => openUrl(`mailto:${email}`)} />}
-      {crmUrl && <ActionButton action="crm" onPress={() => openUrl(crmUrl)} />}
+      {openCrmTarget && <ActionButton action="crm" onPress={openCrmTarget} />}
       {pendingAction && (
         <ActionSheet
           isVisible

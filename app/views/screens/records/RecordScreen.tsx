@@ -20,8 +20,8 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { ContactActions } from "./ContactActions";
-import { describeOpportunity } from "./describeOpportunity";
 import { HistoryRow } from "./HistoryRow";
+import { OpportunityRow } from "./OpportunityRow";
 import { PersonCard } from "./PersonCard";
 import { useRecord } from "./useRecord";
 import { useRecordDetail } from "./useRecordDetail";
@@ -34,12 +34,7 @@ const RecordRelations = ({ detail }: { detail: RecordDetail }): ReactElement => 
         <SectionTitle title={t("records.detail.opportunities")} />
         <RowGroup>
           {detail.opportunities.map((opportunity) => (
-            <Row
-              key={opportunity.id}
-              icon="briefcase-outline"
-              title={opportunity.name}
-              subtitle={describeOpportunity(opportunity)}
-            />
+            <OpportunityRow key={opportunity.id} opportunity={opportunity} />
           ))}
         </RowGroup>
       </>

@@ -2,11 +2,10 @@ import type { InteractionKind } from "@ringnote/domains/interactions/interaction
 import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatDate, formatWeekday } from "../../../i18n/formatters";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import type { ColorName } from "../../theme/colors";
 import { FigureCard } from "./FigureCard";
-import { formatDateRange } from "./formatComparison";
+import { formatBarLabel, formatDateRange } from "./formatComparison";
 import { groupDays, hasWeeklyBars } from "./groupDays";
 import type { ReportCardProps } from "./reportCard";
 
@@ -23,10 +22,7 @@ export const ActivityCard = ({ report, periodDays, openRows }: ReportCardProps):
     const [call, email, meeting, text] = values;
     return {
       values,
-      label:
-        periodDays === 7
-          ? formatWeekday(dates.firstDate)
-          : formatDate(dates.firstDate, Date.parse(dates.firstDate)),
+      label: formatBarLabel(dates, periodDays),
       description: t("reports.activity.bar", {
         dates: formatDateRange(dates),
         call,

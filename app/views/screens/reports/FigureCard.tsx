@@ -10,7 +10,7 @@ import { SPACING } from "../../theme/metrics";
 type FigureCardProps = {
   title: string;
   definition: string;
-  /** Shown in place of the content and See all. */
+  /** Shown in place of the content, its definition and See all. */
   emptyMessage: string | false;
   onSeeAll: () => void;
   children: ReactNode;
@@ -35,10 +35,16 @@ export const FigureCard = ({
       )
     }
   >
-    {emptyMessage ? <AppText color="onSurfaceVariant">{emptyMessage}</AppText> : children}
-    <AppText variant="caption" style={styles.definition}>
-      {definition}
-    </AppText>
+    {emptyMessage ? (
+      <AppText variant="secondary">{emptyMessage}</AppText>
+    ) : (
+      <>
+        {children}
+        <AppText variant="caption" style={styles.definition}>
+          {definition}
+        </AppText>
+      </>
+    )}
   </Card>
 );
 

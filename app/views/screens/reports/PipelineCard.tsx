@@ -36,11 +36,7 @@ const Stages = ({ pipeline, periodDays, openRows }: StagesProps): ReactElement =
 export const PipelineCard = ({ report: { pipeline }, ...props }: ReportCardProps): ReactElement => (
   <FigureCard
     title={t("reports.pipeline.title")}
-    definition={
-      pipeline
-        ? t("reports.pipeline.definition", { currency: pipeline.currencyCode })
-        : t("reports.pipeline.emptyDefinition")
-    }
+    definition={t("reports.pipeline.definition", { currency: pipeline?.currencyCode })}
     emptyMessage={!pipeline?.stages.length && t("reports.pipeline.empty")}
     onSeeAll={() => props.openRows({ list: "opportunities" })}
   >

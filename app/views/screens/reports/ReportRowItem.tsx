@@ -14,6 +14,7 @@ import {
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
+import { useOpenInCrm } from "../../hooks/useOpenInCrm";
 import { getInteractionIcon } from "../activity/describeRow";
 import { formatChange, formatResponseTime } from "./formatComparison";
 
@@ -44,10 +45,11 @@ const getFigures = (row: ReportRow): { value: string; detail: string | null } =>
   }
 };
 
-type Props = { row: ReportRow; scope: ReportScope; openInCrm: (recordId: string) => void };
+type Props = { row: ReportRow; scope: ReportScope };
 
-export const ReportRowItem = ({ row, scope, openInCrm }: Props): ReactElement => {
+export const ReportRowItem = ({ row, scope }: Props): ReactElement => {
   const navigation = useNavigation();
+  const openInCrm = useOpenInCrm();
   const { value, detail } = getFigures(row);
   const subtitle =
     row.type === "account"
@@ -56,7 +58,7 @@ export const ReportRowItem = ({ row, scope, openInCrm }: Props): ReactElement =>
 
   const openTarget = (): void => {
     if (row.type === "lead") navigation.navigate("Record", { recordId: row.recordId });
-    else if (row.type === "opportunity") openInCrm(row.opportunityId);
+    else if (row.type === "opportunity") void openInCrm?.(row.opportunityId);
     else if (row.type === "account") {
       const query = { ...scope, list: "activities", accountId: row.accountId } as const;
       navigation.dispatch(StackActions.push("ReportRows", { query, title: row.name }));
@@ -70,7 +72,8 @@ export const ReportRowItem = ({ row, scope, openInCrm }: Props): ReactElement =>
       accessibilityLabel={joinDetails(row.name, subtitle, value, detail)}
       leading={
         <Avatar
-          name={row.name}
+          name={row.type === "opportunity" ? null : row.name}
+          icon={row.type === "opportunity" ? "briefcase-outline" : undefined}
           cornerIcon={"kind" in row ? getInteractionIcon(row.kind, row.direction) : undefined}
         />
       }

@@ -9,15 +9,15 @@ import { ListScaffold } from "../../components/ListScaffold";
 import { RowGroupItem } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
-import { showErrorSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
 import { useShareCsv } from "../../hooks/useShareCsv";
 import type { RootScreenProps } from "../../navigation/types";
 import { toRowsTable } from "./reportCsv";
 import { ReportRowItem } from "./ReportRowItem";
+
+/** The other lists show the present, whatever the period. */
+const PERIOD_LISTS = ["activities", "responses", "accounts", "untouchedLeads"];
 
 export const ReportRowsScreen = ({
   navigation,
@@ -26,8 +26,6 @@ export const ReportRowsScreen = ({
   const { query } = route.params;
   const listName = t(`reports.lists.${query.list}`);
   const title = route.params.title ?? listName;
-  const { openUrl } = useRuntime().adapters;
-  const { workspace } = useMembership();
   const shareCsv = useShareCsv();
   const { data, error, refetch } = useOperationQuery(listReportRowsOperation, query);
   const { rows = [], totalCount = 0 } = data ?? {};
@@ -37,6 +35,8 @@ export const ReportRowsScreen = ({
     rows.length < totalCount ? "reports.rows.truncated" : "reports.rows.total",
     counts,
   );
+  const hasPeriod = PERIOD_LISTS.includes(query.list) && !query.dates;
+  const periodLabel = hasPeriod && t("reports.lastDays", { count: query.periodDays });
 
   const renderPlaceholder = (): ReactElement => {
     if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
@@ -64,7 +64,10 @@ export const ReportRowsScreen = ({
       onRefresh={refetch}
       ListHeaderComponent={
         rows.length > 0 ? (
-          <SectionTitle isInList title={joinDetails(title !== listName && listName, countLabel)} />
+          <SectionTitle
+            isInList
+            title={joinDetails(title !== listName && listName, periodLabel, countLabel)}
+          />
         ) : null
       }
       ListEmptyComponent={renderPlaceholder()}
@@ -73,9 +76,6 @@ export const ReportRowsScreen = ({
           <ReportRowItem
             row={item}
             scope={{ periodDays: query.periodDays, memberId: query.memberId }}
-            openInCrm={(recordId) =>
-              openUrl(`${workspace.crmInstanceUrl}/${recordId}`).catch(showErrorSnackbar)
-            }
           />
         </RowGroupItem>
       )}

@@ -9,11 +9,12 @@ import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { formatRelativeTime } from "../../../i18n/formatters";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
+import { ChartsSkeleton } from "../../components/charts/ChartsSkeleton";
 import { PeriodControl } from "../../components/charts/PeriodControl";
 import { DetailScaffold } from "../../components/DetailScaffold";
+import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { OfflineBanner } from "../../components/OfflineBanner";
-import { SkeletonCards } from "../../components/Skeleton";
 import { TabHeader } from "../../components/TabHeader";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -35,6 +36,10 @@ import type { RowsTarget } from "./reportCard";
 import { toReportTable } from "./reportCsv";
 import { ResponsesCard } from "./ResponsesCard";
 
+const isReportEmpty = ({ activity, attention, leads, pipeline }: Report): boolean =>
+  !pipeline &&
+  activity.count + activity.previousCount + attention.waitingCount + leads.openCount === 0;
+
 const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }): ReactElement => {
   const navigation = useNavigation();
   const shareCsv = useShareCsv();
@@ -43,6 +48,20 @@ const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }):
   const openRows = ({ title, ...query }: RowsTarget): void =>
     navigation.navigate("ReportRows", { title, query: { ...scope, ...query } });
   const cardProps = { report, periodDays, openRows };
+
+  if (isReportEmpty(report)) {
+    return (
+      <EmptyState
+        icon="chart-box-outline"
+        title={t("reports.empty.title")}
+        message={t("reports.empty.message")}
+        action={{
+          label: t("reports.empty.action"),
+          onPress: () => navigation.navigate("Connections"),
+        }}
+      />
+    );
+  }
 
   return (
     <>
@@ -125,12 +144,7 @@ export const ReportsScreen = (): ReactElement => {
         />
       )}
       {report && <ReportCards report={report} scope={scope} />}
-      {!report &&
-        (error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonCards bodyHeight={104} />
-        ))}
+      {!report && (error ? <ErrorState error={error} onRetry={refetch} /> : <ChartsSkeleton />)}
     </DetailScaffold>
   );
 };

@@ -1,11 +1,13 @@
 import type { DateRange } from "@ringnote/domains/reports/period";
 import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
+import { parseISO } from "date-fns/parseISO";
 import { t } from "../../../i18n";
 import {
   formatDate,
   formatDuration,
   formatNumber,
   formatRoundedDuration,
+  formatWeekday,
 } from "../../../i18n/formatters";
 import type { ColorName } from "../../theme/colors";
 
@@ -16,6 +18,10 @@ export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
     ? formatDate(firstDate)
     : t("reports.dateRange", { first: formatDate(firstDate), last: formatDate(lastDate) });
 
+/** The last day of a bar: "Tue" in a period of a week, else "Jan 11". A year would not fit. */
+export const formatBarLabel = ({ lastDate }: DateRange, periodDays: number): string =>
+  periodDays === 7 ? formatWeekday(lastDate) : formatDate(lastDate, parseISO(lastDate).getTime());
+
 /** "↑ 6", "↓ 2", "New", or null without a change. */
 export const formatChange = (value: number, previousValue: number): string | null => {
   if (value === previousValue) return null;
@@ -24,7 +30,7 @@ export const formatChange = (value: number, previousValue: number): string | nul
   return t(`reports.change.${direction}`, { value: formatNumber(Math.abs(value - previousValue)) });
 };
 
-/** "↑ 12% on previous 7 days", for a figure where more is better. */
+/** "↑ 12% on prior 7 days", for a figure where more is better. */
 export const compareWithPrevious = (
   value: number,
   previousValue: number | null,

@@ -1,4 +1,3 @@
-import { syncNowOperation } from "@ringnote/domains/connections/operations";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { DetailScaffold } from "../../components/DetailScaffold";
@@ -7,22 +6,22 @@ import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { StackHeader } from "../../components/StackHeader";
 import { useConnections } from "../../hooks/useConnections";
-import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
+import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import type { RootScreenProps } from "../../navigation/types";
 import { SlackLinkRow } from "../chat/SlackLinkRow";
 import { CrmStatusRow } from "../team/CrmStatusRow";
 import { AccountConnections } from "./AccountConnections";
 
 export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
-  const { callOperation } = useRuntime();
+  const syncAccounts = useSyncAccounts();
   const { member, workspace } = useMembership();
   const isAdmin = member.role === "admin";
   const connections = useConnections();
   return (
     <DetailScaffold
       header={<StackHeader title={t("connections.title")} />}
-      onRefresh={() => callOperation(syncNowOperation, {})}
+      onRefresh={syncAccounts}
     >
       <SectionTitle title={t("connections.sections.personal")} />
       <AccountConnections connections={connections} />

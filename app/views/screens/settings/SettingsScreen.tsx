@@ -63,7 +63,7 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
           onPress={() => setIsRenaming(true)}
         />
         <Row
-          icon="earth"
+          icon="web"
           title={t("settings.region")}
           value={formatRegion(member.region)}
           onPress={() => navigation.navigate("Region")}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
+import { OfflineState } from "../../components/OfflineState";
 import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
 import { useConnections } from "../../hooks/useConnections";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -26,14 +27,7 @@ export const SuggestionsPlaceholder = ({
   const hasNoConnection = useConnections()?.length === 0;
 
   if (isLoading && isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="neutral"
-        title={t("suggestions.offlineTitle")}
-        message={t("suggestions.offlineEmptyMessage")}
-      />
-    );
+    return <OfflineState message={t("suggestions.empty.offline")} />;
   }
   if (isLoading) return list === "review" ? <SkeletonCards bodyHeight={96} /> : <SkeletonRows />;
 

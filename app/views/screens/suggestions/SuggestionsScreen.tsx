@@ -8,6 +8,7 @@ import { RowGroupItem } from "../../components/RowGroup";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import { SPACING } from "../../theme/metrics";
 import { AddedRow } from "./AddedRow";
 import { SuggestionCard } from "./SuggestionCard";
@@ -23,6 +24,7 @@ export const SuggestionsScreen = (): ReactElement => {
   const [list, setList] = useState<SuggestionList>("review");
   const suggestions = useSuggestions(list);
   const isOffline = useIsOffline();
+  const syncAccounts = useSyncAccounts();
   const isReview = list === "review";
   const itemCount = suggestions?.length ?? 0;
 
@@ -39,6 +41,7 @@ export const SuggestionsScreen = (): ReactElement => {
         </StackHeader>
       }
       listKey={list}
+      onRefresh={syncAccounts}
       hasItemGap={isReview}
       data={suggestions}
       keyExtractor={({ id }) => id}

@@ -9,9 +9,12 @@ import { useState, type ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { t } from "../../../i18n";
+import { formatDate } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
+import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { DayPicker } from "../../components/DayPicker";
 import { EmptyState } from "../../components/EmptyState";
 import { FormScaffold } from "../../components/FormScaffold";
 import { FormTextField } from "../../components/FormTextField";
@@ -21,9 +24,11 @@ import { SelectField } from "../../components/SelectField";
 import { SkeletonCards } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { SPACING } from "../../theme/metrics";
+import { getDateAfter } from "../summary/summaryInput";
 
 const MAX_VALUE_LENGTH = 255;
 const NUMERIC_FIELD_TYPES = ["int", "double", "currency", "percent"];
@@ -57,18 +62,46 @@ const PicklistField = ({ control, name, crmField }: DefaultFieldProps): ReactEle
   );
 };
 
-const DefaultField = ({ crmField, ...fieldProps }: DefaultFieldProps): ReactElement =>
-  crmField.options.length > 0 ? (
-    <PicklistField crmField={crmField} {...fieldProps} />
-  ) : (
+const DateField = ({ control, name, crmField }: DefaultFieldProps): ReactElement => {
+  const { field } = useController({ control, name });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const today = getDateAfter(useCurrentTime(), 0);
+  const selectDate = (date: string): void => {
+    field.onChange(date);
+    setIsChoosing(false);
+  };
+  return (
+    <>
+      <SelectField
+        label={crmField.label}
+        icon="calendar-outline"
+        value={field.value ? formatDate(field.value) : null}
+        placeholder={t("team.defaults.chooseDate")}
+        onPress={() => setIsChoosing(true)}
+      />
+      <BottomSheet
+        isVisible={isChoosing}
+        title={crmField.label}
+        onDismiss={() => setIsChoosing(false)}
+      >
+        <DayPicker date={field.value || today} onChange={selectDate} />
+      </BottomSheet>
+    </>
+  );
+};
+
+const DefaultField = ({ crmField, ...fieldProps }: DefaultFieldProps): ReactElement => {
+  if (crmField.options.length > 0) return <PicklistField crmField={crmField} {...fieldProps} />;
+  if (crmField.type === "date") return <DateField crmField={crmField} {...fieldProps} />;
+  return (
     <FormTextField
       {...fieldProps}
       label={crmField.label}
-      hint={crmField.type === "date" ? t("team.defaults.dateHint") : undefined}
       inputMode={NUMERIC_FIELD_TYPES.includes(crmField.type) ? "decimal" : "text"}
       maxLength={MAX_VALUE_LENGTH}
     />
   );
+};
 
 /** Gives each of `fields` a value, so that the form and the saved document have the same keys. */
 const selectValues = (

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
 import { DetailScaffold } from "../../components/DetailScaffold";
+import { Footnote } from "../../components/Footnote";
 import { NameSheet } from "../../components/NameSheet";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { Row } from "../../components/Row";
@@ -101,6 +102,8 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
             />
           ))}
         </RowGroup>
+      ) : isOffline ? (
+        <Footnote text={t("team.membersOffline")} />
       ) : (
         <SkeletonRows rowCount={3} />
       )}
