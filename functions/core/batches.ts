@@ -1,15 +1,12 @@
+import { chunk, uniqBy } from "es-toolkit";
 import type { Query, WriteBatch } from "firebase-admin/firestore";
 import type { ServerContext } from "./context";
+import { readDocuments } from "./documents";
 
 const BATCH_SIZE = 400;
 
 /** The most values that a Firestore `in` or `array-contains-any` filter accepts. */
 export const MAX_FILTER_VALUE_COUNT = 30;
-
-export const splitIntoChunks = <Item>(items: readonly Item[], chunkSize: number): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 
 /** Calls `addWrite` for each of `items` and commits the writes in sequential batches. */
 export const writeInBatches = async <Item>(
@@ -17,9 +14,9 @@ export const writeInBatches = async <Item>(
   items: readonly Item[],
   addWrite: (batch: WriteBatch, item: Item) => void,
 ): Promise<void> => {
-  for (const chunk of splitIntoChunks(items, BATCH_SIZE)) {
+  for (const batchItems of chunk(items, BATCH_SIZE)) {
     const batch = context.firestore.batch();
-    chunk.forEach((item) => addWrite(batch, item));
+    batchItems.forEach((item) => addWrite(batch, item));
     await batch.commit();
   }
 };
@@ -34,4 +31,18 @@ export const deleteDocuments = async <Document>(
     await writeInBatches(context, docs, (batch, snapshot) => batch.delete(snapshot.ref));
     if (docs.length < BATCH_SIZE) return;
   }
+};
+
+/** Returns the distinct documents for which `field` is, or contains, one of `values`. */
+export const readByValues = async <Document extends { id: string }>(
+  query: Query<Document>,
+  field: keyof Document & string,
+  operator: "in" | "array-contains-any",
+  values: string[],
+): Promise<Document[]> => {
+  const valueLists = chunk([...new Set(values)], MAX_FILTER_VALUE_COUNT);
+  const results = await Promise.all(
+    valueLists.map((valueList) => readDocuments(query.where(field, operator, valueList))),
+  );
+  return uniqBy(results.flat(), ({ id }) => id);
 };

@@ -4,13 +4,13 @@ import type { Alert } from "@ringnote/domains/alerts/alert";
 import type { CaptureRule } from "@ringnote/domains/capture/captureRule";
 import type { Exclusion } from "@ringnote/domains/capture/exclusion";
 import type { Connection } from "@ringnote/domains/connections/connection";
-import type { IndexedCrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import {
   getCaptureRulePath,
   getMemberCollectionPath,
   getWorkspaceCollectionPath,
+  type MemberCollection,
   type WorkspaceCollection,
 } from "@ringnote/domains/shared/paths";
 import type { CollectionReference, DocumentReference, Query } from "firebase-admin/firestore";
@@ -19,7 +19,7 @@ import { MEMBER_CONVERTER } from "./memberConverter";
 
 type CollectionGetter<Document> = (
   context: ServerContext,
-  workspaceId: string,
+  parentId: string,
 ) => CollectionReference<Document>;
 
 /** Returns a function that gives the typed `collection` of a workspace. */
@@ -30,15 +30,33 @@ export const defineWorkspaceCollection =
       getWorkspaceCollectionPath(workspaceId, collection),
     ) as CollectionReference<Document>;
 
+/** Returns a function that gives the typed `collection` of a member. */
+export const defineMemberCollection =
+  <Document>(collection: MemberCollection): CollectionGetter<Document> =>
+  (context, memberId) =>
+    context.firestore.collection(
+      getMemberCollectionPath(memberId, collection),
+    ) as CollectionReference<Document>;
+
+/** Returns a function that gives the typed top-level collection `name`. */
+export const defineRootCollection =
+  <Document>(name: string): ((context: ServerContext) => CollectionReference<Document>) =>
+  (context) =>
+    context.firestore.collection(name) as CollectionReference<Document>;
+
+/** Returns a query of `collection` across all workspaces. */
+export const getCollectionGroup = <Document>(
+  context: ServerContext,
+  collection: WorkspaceCollection,
+): Query<Document> => context.firestore.collectionGroup(collection) as Query as Query<Document>;
+
 export const getInteractionCollection = defineWorkspaceCollection<Interaction>("interactions");
 export const getAlertCollection = defineWorkspaceCollection<Alert>("alerts");
 export const getConnectionCollection = defineWorkspaceCollection<Connection>("connections");
-export const getCrmRecordCollection = defineWorkspaceCollection<IndexedCrmRecord>("crmRecords");
 export const getOpportunityCollection =
   defineWorkspaceCollection<OpportunitySnapshot>("opportunities");
 
-export const getWorkspaceCollection = (context: ServerContext): CollectionReference<Workspace> =>
-  context.firestore.collection("workspaces") as CollectionReference<Workspace>;
+export const getWorkspaceCollection = defineRootCollection<Workspace>("workspaces");
 
 export const getMemberCollection = (context: ServerContext): CollectionReference<Member> =>
   context.firestore.collection("members").withConverter(MEMBER_CONVERTER);
@@ -89,9 +107,7 @@ export const readMember = (context: ServerContext, memberId: string): Promise<Me
 export const readMembers = (context: ServerContext, workspaceId: string): Promise<Member[]> =>
   readDocuments(getMemberCollection(context).where("workspaceId", "==", workspaceId));
 
+const getExclusionCollection = defineMemberCollection<Exclusion>("exclusions");
+
 export const readExclusions = (context: ServerContext, memberId: string): Promise<Exclusion[]> =>
-  readDocuments(
-    context.firestore.collection(
-      getMemberCollectionPath(memberId, "exclusions"),
-    ) as CollectionReference<Exclusion>,
-  );
+  readDocuments(getExclusionCollection(context, memberId));

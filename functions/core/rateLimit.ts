@@ -1,15 +1,14 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
-import type { CollectionReference } from "firebase-admin/firestore";
 import type { ServerContext } from "./context";
+import { defineRootCollection } from "./documents";
 
 export type RateLimit = { name: string; maxRequestCount: number; windowMs: number };
 
 /** `rateLimits/{name}_{subjectId}`: the requests of one subject in a fixed window. */
 type RateLimitWindow = { requestCount: number; expiresAt: number };
 
-const getRateLimitCollection = (context: ServerContext): CollectionReference<RateLimitWindow> =>
-  context.firestore.collection("rateLimits") as CollectionReference<RateLimitWindow>;
+const getRateLimitCollection = defineRootCollection<RateLimitWindow>("rateLimits");
 
 /** Counts one request of `subjectId`. Throws the reason `rate_limited` past `maxRequestCount`. */
 export const enforceRateLimit = (

@@ -8,8 +8,3 @@ export type CalendarClient = {
   /** Returns null only when the provider confirms that the event is deleted or cancelled. */
   getMeeting: (eventId: string) => Promise<Meeting | null>;
 };
-
-/** Runs one request with a valid access token. */
-export type TokenCaller = <Result>(
-  request: (credential: { accessToken: string }) => Promise<Result>,
-) => Promise<Result>;

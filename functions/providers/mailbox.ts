@@ -1,11 +1,6 @@
 import { normalizeEmailAddress } from "@ringnote/domains/email/address";
 import type { MailAddress, MailMessage } from "@ringnote/domains/email/mailMessage";
 
-/** Runs one request with a valid access token. */
-export type TokenCaller = <Result>(
-  request: (credential: { accessToken: string }) => Promise<Result>,
-) => Promise<Result>;
-
 export type TimeRange = { start: number; end: number };
 
 /** A mailbox with more new messages than this is read by time range. */

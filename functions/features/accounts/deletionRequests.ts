@@ -1,7 +1,8 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
-import type { CollectionReference, Transaction } from "firebase-admin/firestore";
+import type { Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
+import { defineRootCollection } from "../../core/documents";
 
 /** The member's interaction data is always deleted. Each scope adds to that. */
 export type DeletionScope = "membership" | "workspace" | "account";
@@ -19,10 +20,8 @@ export type DeletionRequest = {
 /** Leaves the operation that made the request time to complete it. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
-export const getDeletionRequestCollection = (
-  context: ServerContext,
-): CollectionReference<DeletionRequest> =>
-  context.firestore.collection("deletionRequests") as CollectionReference<DeletionRequest>;
+export const getDeletionRequestCollection =
+  defineRootCollection<DeletionRequest>("deletionRequests");
 
 export const addDeletionRequest = (
   context: ServerContext,

@@ -1,12 +1,17 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { isReminderNeeded, type ReminderKind } from "@ringnote/domains/briefings/reminders";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
-import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import pLimit from "p-limit";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
-import { getInteractionCollection, readDocument, readMember } from "../../core/documents";
+import {
+  getCollectionGroup,
+  getInteractionCollection,
+  readDocument,
+  readMember,
+} from "../../core/documents";
 import { sendBriefMessage } from "../chat/sendBriefMessage";
 import { pushBriefReminder, pushSummaryPrompt } from "./reminderPushes";
 import type { MeetingReminder } from "./scheduleReminders";
@@ -51,8 +56,7 @@ const processReminder = async (
 };
 
 export const sendDueReminders = async (context: ServerContext): Promise<void> => {
-  const reminders: Query = context.firestore.collectionGroup("meetingReminders");
-  const { docs } = await (reminders as Query<MeetingReminder>)
+  const { docs } = await getCollectionGroup<MeetingReminder>(context, "meetingReminders")
     .where("dueAt", "<=", context.getTime())
     .limit(MAX_REMINDERS_PER_RUN)
     .get();

@@ -7,10 +7,10 @@ import {
   type TimeRange,
 } from "@ringnote/domains/meetings/meetingTime";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
-import { splitIntoChunks } from "../../core/batches";
+import { chunk } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
-import { createGoogleCalendar } from "../../providers/google/googleCalendar";
-import { createGraphCalendar } from "../../providers/microsoft/graphCalendar";
+import { createGoogleCalendar } from "../../providers/google/createGoogleCalendar";
+import { createGraphCalendar } from "../../providers/microsoft/createGraphCalendar";
 import type { CaptureSettings, ServiceSync } from "../connections/syncRun";
 import {
   rebuildCursor,
@@ -88,12 +88,12 @@ const storeChanges = async (
   // Saved before the writes: after an interruption, the next poll checks these entries again.
   if (changes.length > 0) await run.saveProgress({ cursor, importedCount });
 
-  for (const [index, chunk] of splitIntoChunks(changes, CHUNK_SIZE).entries()) {
+  for (const [index, batch] of chunk(changes, CHUNK_SIZE).entries()) {
     if (index > 0) await run.saveProgress({ cursor, importedCount });
     if (run.getRemainingMs() < CHUNK_TIMEOUT_MS) return;
 
-    const storedIds = await storeOccurrences(context, run, chunk);
-    for (const { interactionId, meeting, hash } of chunk) {
+    const storedIds = await storeOccurrences(context, run, batch);
+    for (const { interactionId, meeting, hash } of batch) {
       const eventId = meeting?.eventId ?? "";
       const isStored = storedIds.has(interactionId);
       cursor.entries[interactionId] = { eventId, hash, endAt: getEndAt(meeting), isStored };

@@ -6,7 +6,7 @@ import {
   ProviderThrottledError,
   ProviderUnavailableError,
 } from "../../providers/errors";
-import { getProviderSettings } from "../../providers/oauth/providerSettings";
+import { getProviderSettings } from "../../providers/providerSettings";
 import {
   createSlackClient,
   DEFAULT_TIMEOUT_MS,

@@ -1,8 +1,11 @@
 import type { QueryCommand } from "@ringnote/domains/chat/command";
 import type { RecordFormValues } from "@ringnote/domains/chat/personText";
-import type { CollectionReference } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { defineWorkspaceCollection, readDocuments } from "../../core/documents";
+import {
+  defineRootCollection,
+  defineWorkspaceCollection,
+  readDocuments,
+} from "../../core/documents";
 import type { ReplyTarget } from "../../providers/slack/reply";
 
 /** `chatTeams/{teamId}`: the Slack team of a workspace. No client reads it. */
@@ -35,8 +38,7 @@ export type ChatRequest = {
 
 export const getChatRequestCollection = defineWorkspaceCollection<ChatRequest>("chatRequests");
 
-export const getChatTeamCollection = (context: ServerContext): CollectionReference<ChatTeam> =>
-  context.firestore.collection("chatTeams") as CollectionReference<ChatTeam>;
+export const getChatTeamCollection = defineRootCollection<ChatTeam>("chatTeams");
 
 export const readChatTeam = async (
   context: ServerContext,

@@ -5,12 +5,12 @@ import { FieldValue } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import { getMemberCollection, readDocuments, readMember, readMembers } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
-import { storeMemberLink } from "../workspaces/storeMemberLink";
+import { storeMemberLink } from "../../core/storeMemberLink";
 import { callSlack, catchRefusal } from "./callSlack";
 import { getChatTeamCollection, readChatTeam, type ChatTeam } from "./chatDocuments";
 
 /** Links the unlinked members whose address one of `users` has confirmed, and returns them. */
-export const linkMembersByEmail = async (
+export const linkChatUsersByEmail = async (
   context: ServerContext,
   team: ChatTeam,
   users: ChatUser[],
@@ -36,7 +36,7 @@ export const linkMemberToChatUser = async (
   const user = await callSlack(context, workspaceId, (client) =>
     client.findUserByEmail(email),
   ).catch(catchRefusal);
-  if (user) await linkMembersByEmail(context, team, [user]);
+  if (user) await linkChatUsersByEmail(context, team, [user]);
 };
 
 /** Returns the member that the Slack user `chatUserId` acts as, linking them by email if needed. */
@@ -59,7 +59,7 @@ export const findChatMember = async (
     (client) => client.findUser(chatUserId),
     timeoutMs,
   );
-  const [linkedMember] = user ? await linkMembersByEmail(context, team, [user]) : [];
+  const [linkedMember] = user ? await linkChatUsersByEmail(context, team, [user]) : [];
   return linkedMember ?? null;
 };
 

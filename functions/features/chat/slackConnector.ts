@@ -7,7 +7,7 @@ import { storeCredential } from "../credentials/credentialStore";
 import { callSlack, catchRefusal } from "./callSlack";
 import { getChatTeamCollection, readChatTeam, type ChatTeam } from "./chatDocuments";
 import { getChatCredentialKey } from "./disconnectChat";
-import { linkMembersByEmail } from "./linkChatUsers";
+import { linkChatUsersByEmail } from "./linkChatUsers";
 
 /**
  * A request from Slack names only its team, so a team belongs to one workspace. A refused grant is
@@ -38,7 +38,7 @@ export const slackConnector: Connector = {
     const users = await callSlack(context, workspaceId, (client) => client.listUsers()).catch(
       catchRefusal,
     );
-    await linkMembersByEmail(context, team, users ?? []);
+    await linkChatUsersByEmail(context, team, users ?? []);
     return { status: "connected" };
   },
 };

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Mention, MentionEntry } from "@ringnote/domains/competitors/mention";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { chunk } from "es-toolkit";
 import { FieldValue, type Query, type WriteBatch } from "firebase-admin/firestore";
-import { splitIntoChunks } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, readDocuments } from "../../core/documents";
 
@@ -52,7 +52,7 @@ export const replaceMentions = async (
     batch.set(reference, { weekIndex, entries }, { merge: true });
   };
 
-  for (const ids of splitIntoChunks(changedIds, MENTIONS_PER_BATCH)) {
+  for (const ids of chunk(changedIds, MENTIONS_PER_BATCH)) {
     const batch = context.firestore.batch();
     for (const id of ids) {
       const [previous, mention] = [stored.get(id), next.get(id)];

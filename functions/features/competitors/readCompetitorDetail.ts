@@ -11,14 +11,9 @@ import { getCompetitor } from "@ringnote/domains/competitors/editCompetitors";
 import type { CompetitorScope, QuoteQuery } from "@ringnote/domains/competitors/operations";
 import { splitRange } from "@ringnote/domains/reports/period";
 import { compareAmounts, sumAmounts } from "@ringnote/domains/shared/money";
-import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from "../../core/batches";
+import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
-import {
-  getOpportunityCollection,
-  readDocuments,
-  readDocumentsById,
-  readMembers,
-} from "../../core/documents";
+import { getOpportunityCollection, readDocumentsById, readMembers } from "../../core/documents";
 import { readCompetitorSettings } from "./competitorSettings";
 import { getMentionCollection } from "./mentionStore";
 import { readPeriodEntries, selectCompetitor, selectRange } from "./periodEntries";
@@ -39,13 +34,8 @@ const readPipeline = async (
   accountIds: string[],
 ): Promise<CompetitorDetail["pipeline"]> => {
   const collection = getOpportunityCollection(context, caller.workspaceId);
-  const pages = await Promise.all(
-    splitIntoChunks([...new Set(accountIds)], MAX_FILTER_VALUE_COUNT).map((ids) =>
-      readDocuments(collection.where("accountId", "in", ids)),
-    ),
-  );
-  const opportunities = pages
-    .flat()
+  const accountOpportunities = await readByValues(collection, "accountId", "in", accountIds);
+  const opportunities = accountOpportunities
     .filter(({ ownerCrmUserId }) => canViewTeam(caller) || ownerCrmUserId === caller.crmUserId)
     .sort((first, second) => compareAmounts(second.corporateAmount, first.corporateAmount));
   if (!opportunities[0]) return null;

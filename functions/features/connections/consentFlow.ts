@@ -2,10 +2,10 @@ import { randomBytes } from "node:crypto";
 import type { ConsentRefusal, OAuthProviderId } from "@ringnote/domains/connections/operations";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
-import type { CollectionReference } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
+import { defineRootCollection } from "../../core/documents";
 import { ProviderUnavailableError } from "../../providers/errors";
 import { InvalidIdTokenError } from "../../providers/oauth/idToken";
 import {
@@ -15,7 +15,7 @@ import {
 } from "../../providers/oauth/oauthClient";
 import type { GrantMetadata } from "../../providers/oauth/oauthProvider";
 import { getOAuthProvider } from "../../providers/oauth/oauthProviders";
-import { getProviderSettings } from "../../providers/oauth/providerSettings";
+import { getProviderSettings } from "../../providers/providerSettings";
 import type { Consent } from "./connector";
 
 const FLOW_LIFETIME_MS = 15 * MINUTE_MS;
@@ -32,8 +32,7 @@ type FlowRequest = {
   authorizationParameters: Record<string, string>;
 };
 
-const getFlowCollection = (context: ServerContext): CollectionReference<PendingFlow> =>
-  context.firestore.collection("oauthStates") as CollectionReference<PendingFlow>;
+const getFlowCollection = defineRootCollection<PendingFlow>("oauthStates");
 
 export const createRandomToken = (): string => randomBytes(32).toString("hex");
 

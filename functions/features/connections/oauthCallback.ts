@@ -1,5 +1,5 @@
 import type { HttpEndpoint } from "../../core/feature";
-import { CALLBACK_FUNCTION_NAME } from "../../providers/oauth/providerSettings";
+import { CALLBACK_FUNCTION_NAME } from "../../providers/providerSettings";
 
 const FORWARDED_PARAMETERS = ["state", "code", "error", "error_description"];
 

@@ -11,7 +11,7 @@ import {
 } from "../../providers/salesforce/orgSchema";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { getCrmOrgCollection, getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS } from "./crmOrg";
-import { linkMembersByEmail } from "./linkMembers";
+import { linkCrmUsersByEmail } from "./linkCrmUsers";
 import { getSalesforceClient } from "./salesforceClient";
 
 const HEALTHY_CHECK_INTERVAL_MS = HOUR_MS;
@@ -42,7 +42,7 @@ export const checkCrmSetup = async (context: ServerContext, workspaceId: string)
   const nextCheckAt = context.getTime() + intervalMs;
   await getCrmOrgReference(context, workspaceId).update({ schema, nextCheckAt });
   await storeProblem(context, workspaceId, problem);
-  await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
+  await linkCrmUsersByEmail(context, workspaceId, await readMembers(context, workspaceId));
   await releasePendingInteractions(context, workspaceId);
 };
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
-import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
+import type { DocumentReference } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
+import { defineRootCollection } from "../../core/documents";
 import type { ActivitySchema } from "../../providers/salesforce/orgSchema";
 
 /**
@@ -18,8 +19,7 @@ export type CrmOrg = {
   nextCheckAt: number | null;
 };
 
-export const getCrmOrgCollection = (context: ServerContext): CollectionReference<CrmOrg> =>
-  context.firestore.collection("crmOrgs") as CollectionReference<CrmOrg>;
+export const getCrmOrgCollection = defineRootCollection<CrmOrg>("crmOrgs");
 
 export const getCrmOrgReference = (
   context: ServerContext,

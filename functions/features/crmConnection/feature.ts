@@ -12,7 +12,7 @@ import { implementOperation } from "../../core/operations";
 import { checkCrmSetup, checkDueOrgs } from "./checkCrmSetup";
 import { readCrmDefaults, readRequiredFields, saveCrmDefaults } from "./crmDefaults";
 import { readCrmStatus } from "./crmStatus";
-import { listCrmUsers, setCrmUserLink } from "./linkMembers";
+import { listCrmUsers, setCrmUserLink } from "./linkCrmUsers";
 import { throwCrmOperationError } from "./salesforceClient";
 import { disconnectCrm } from "./salesforceConnector";
 

@@ -16,7 +16,7 @@ import { deleteCrmData, refreshCrmData } from "../crmRecords/refreshCrmData";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { getSchemaProblem } from "./checkCrmSetup";
 import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "./crmOrg";
-import { linkMembersByEmail } from "./linkMembers";
+import { linkCrmUsersByEmail } from "./linkCrmUsers";
 import { getCrmCredentialKey, throwCrmOperationError } from "./salesforceClient";
 
 /** Reads the org of `tokens`. Refuses one that the workspace cannot use, before anything is stored. */
@@ -60,7 +60,7 @@ export const salesforceConnector: Connector = {
         crmInstanceUrl: toSalesforceSession(tokens).instanceUrl,
         crmProblem: getSchemaProblem(org.schema),
       });
-    await linkMembersByEmail(context, workspaceId, await readMembers(context, workspaceId));
+    await linkCrmUsersByEmail(context, workspaceId, await readMembers(context, workspaceId));
     await refreshCrmData(context, workspaceId);
     await releasePendingInteractions(context, workspaceId);
     return { status: "connected" };

@@ -5,10 +5,8 @@ import type { CreateRecordInput, CreateRecordResult } from "@ringnote/domains/cr
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
-import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
-import type { CollectionReference } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { readDocument, readDocumentsById } from "../../core/documents";
+import { defineMemberCollection, readDocument, readDocumentsById } from "../../core/documents";
 import { waitForLease } from "../../core/lease";
 import type { SalesforceClient } from "../../providers/salesforce/client";
 import { createPerson } from "../../providers/salesforce/createPerson";
@@ -38,13 +36,8 @@ type CreateRequest = { expiresAt: number } & (
 
 type Creation = { context: ServerContext; member: Member; client: SalesforceClient };
 
-export const getCreateRequestCollection = (
-  context: ServerContext,
-  memberId: string,
-): CollectionReference<CreateRequest> =>
-  context.firestore.collection(
-    getMemberCollectionPath(memberId, "crmCreateRequests"),
-  ) as CollectionReference<CreateRequest>;
+export const getCreateRequestCollection =
+  defineMemberCollection<CreateRequest>("crmCreateRequests");
 
 /** Adds `people` to the index ahead of the next pull, and returns those that the member may read. */
 const indexPeople = async (

@@ -1,30 +1,15 @@
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import { uniqBy } from "es-toolkit";
-import type { Query } from "firebase-admin/firestore";
-import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from "../../core/batches";
+import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
-import { getOpportunityCollection, readDocuments, readDocumentsById } from "../../core/documents";
+import { getOpportunityCollection, readDocumentsById } from "../../core/documents";
 import { getAliasCollection, getRecordCollection, toCrmRecord } from "./indexDocuments";
 
 /** A converted lead's contact can be merged, and the retained contact merged again. */
 const MAX_ALIAS_DEPTH = 5;
 
 type KeyField = "emails" | "phonesE164";
-
-/** Returns the distinct documents for which `field` is, or contains, one of `values`. */
-export const readByValues = async <Document extends { id: string }>(
-  query: Query<Document>,
-  field: keyof Document & string,
-  operator: "in" | "array-contains-any",
-  values: string[],
-): Promise<Document[]> => {
-  const chunks = splitIntoChunks([...new Set(values)], MAX_FILTER_VALUE_COUNT);
-  const results = await Promise.all(
-    chunks.map((chunk) => readDocuments(query.where(field, operator, chunk))),
-  );
-  return uniqBy(results.flat(), ({ id }) => id);
-};
 
 /** Maps each of `ids` to its record, or to the record that survived its merge or conversion. */
 export const findRecordsById = async (

@@ -1,7 +1,10 @@
 import type { CrmRecord, IndexedCrmRecord } from "@ringnote/domains/crm/crmRecord";
-import type { CollectionReference } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { defineWorkspaceCollection, readDocument } from "../../core/documents";
+import {
+  defineRootCollection,
+  defineWorkspaceCollection,
+  readDocument,
+} from "../../core/documents";
 import type { CurrencySetup } from "../../providers/salesforce/opportunities";
 import type { ChangeCursors } from "../../providers/salesforce/recordQueries";
 import type { SearchKeys } from "./searchKeys";
@@ -48,9 +51,7 @@ export const getRecordCollection = defineWorkspaceCollection<SearchableRecord>("
 export const getAccountCollection = defineWorkspaceCollection<IndexedAccount>("crmAccounts");
 export const getAliasCollection = defineWorkspaceCollection<RecordAlias>("crmRecordAliases");
 
-export const getIndexStateCollection = (
-  context: ServerContext,
-): CollectionReference<Partial<IndexState>> => context.firestore.collection("crmIndexes");
+export const getIndexStateCollection = defineRootCollection<Partial<IndexState>>("crmIndexes");
 
 export const readIndexState = async (
   context: ServerContext,

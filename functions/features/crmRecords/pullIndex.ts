@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
-import { splitIntoChunks } from "../../core/batches";
+import { chunk } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
 import { readWorkspace } from "../../core/documents";
 import { waitForLease, type Lease } from "../../core/lease";
@@ -41,11 +41,11 @@ export const pullIndex = async (
     storeItems: (items: Item[]) => Promise<void>,
   ): Promise<boolean> => {
     for await (const page of pages) {
-      for (const chunk of splitIntoChunks(page, CHUNK_SIZE)) {
-        await storeItems(chunk);
-        const { modifiedAt, id } = chunk[chunk.length - 1] as Item;
+      for (const items of chunk(page, CHUNK_SIZE)) {
+        await storeItems(items);
+        const { modifiedAt, id } = items[items.length - 1] as Item;
         const isOutOfTime = lease.getRemainingMs() < SALESFORCE_TIMEOUT_MS;
-        if (isOutOfTime || chunk.length === CHUNK_SIZE) {
+        if (isOutOfTime || items.length === CHUNK_SIZE) {
           await updateIndexState(context, workspaceId, { cursors: { [name]: { modifiedAt, id } } });
         }
         if (isOutOfTime) return false;

@@ -1,10 +1,8 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
-import type { CollectionReference } from "firebase-admin/firestore";
 import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
-import { readDocumentsById } from "../../core/documents";
+import { defineMemberCollection, readDocumentsById } from "../../core/documents";
 import { queryReadableIds } from "../../providers/salesforce/recordAccess";
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
 import { tryCrmRequest } from "./tryCrmRequest";
@@ -23,13 +21,7 @@ export type AccessChecker = (member: Member, record: OwnedRecord) => boolean | n
 /** `members/{memberId}/crmAccess/{id}`. A new owner or another linked user invalidates it. */
 type CachedAccess = OwnedRecord & { crmUserId: string; canRead: boolean; expiresAt: number };
 
-export const getAccessCollection = (
-  context: ServerContext,
-  memberId: string,
-): CollectionReference<CachedAccess> =>
-  context.firestore.collection(
-    getMemberCollectionPath(memberId, "crmAccess"),
-  ) as CollectionReference<CachedAccess>;
+export const getAccessCollection = defineMemberCollection<CachedAccess>("crmAccess");
 
 type Check = { memberId: string; crmUserId: string; record: OwnedRecord };
 

@@ -3,9 +3,9 @@ import type { CounterpartMatch } from "@ringnote/domains/crm/counterpartMatch";
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { isLoggable } from "@ringnote/domains/interactions/isLoggable";
+import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readMembers } from "../../core/documents";
-import { readByValues } from "./findRecords";
 import { findRequestedRecords, matchFoundRecords } from "./matchFromIndex";
 
 const storeMatch = (

@@ -4,8 +4,8 @@ import {
   type PendingReason,
 } from "@ringnote/domains/crmSync/syncRules";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { chunk } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
-import { splitIntoChunks } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import {
   getInteractionCollection,
@@ -27,10 +27,10 @@ const PENDING_REASONS: PendingReason[] = [
 const makeDue = async (context: ServerContext, query: Query<Interaction>): Promise<number> => {
   const { docs } = await query.get();
   const snapshots = docs.filter((snapshot) => snapshot.data().syncState !== "ignored");
-  for (const chunk of splitIntoChunks(snapshots, MAX_COLLECTION_SIZE)) {
+  for (const batch of chunk(snapshots, MAX_COLLECTION_SIZE)) {
     await storeResults(
       context,
-      chunk.map((snapshot) => {
+      batch.map((snapshot) => {
         const nextAttemptAt = getReleaseTime(snapshot.data(), context.getTime());
         const result = { syncState: "pending", pendingReason: null, nextAttemptAt } as const;
         return { snapshot, result, crmIds: {} };

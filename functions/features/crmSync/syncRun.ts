@@ -2,13 +2,12 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import type { Workspace } from "@ringnote/domains/accounts/workspace";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from "../../core/batches";
+import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import {
   getInteractionCollection,
   getMemberCollection,
   readDocument,
-  readDocuments,
   readDocumentsById,
   readWorkspace,
 } from "../../core/documents";
@@ -64,13 +63,10 @@ export const readParticipation = async (
   interactions: Interaction[],
 ): Promise<Participation> => {
   const ids = new Set(interactions.map(({ id }) => id));
-  const sharedKeys = [...new Set(interactions.flatMap(({ sharedKey }) => sharedKey ?? []))];
-  const pages = await Promise.all(
-    splitIntoChunks(sharedKeys, MAX_FILTER_VALUE_COUNT).map((keys) =>
-      readDocuments(getInteractionCollection(context, workspaceId).where("sharedKey", "in", keys)),
-    ),
-  );
-  const siblings = pages.flat().filter(({ id }) => !ids.has(id));
+  const sharedKeys = interactions.flatMap(({ sharedKey }) => sharedKey ?? []);
+  const collection = getInteractionCollection(context, workspaceId);
+  const shared = await readByValues(collection, "sharedKey", "in", sharedKeys);
+  const siblings = shared.filter(({ id }) => !ids.has(id));
   const memberIds = [...interactions, ...siblings].map(({ memberId }) => memberId);
   const members = await readDocumentsById(getMemberCollection(context), memberIds);
   return { siblings, members: members.filter((member) => member.workspaceId === workspaceId) };

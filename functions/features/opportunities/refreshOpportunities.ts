@@ -12,7 +12,7 @@ import {
 } from "../../providers/salesforce/opportunities";
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
 import { readIndexState, updateIndexState } from "../crmRecords/indexDocuments";
-import { REFRESH_LISTENERS } from "./refreshListeners";
+import { reviewPipeline } from "../reports/reviewPipeline";
 import { toSnapshot } from "./toSnapshot";
 
 const CURRENCY_SETUP_LIFETIME_MS = 6 * HOUR_MS;
@@ -48,7 +48,7 @@ const storeSnapshots = async (
   await writeInBatches(context, closedIds, (batch, id) => batch.delete(collection.doc(id)));
 };
 
-/** Mirrors the open opportunities and calls the listeners. Returns the number of API calls. */
+/** Mirrors the open opportunities and reviews the pipeline. Returns the number of API calls. */
 export const refreshOpportunities = async (
   context: ServerContext,
   workspaceId: string,
@@ -65,6 +65,6 @@ export const refreshOpportunities = async (
     toSnapshot(opportunity, { workspaceId, openStages, currencySetup, timezones, now }),
   );
   await storeSnapshots(context, workspaceId, snapshots);
-  for (const listener of REFRESH_LISTENERS) await listener(context, workspaceId, snapshots);
+  await reviewPipeline(context, workspaceId, snapshots);
   return apiCallCount;
 };

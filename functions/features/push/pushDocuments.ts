@@ -1,8 +1,5 @@
 import type { NotificationKind } from "@ringnote/domains/accounts/member";
-import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
-import type { CollectionReference } from "firebase-admin/firestore";
-import type { ServerContext } from "../../core/context";
-import { defineWorkspaceCollection } from "../../core/documents";
+import { defineMemberCollection, defineWorkspaceCollection } from "../../core/documents";
 
 export type PushMessage = {
   kind: NotificationKind;
@@ -37,10 +34,4 @@ export type Device = {
 
 export const getPushCollection = defineWorkspaceCollection<PushReceipt>("pushes");
 
-export const getDeviceCollection = (
-  context: ServerContext,
-  memberId: string,
-): CollectionReference<Device> =>
-  context.firestore.collection(
-    getMemberCollectionPath(memberId, "devices"),
-  ) as CollectionReference<Device>;
+export const getDeviceCollection = defineMemberCollection<Device>("devices");

@@ -1,10 +1,10 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { getPushTime } from "@ringnote/domains/push/pushRules";
-import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
-import { readMember } from "../../core/documents";
+import { getCollectionGroup, readMember } from "../../core/documents";
 import { deliverPush, RETRY_DELAY_MS } from "./deliverPush";
 import {
   getDeviceCollection,
@@ -70,9 +70,7 @@ const processReceipt = async (
 
 /** Sends delayed and failed pushes, and deletes expired receipts. */
 export const processDueReceipts = async (context: ServerContext): Promise<void> => {
-  const { docs } = await (
-    context.firestore.collectionGroup("pushes") as unknown as Query<PushReceipt>
-  )
+  const { docs } = await getCollectionGroup<PushReceipt>(context, "pushes")
     .where("dueAt", "<=", context.getTime())
     .limit(MAX_RECEIPTS_PER_RUN)
     .get();

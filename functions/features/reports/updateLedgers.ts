@@ -2,10 +2,10 @@ import { getLedgerMonth } from "@ringnote/domains/reports/ledger";
 import { decodeLedger, encodeLedger } from "@ringnote/domains/reports/ledgerEncoding";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { groupBy } from "es-toolkit";
-import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
-import { readDocument } from "../../core/documents";
+import { getCollectionGroup, readDocument } from "../../core/documents";
 import { runWithLease } from "../../core/lease";
 import { getLedgerCollection, readChangedEntries, type LedgerChange } from "./ledgerStore";
 
@@ -45,9 +45,7 @@ const applyMemberChanges = async (
 
 /** Writes the marked interactions of all workspaces into their ledgers. */
 export const updateLedgers = async (context: ServerContext): Promise<void> => {
-  const query = context.firestore
-    .collectionGroup("ledgerChanges")
-    .limit(PAGE_SIZE) as Query<LedgerChange>;
+  const query = getCollectionGroup<LedgerChange>(context, "ledgerChanges").limit(PAGE_SIZE);
   const deadline = context.getTime() + MAX_RUN_MS;
   let page: ChangeSnapshot[];
   do {

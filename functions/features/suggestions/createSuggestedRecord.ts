@@ -3,10 +3,9 @@ import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ApproveSuggestionResult } from "@ringnote/domains/suggestions/operations";
 import type { Suggestion } from "@ringnote/domains/suggestions/suggestion";
-import type { Query } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
-import { readDocuments, readMember, readWorkspace } from "../../core/documents";
+import { getCollectionGroup, readDocuments, readMember, readWorkspace } from "../../core/documents";
 import { createCrmRecord } from "../crmRecords/createCrmRecord";
 import { hasRecordWithEmail } from "../crmRecords/findRecords";
 import { getSuggestionCollection } from "./suggestionDocuments";
@@ -87,10 +86,9 @@ export const createAutomatically = async (
 };
 
 export const retryAutomaticCreations = async (context: ServerContext): Promise<void> => {
-  const due = context.firestore
-    .collectionGroup("suggestions")
+  const due = getCollectionGroup<Suggestion>(context, "suggestions")
     .where("nextAttemptAt", "<=", context.getTime())
-    .limit(MAX_RETRY_COUNT_PER_RUN) as Query<Suggestion>;
+    .limit(MAX_RETRY_COUNT_PER_RUN);
   for (const suggestion of await readDocuments(due)) {
     const nextAttemptAt = context.getTime() + RETRY_DELAY_MS;
     await updateSuggestion(context, suggestion, { nextAttemptAt });

@@ -12,7 +12,7 @@ import { getCaptureRuleReference, getWorkspaceCollection } from "../../core/docu
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { linkMemberToChatUser } from "../chat/linkChatUsers";
-import { linkMemberToCrmUser } from "../crmConnection/linkMembers";
+import { linkMemberToCrmUser } from "../crmConnection/linkCrmUsers";
 import { createWorkspace } from "./createWorkspace";
 import { readInviteCode, replaceInviteCode } from "./inviteCodes";
 import { joinWorkspace } from "./joinWorkspace";

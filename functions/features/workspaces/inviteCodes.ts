@@ -1,14 +1,13 @@
 import { randomInt } from "node:crypto";
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from "@ringnote/domains/accounts/inviteCode";
-import type { CollectionReference, Query, Transaction } from "firebase-admin/firestore";
+import type { Query, Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { readDocuments } from "../../core/documents";
+import { defineRootCollection, readDocuments } from "../../core/documents";
 
 /** `inviteCodes/{code}`: one document for each workspace. No client can read it. */
 type InviteCode = { code: string; workspaceId: string };
 
-export const getInviteCodeCollection = (context: ServerContext): CollectionReference<InviteCode> =>
-  context.firestore.collection("inviteCodes") as CollectionReference<InviteCode>;
+export const getInviteCodeCollection = defineRootCollection<InviteCode>("inviteCodes");
 
 export const getInviteCodeQuery = (
   context: ServerContext,

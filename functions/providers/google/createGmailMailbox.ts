@@ -2,9 +2,10 @@ import { gmail } from "@googleapis/gmail";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { catchNotFound } from "../errors";
-import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox, type TokenCaller } from "../mailbox";
-import { getProviderSettings } from "../oauth/providerSettings";
-import { requestGoogle } from "./googleRequest";
+import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../mailbox";
+import { getProviderSettings } from "../providerSettings";
+import type { TokenCaller } from "../tokenCaller";
+import { requestGoogle } from "./requestGoogle";
 import { parseGmailMessage } from "./parseGmailMessage";
 
 /** `raw` includes attachments, so a larger message is read as headers and snippet. */

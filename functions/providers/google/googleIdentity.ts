@@ -1,7 +1,7 @@
 import { getEmailDomain, normalizeEmailAddress } from "@ringnote/domains/email/address";
 import type { ServerContext } from "../../core/context";
 import { verifyIdToken, type Identity, type IdTokenResponse } from "../oauth/idToken";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 
 type GoogleClaims = {
   sub: string;

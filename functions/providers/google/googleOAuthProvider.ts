@@ -1,6 +1,6 @@
 import type { ConnectionService } from "@ringnote/domains/connections/connection";
 import type { OAuthProvider } from "../oauth/oauthProvider";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 
 export const GOOGLE_SERVICE_SCOPES: Record<ConnectionService, string> = {
   mail: "https://www.googleapis.com/auth/gmail.readonly",

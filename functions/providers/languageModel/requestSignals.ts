@@ -9,6 +9,7 @@ import OpenAI, { APIError, RateLimitError } from "openai";
 import { array, number, object, string } from "yup";
 import type { LanguageModelSettings } from "../../core/settings";
 import { ProviderThrottledError, ProviderUnavailableError } from "../errors";
+import { getRetryAfterMs } from "../retryAfter";
 import { RESPONSE_SCHEMA, SYSTEM_PROMPT } from "./prompt";
 
 export type SignalRequest = {
@@ -35,8 +36,10 @@ const outputSchema = object({
 
 const toProviderError = (error: unknown): unknown => {
   if (error instanceof RateLimitError) {
-    const retryAfterMs = Number(error.headers.get("retry-after")) * SECOND_MS;
-    return new ProviderThrottledError("The language model answered 429", retryAfterMs || null);
+    return new ProviderThrottledError(
+      "The language model answered 429",
+      getRetryAfterMs(error.headers),
+    );
   }
   return error instanceof APIError
     ? new ProviderUnavailableError(`The language model request failed with status ${error.status}`)

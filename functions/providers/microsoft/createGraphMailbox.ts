@@ -1,8 +1,9 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { catchNotFound } from "../errors";
-import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox, type TokenCaller } from "../mailbox";
-import { requestGraph, type GraphPage, type GraphRequest } from "./graphClient";
+import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../mailbox";
+import type { TokenCaller } from "../tokenCaller";
+import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
 import {
   MESSAGE_FIELDS,
   parseGraphMessage,

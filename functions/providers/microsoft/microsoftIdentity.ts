@@ -6,7 +6,7 @@ import {
   type Identity,
   type IdTokenResponse,
 } from "../oauth/idToken";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 
 type MicrosoftClaims = {
   tid?: string;

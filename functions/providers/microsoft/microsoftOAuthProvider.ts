@@ -1,6 +1,6 @@
 import type { ConnectionService } from "@ringnote/domains/connections/connection";
 import type { OAuthProvider } from "../oauth/oauthProvider";
-import { getCallbackUrl, getProviderSettings } from "../oauth/providerSettings";
+import { getCallbackUrl, getProviderSettings } from "../providerSettings";
 
 export const MICROSOFT_SERVICE_SCOPES: Record<ConnectionService, string> = {
   mail: "Mail.Read",

@@ -12,7 +12,7 @@ import type {
   TokenResponse,
 } from "./oauthProvider";
 import { getOAuthProvider } from "./oauthProviders";
-import { getCallbackUrl } from "./providerSettings";
+import { getCallbackUrl } from "../providerSettings";
 
 export const TOKEN_REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -43,8 +43,6 @@ type QueryOptions = { includeDeleted?: boolean };
 /** Each method throws the errors of `../errors` and `./errors`, and none retries. */
 export type SalesforceClient = {
   query: <Row>(soql: string, options?: QueryOptions) => Promise<Row[]>;
-  /** Yields each page of up to 2,000 rows as it arrives. */
-  queryPages: <Row>(soql: string, options?: QueryOptions) => AsyncGenerator<Row[]>;
   describeFields: (type: string) => Promise<FieldDescription[]>;
   /**
    * Returns the new id. Assignment rules do not run, so `OwnerId` stands. `allowDuplicate` overrides
@@ -61,7 +59,7 @@ export type SalesforceClient = {
   getApiUsage: () => ApiUsage | null;
 };
 
-type QueryPage<Row> = { records: Row[]; nextRecordsUrl?: string };
+export type QueryPage<Row> = { records: Row[]; nextRecordsUrl?: string };
 type CollectionResponse = { id?: string; success: boolean; errors: SalesforceErrorBody[] }[];
 
 const toSaveResults = (response: CollectionResponse): SaveResult[] =>
@@ -98,15 +96,17 @@ export const createSalesforceClient = (runWithSession: SessionRunner): Salesforc
       }
     });
 
-  async function* queryPages<Row>(soql: string, options?: QueryOptions): AsyncGenerator<Row[]> {
+  const query = async <Row>(soql: string, options?: QueryOptions): Promise<Row[]> => {
     const resource = options?.includeDeleted ? "queryAll" : "query";
+    const rows: Row[] = [];
     let path: string | undefined = `/${resource}?q=${encodeURIComponent(soql)}`;
     while (path) {
       const page: QueryPage<Row> = await request("GET", path);
-      yield page.records;
+      rows.push(...page.records);
       path = page.nextRecordsUrl;
     }
-  }
+    return rows;
+  };
 
   const saveRecords = async (method: HttpMethods, writes: RecordWrite[]): Promise<SaveResult[]> => {
     const records = writes.map(({ type, fields }) => ({ attributes: { type }, ...fields }));
@@ -116,12 +116,7 @@ export const createSalesforceClient = (runWithSession: SessionRunner): Salesforc
 
   return {
     request,
-    queryPages,
-    query: async <Row>(soql: string, options?: QueryOptions) => {
-      const rows: Row[] = [];
-      for await (const page of queryPages<Row>(soql, options)) rows.push(...page);
-      return rows;
-    },
+    query,
     describeFields: async (type) =>
       (await request<{ fields: FieldDescription[] }>("GET", `/sobjects/${type}/describe`)).fields,
     createRecord: async (type, fields, allowDuplicate) => {
@@ -131,8 +126,8 @@ export const createSalesforceClient = (runWithSession: SessionRunner): Salesforc
     createRecords: (records) => saveRecords("POST", records),
     updateRecords: (records) => saveRecords("PATCH", records),
     deleteRecords: async (ids) => {
-      const query = new URLSearchParams({ ids: ids.join(","), allOrNone: "false" });
-      return toSaveResults(await request("DELETE", `/composite/sobjects?${query}`));
+      const parameters = new URLSearchParams({ ids: ids.join(","), allOrNone: "false" });
+      return toSaveResults(await request("DELETE", `/composite/sobjects?${parameters}`));
     },
     getApiUsage: () => apiUsage,
   };

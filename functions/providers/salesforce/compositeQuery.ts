@@ -1,10 +1,9 @@
-import { API_VERSION, type SalesforceClient } from "./client";
+import { API_VERSION, type QueryPage, type SalesforceClient } from "./client";
 import { classifyErrorBody, type SalesforceErrorBody } from "./errors";
 
 /** The most queries that one composite request accepts. */
 export const MAX_COMPOSITE_QUERY_COUNT = 5;
 
-type QueryPage<Row> = { records: Row[]; nextRecordsUrl?: string };
 type Subresponse = { httpStatusCode: number; body: QueryPage<unknown> | SalesforceErrorBody[] };
 
 export type RowPages<Row> = AsyncGenerator<Row[]>;

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from "../../core/batches";
+import { chunk } from "es-toolkit";
 import type { SalesforceClient } from "./client";
 import { MAX_COMPOSITE_QUERY_COUNT, runQueries } from "./compositeQuery";
 import { formatSoqlList, quoteSoqlString } from "./soql";
@@ -11,16 +11,16 @@ export const queryReadableIds = async (
   recordIdsByUserId: Map<string, string[]>,
 ): Promise<Map<string, Set<string>>> => {
   const queries = [...recordIdsByUserId].flatMap(([userId, recordIds]) =>
-    splitIntoChunks(recordIds, MAX_RECORD_ID_COUNT).map((chunk) => ({
+    chunk(recordIds, MAX_RECORD_ID_COUNT).map((batch) => ({
       userId,
-      statement: `SELECT RecordId FROM UserRecordAccess WHERE UserId = ${quoteSoqlString(userId)} AND RecordId IN ${formatSoqlList(chunk)} AND HasReadAccess = true`,
+      statement: `SELECT RecordId FROM UserRecordAccess WHERE UserId = ${quoteSoqlString(userId)} AND RecordId IN ${formatSoqlList(batch)} AND HasReadAccess = true`,
     })),
   );
   const readableIds = new Map([...recordIdsByUserId.keys()].map((id) => [id, new Set<string>()]));
-  for (const chunk of splitIntoChunks(queries, MAX_COMPOSITE_QUERY_COUNT)) {
-    const statements = chunk.map(({ statement }) => statement);
+  for (const batch of chunk(queries, MAX_COMPOSITE_QUERY_COUNT)) {
+    const statements = batch.map(({ statement }) => statement);
     const results = await runQueries<{ RecordId: string }[]>(client, statements);
-    chunk.forEach(({ userId }, index) =>
+    batch.forEach(({ userId }, index) =>
       results[index]?.forEach(({ RecordId }) => readableIds.get(userId)?.add(RecordId)),
     );
   }

@@ -1,7 +1,7 @@
 import { parseLoginHost, PRODUCTION_LOGIN_HOST } from "@ringnote/domains/crmConnection/loginHost";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { GrantMetadata, OAuthProvider } from "../oauth/oauthProvider";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 import type { SalesforceSession } from "./client";
 
 /** `invalid_grant` descriptions that a concurrent refresh causes. The grant is still valid. */

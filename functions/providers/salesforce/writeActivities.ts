@@ -1,7 +1,7 @@
 import { EXTERNAL_ID_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ActivityChange, ActivityPlan } from "@ringnote/domains/crmSync/activity";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { splitIntoChunks } from "../../core/batches";
+import { chunk } from "es-toolkit";
 import {
   getActivityType,
   MAX_EVENT_DAY_COUNT,
@@ -49,11 +49,11 @@ const findExistingActivities = async (
   const activities = new Map<string, ExistingActivity>();
   for (const [type, fields] of Object.entries(getLookupFields(schema))) {
     const keys = changes.filter(({ kind }) => getActivityType(kind) === type).map(({ key }) => key);
-    for (const chunk of splitIntoChunks(keys, MAX_COLLECTION_SIZE)) {
+    for (const batch of chunk(keys, MAX_COLLECTION_SIZE)) {
       // `includeDeleted` also returns archived activities, whose keys are still taken.
       const rows = await client.query<ExistingActivity & { [EXTERNAL_ID_FIELD]: string }>(
         `SELECT Id, ${EXTERNAL_ID_FIELD}, ${fields} FROM ${type} ` +
-          `WHERE IsDeleted = false AND ${EXTERNAL_ID_FIELD} IN ${formatSoqlList(chunk)}`,
+          `WHERE IsDeleted = false AND ${EXTERNAL_ID_FIELD} IN ${formatSoqlList(batch)}`,
         { includeDeleted: true },
       );
       rows.forEach((row) => activities.set(row[EXTERNAL_ID_FIELD], row));
@@ -70,17 +70,17 @@ const sendCollections = async <Payload>(
   results: Results,
   size = MAX_COLLECTION_SIZE,
 ): Promise<void> => {
-  for (const chunk of splitIntoChunks(items, size)) {
+  for (const batch of chunk(items, size)) {
     try {
       writer.assertCanWrite();
-      const saveResults = await send(chunk.map(({ payload }) => payload));
-      chunk.forEach(({ key }, index) => results.set(key, saveResults[index] as SaveResult));
+      const saveResults = await send(batch.map(({ payload }) => payload));
+      batch.forEach(({ key }, index) => results.set(key, saveResults[index] as SaveResult));
     } catch (error) {
       // One malformed value fails its whole request, so halving the request isolates the record.
-      if (isRefusal(error, "JSON_PARSER_ERROR") && chunk.length > 1) {
-        await sendCollections(writer, chunk, send, results, Math.ceil(chunk.length / 2));
+      if (isRefusal(error, "JSON_PARSER_ERROR") && batch.length > 1) {
+        await sendCollections(writer, batch, send, results, Math.ceil(batch.length / 2));
       } else {
-        chunk.forEach(({ key }) => results.set(key, { id: null, error }));
+        batch.forEach(({ key }) => results.set(key, { id: null, error }));
       }
     }
   }

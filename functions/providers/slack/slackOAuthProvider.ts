@@ -1,5 +1,5 @@
 import type { OAuthProvider } from "../oauth/oauthProvider";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 
 export const BOT_SCOPES = ["commands", "chat:write", "im:write", "users:read", "users:read.email"];
 

@@ -9,7 +9,7 @@ import {
   CredentialRevokedError,
   ProviderUnavailableError,
 } from "@ringnote/functions/providers/errors";
-import { requestGraph } from "@ringnote/functions/providers/microsoft/graphClient";
+import { requestGraph } from "@ringnote/functions/providers/microsoft/requestGraph";
 import { expect, vi } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
 import { test as serverTest } from "../../support/serverFixtures";

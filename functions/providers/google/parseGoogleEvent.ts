@@ -56,7 +56,7 @@ const getOwnResponse = (event: GoogleEvent): MeetingResponse => {
 };
 
 /** Returns null for a cancelled event and for the master of a series, which is no occurrence. */
-export const toMeeting = (event: GoogleEvent): Meeting | null => {
+export const parseGoogleEvent = (event: GoogleEvent): Meeting | null => {
   const time = getTime(event);
   if (event.status === "cancelled" || event.recurrence) return null;
   if (!event.id || !event.iCalUID || !time) return null;

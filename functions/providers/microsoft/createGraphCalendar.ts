@@ -1,9 +1,10 @@
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import type { ServerSettings } from "../../core/settings";
-import type { CalendarClient, TokenCaller } from "../calendarClient";
+import type { CalendarClient } from "../calendarClient";
 import { catchNotFound } from "../errors";
-import { requestGraph, type GraphPage, type GraphRequest } from "./graphClient";
-import { GRAPH_EVENT_FIELDS, toMeeting, type GraphEvent } from "./toMeeting";
+import type { TokenCaller } from "../tokenCaller";
+import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
+import { GRAPH_EVENT_FIELDS, parseGraphEvent, type GraphEvent } from "./parseGraphEvent";
 
 /** Below Graph's maximum of 1,000, because a page of event bodies can exceed its own timeout. */
 const PAGE_SIZE = 250;
@@ -13,10 +14,10 @@ const PREFERENCES = ['outlook.body-content-type="text"'];
 /** Reads the plain `calendarView`: its delta form omits most fields of a series' occurrences. */
 export const createGraphCalendar = (
   settings: ServerSettings,
-  callProvider: TokenCaller,
+  callWithToken: TokenCaller,
 ): CalendarClient => {
   const fetchResource = <Data>(request: GraphRequest): Promise<Data> =>
-    callProvider(({ accessToken }) =>
+    callWithToken(({ accessToken }) =>
       requestGraph<Data>(settings, accessToken, { ...request, preferences: PREFERENCES }),
     );
 
@@ -34,7 +35,7 @@ export const createGraphCalendar = (
       };
       while (request) {
         const page: GraphPage<GraphEvent> = await fetchResource(request);
-        meetings.push(...page.value.flatMap((event) => toMeeting(event) ?? []));
+        meetings.push(...page.value.flatMap((event) => parseGraphEvent(event) ?? []));
         const nextLink = page["@odata.nextLink"];
         request = nextLink ? { path: nextLink } : null;
       }
@@ -45,6 +46,6 @@ export const createGraphCalendar = (
       fetchResource<GraphEvent>({
         path: `/me/events/${encodeURIComponent(eventId)}`,
         query: { $select: SELECTED_FIELDS },
-      }).then(toMeeting, catchNotFound),
+      }).then(parseGraphEvent, catchNotFound),
   };
 };

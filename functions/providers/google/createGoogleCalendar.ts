@@ -1,17 +1,18 @@
 import { calendar } from "@googleapis/calendar";
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import type { ServerSettings } from "../../core/settings";
-import type { CalendarClient, TokenCaller } from "../calendarClient";
+import type { CalendarClient } from "../calendarClient";
 import { catchNotFound } from "../errors";
-import { getProviderSettings } from "../oauth/providerSettings";
-import { requestGoogle } from "./googleRequest";
-import { toMeeting } from "./toMeeting";
+import { getProviderSettings } from "../providerSettings";
+import type { TokenCaller } from "../tokenCaller";
+import { requestGoogle } from "./requestGoogle";
+import { parseGoogleEvent } from "./parseGoogleEvent";
 
 const PAGE_SIZE = 2500;
 
 export const createGoogleCalendar = (
   settings: ServerSettings,
-  callProvider: TokenCaller,
+  callWithToken: TokenCaller,
 ): CalendarClient => {
   const { calendarRootUrl } = getProviderSettings(settings, "google");
   const { events } = calendar({ version: "v3", rootUrl: calendarRootUrl });
@@ -29,20 +30,20 @@ export const createGoogleCalendar = (
           maxResults: PAGE_SIZE,
           pageToken,
         };
-        const page = await callProvider(({ accessToken }) =>
+        const page = await callWithToken(({ accessToken }) =>
           requestGoogle(accessToken, (options) => events.list(parameters, options)),
         );
-        meetings.push(...(page.items ?? []).flatMap((event) => toMeeting(event) ?? []));
+        meetings.push(...(page.items ?? []).flatMap((event) => parseGoogleEvent(event) ?? []));
         pageToken = page.nextPageToken ?? undefined;
       } while (pageToken);
       return meetings;
     },
 
     getMeeting: (eventId) =>
-      callProvider(({ accessToken }) =>
+      callWithToken(({ accessToken }) =>
         requestGoogle(accessToken, (options) =>
           events.get({ calendarId: "primary", eventId }, options),
         ),
-      ).then(toMeeting, catchNotFound),
+      ).then(parseGoogleEvent, catchNotFound),
   };
 };

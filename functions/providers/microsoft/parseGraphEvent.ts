@@ -86,7 +86,7 @@ const getAttendees = ({ organizer, attendees }: GraphEvent): MeetingAttendee[] =
   );
 
 /** Returns null for a cancelled event, a draft, and the master of a series. */
-export const toMeeting = (event: GraphEvent): Meeting | null => {
+export const parseGraphEvent = (event: GraphEvent): Meeting | null => {
   if (event.isCancelled || event.isDraft || event.type === "seriesMaster") return null;
   if (!event.iCalUId) return null;
 

@@ -7,7 +7,7 @@ import { describeError } from "../../core/describeError";
 import { readDocument, readMember, readMembers, readWorkspace } from "../../core/documents";
 import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
-import { storeMemberLink } from "../workspaces/storeMemberLink";
+import { storeMemberLink } from "../../core/storeMemberLink";
 import { getCrmOrgReference } from "./crmOrg";
 import { getSalesforceClient, throwCrmOperationError } from "./salesforceClient";
 
@@ -15,7 +15,7 @@ import { getSalesforceClient, throwCrmOperationError } from "./salesforceClient"
  * Links each unlinked one of `members` whose verified email belongs to exactly one active user.
  * When Salesforce does not answer, the next setup check links them.
  */
-export const linkMembersByEmail = async (
+export const linkCrmUsersByEmail = async (
   context: ServerContext,
   workspaceId: string,
   members: Member[],
@@ -44,7 +44,7 @@ export const linkMemberToCrmUser = async (
   member: Member,
 ): Promise<void> => {
   if (!(await readWorkspace(context, member.workspaceId)).crmConnected) return;
-  await linkMembersByEmail(context, member.workspaceId, [member]);
+  await linkCrmUsersByEmail(context, member.workspaceId, [member]);
   await releasePendingInteractions(context, member.workspaceId, [member.id]);
 };
 

@@ -1,6 +1,6 @@
 import type { Member } from "@ringnote/domains/accounts/member";
-import type { ServerContext } from "../../core/context";
-import { getMemberCollection } from "../../core/documents";
+import type { ServerContext } from "./context";
+import { getMemberCollection } from "./documents";
 
 /**
  * Links `member` to the user `userId` of another service. Returns false when another member has

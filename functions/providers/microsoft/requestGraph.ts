@@ -7,7 +7,7 @@ import {
   ProviderUnavailableError,
   ResourceNotFoundError,
 } from "../errors";
-import { getProviderSettings } from "../oauth/providerSettings";
+import { getProviderSettings } from "../providerSettings";
 import { getRetryAfterMs } from "../retryAfter";
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;

@@ -1,6 +1,6 @@
 import type { OAuthProviderId } from "@ringnote/domains/connections/operations";
 import { OperationError } from "@ringnote/domains/shared/operation";
-import type { ServerSettings } from "../../core/settings";
+import type { ServerSettings } from "../core/settings";
 
 export const CALLBACK_FUNCTION_NAME = "oauthCallback";
 

@@ -1,0 +1,4 @@
+/** Runs one request with a valid access token. */
+export type TokenCaller = <Result>(
+  request: (credential: { accessToken: string }) => Promise<Result>,
+) => Promise<Result>;
