@@ -35,7 +35,7 @@ export const MAIL_THREADS: MailThread[] = [
     0.4,
     "Could you send the renewal terms for next year?",
     "Attached. The price per seat is unchanged.",
-    "Unless the export issue is fixed, we won't renew in March.",
+    "Unless the export issue is fixed, we won’t renew in March.",
   ),
   defineThread(
     "tomas",
@@ -43,7 +43,7 @@ export const MAIL_THREADS: MailThread[] = [
     1,
     "Please send the contract with the revised data clause.",
     "Here it is. Only section 7 changed.",
-    "Legal has approved it, and we're ready to move forward and sign.",
+    "Legal has approved it, and we’re ready to move forward and sign.",
   ),
   defineThread(
     "priya",
@@ -57,7 +57,7 @@ export const MAIL_THREADS: MailThread[] = [
     "Budget review",
     76,
     "Finance asked us to trial Brightpath before we renew.",
-    "Understood. Can I walk them through last year's usage first?",
+    "Understood. Can I walk them through last year’s usage first?",
   ),
   defineThread(
     "amara",

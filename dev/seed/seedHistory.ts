@@ -61,12 +61,12 @@ const insertActivity = (
       });
 };
 
-/** Stores 90 days of interactions that are already in Salesforce. Returns their number. */
-export const seedHistory = async (
+/** Inserts 90 days of activity into Salesforce, and returns its interactions without storing them. */
+export const seedCrmHistory = async (
   { context }: DevServer,
   team: Team,
   crm: Crm,
-): Promise<number> => {
+): Promise<Interaction[]> => {
   const now = context.getTime();
   const customerKeys = Object.keys(CUSTOMERS) as CustomerKey[];
   const matches = await matchCounterparts(
@@ -98,11 +98,22 @@ export const seedHistory = async (
     };
   });
 
+  insertNewLead(crm, now);
+  await refreshCrmData(context, team.workspaceId);
+  return interactions;
+};
+
+export const storeInteractions = async (
+  { context }: DevServer,
+  team: Team,
+  interactions: Interaction[],
+): Promise<void> => {
   const collection = getInteractionCollection(context, team.workspaceId);
   await writeInBatches(context, interactions, (batch, interaction) =>
     batch.set(collection.doc(interaction.id), interaction),
   );
-  insertNewLead(crm, now);
-  await refreshCrmData(context, team.workspaceId);
-  return interactions.length;
 };
+
+/** Stores 90 days of interactions that are already in Salesforce. */
+export const seedHistory = async (server: DevServer, team: Team, crm: Crm): Promise<void> =>
+  storeInteractions(server, team, await seedCrmHistory(server, team, crm));

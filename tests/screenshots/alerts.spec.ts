@@ -3,8 +3,7 @@ import { getButton } from "../support/activityScreens";
 import { getAlertCard, getChoice } from "../support/alertScreens";
 import { expect, test } from "../support/browserFixtures";
 import { storeMessage } from "../support/storeMessage";
-
-const LONG_NAME = "Maximiliane Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
+import { LONG_NAME } from "./longNames";
 
 test("alerts", async ({ server, team, crm: _crm, phone, page }) => {
   const { context } = server;
@@ -78,6 +77,6 @@ test("a manager's alerts on a small phone", async ({ server, team, phone, page }
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await phone.capture("alerts/loading");
   await phone.setOnline(false);
-  await expect(page.getByText("Can’t load alerts")).toBeVisible();
+  await expect(page.getByText("Your alerts load when")).toBeVisible();
   await phone.capture("alerts/unavailable");
 });

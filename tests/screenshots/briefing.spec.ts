@@ -39,7 +39,7 @@ test("a day with meetings", async ({ server, team, crm: _crm, phone }) => {
   await page.getByRole("button", { name: "Back" }).click();
   await phone.capture("briefing/offline");
   await page.getByRole("button", { name: /Renewal check-in/ }).click();
-  await phone.capture("briefing/brief-error");
+  await phone.capture("briefing/brief-not-loaded");
   await page.getByRole("button", { name: "Back" }).click();
   await phone.setOnline(true);
 
@@ -58,7 +58,7 @@ test("a day with meetings", async ({ server, team, crm: _crm, phone }) => {
   await page.getByRole("button", { name: "Back to today" }).click();
   server.fakes.google.identity.revokeGrants(team.rep.email);
   await server.runSchedule();
-  await expect(page.getByText("Calendar disconnected")).toBeVisible();
+  await expect(page.getByText("Reconnect your calendar")).toBeVisible();
   await phone.capture("briefing/revoked");
 });
 

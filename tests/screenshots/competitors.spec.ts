@@ -110,7 +110,7 @@ test("competitors without data", async ({ team, phone, page }) => {
 
   await phone.launch({ path: "competitors/removed" });
   await expect(page.getByText("no longer tracked")).toBeVisible();
-  await phone.capture("competitors/detail-error");
+  await phone.capture("competitors/detail-removed");
   await page.route("**/api", () => undefined);
   await getChoice(page, "90 days").click();
   await phone.capture("competitors/detail-loading");

@@ -12,8 +12,7 @@ import {
 } from "../support/accountScreens";
 import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
-
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
+import { LONG_NAME } from "./longNames";
 
 const storeCall = ({ context }: BrowserServer, member: Member, syncState: SyncState) => {
   const reference = getInteractionCollection(context, member.workspaceId).doc();
@@ -93,9 +92,13 @@ test("Salesforce and sync health", async ({ server, phone, page, team, crm }) =>
     restrictedValues: ["Americas", "Europe"],
   });
   crm.org.addCustomField("Contact", "Cost_Center__c", { isRequired: true });
+  crm.org.addCustomField("Contact", "Review_Date__c", { isRequired: true, type: "date" });
   await phone.launch({ path: "team/salesforce" });
   await pressRow(page, "Required fields");
   await captureWithText(phone, "Choose a value", "team/required-fields");
+  await page.getByText("Choose a date").click();
+  await phone.capture("team/required-fields-date");
+  await getButton(page, "Close").click({ position: { x: 10, y: 10 } });
   await getButton(page, "Back").click();
 
   await pressRow(page, "Disconnect Salesforce");
@@ -123,7 +126,7 @@ test("a narrow phone with a long name, offline", async ({ server, phone, page, t
   await phone.setOnline(false);
   await captureWithText(phone, "Team changes need", "team/narrow-offline");
   await pressRow(page, "Sync health");
-  await captureWithText(phone, "Can’t reach Ringnote", "team/sync-health-error");
+  await captureWithText(phone, "This loads when", "team/sync-health-offline");
   await getButton(page, "Back").click();
   await pressRow(page, `${LONG_NAME} (you)`);
   await captureWithText(phone, "Joined", "team/narrow-member");

@@ -15,8 +15,17 @@ type RemoteDevice = {
   ) => Promise<Awaited<ReturnType<DeviceControls[Name]>>>;
 };
 
-/** Long enough for a theme change or a sheet's animation to be painted. */
+/** Long enough for a sheet's animation and a change of insets to be painted. */
 const PAINT_DELAY_MS = 350;
+
+/** Resolves after the next frame and the React render that its events schedule. */
+const waitForRender = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 300 })),
+      ),
+  );
 
 /** Forwards each method call to the fake device in the page. */
 const createRemoteDevice = (page: Page) =>
@@ -66,10 +75,14 @@ export const createPhone = (page: Page) => {
     /** Writes `screenshots/<name>-dark.png` and `screenshots/<name>-light.png`. */
     capture: async (name: string) => {
       await showSystemBars(page);
+      // A touch screen has no hover state.
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(PAINT_DELAY_MS);
       for (const colorScheme of ["dark", "light"] as const) {
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(PAINT_DELAY_MS);
+        await waitForRender(page);
         await page.screenshot({
+          animations: "disabled",
           path: path.join(ROOT_DIRECTORY, `screenshots/${name}-${colorScheme}.png`),
         });
       }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { SPACING } from "../theme/metrics";
-import { FLOATING_BUTTON_CLEARANCE, ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { ScreenFrame, useContentPadding, type ScreenFrameProps } from "./ScreenFrame";
 import { useRefreshControl } from "./useRefreshControl";
 import { useRevealFocusedInput } from "./useRevealFocusedInput";
 
@@ -21,7 +21,7 @@ export const DetailScaffold = ({
 }: DetailScaffoldProps): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
   const revealProps = useRevealFocusedInput();
-  const paddingBottom = frameProps.floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl;
+  const paddingBottom = useContentPadding(frameProps);
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView

@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from "../theme/metrics";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { useIsSnackbarVisible } from "./Snackbar";
+import { useBottomInset } from "./useBottomInset";
 
 type FloatingButtonProps = { icon: IconName; label: string; onPress: () => void };
 
@@ -12,8 +13,9 @@ export const FloatingButton = (buttonProps: FloatingButtonProps): ReactElement =
   // The snackbar has a fixed position, which is where the button is on a screen with a tab bar.
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const isRaised = useIsSnackbarVisible() && hasTabBar;
+  const marginBottom = useBottomInset();
   return (
-    <View style={[styles.container, isRaised && styles.raised]}>
+    <View style={[styles.container, { marginBottom }, isRaised && styles.raised]}>
       <Button {...buttonProps} />
     </View>
   );

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../theme/metrics";
-import { FLOATING_BUTTON_CLEARANCE, ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { ScreenFrame, useContentPadding, type ScreenFrameProps } from "./ScreenFrame";
 import { useRefreshControl } from "./useRefreshControl";
 
 /** FlashList anchors the first visible item by default, which would hide new items above it. */
@@ -31,7 +31,7 @@ export const ListScaffold = <Item,>({
   ...listProps
 }: ListScaffoldProps<Item>): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl;
+  const paddingBottom = useContentPadding({ footer, floatingButton });
   return (
     <ScreenFrame {...{ header, footer, floatingButton }}>
       <FlashList

@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
+import { useBottomInset } from "./useBottomInset";
 
 export type ScreenFrameProps = {
   /** A `TabHeader` or a `StackHeader`. It does not scroll. */
@@ -13,8 +13,13 @@ export type ScreenFrameProps = {
   floatingButton?: ReactNode;
 };
 
-/** The bottom padding that lets scrolled content clear a floating button. */
-export const FLOATING_BUTTON_CLEARANCE = 88;
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+/** Returns the bottom padding with which scrolled content clears the home bar and a floating button. */
+export const useContentPadding = ({ footer, floatingButton }: ScreenFrameProps): number => {
+  const bottomInset = useBottomInset();
+  return (footer ? 0 : bottomInset) + (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.xl);
+};
 
 /** Handles the safe area and the keyboard for the scaffolds. */
 export const ScreenFrame = ({
@@ -25,8 +30,7 @@ export const ScreenFrame = ({
 }: ScreenFrameProps & { children: ReactNode }): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const footerStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.outline,
@@ -36,11 +40,11 @@ export const ScreenFrame = ({
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}
-      <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
+      <View style={styles.fill}>
         {children}
         {floatingButton}
       </View>

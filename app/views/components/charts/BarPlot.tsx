@@ -26,11 +26,18 @@ export const BarPlot = ({ stacks, colors, maxValue, height }: BarPlotProps): Rea
   const barWidth = Math.min(slotWidth * BAR_FILL_RATIO, MAX_BAR_WIDTH);
   const radius = Math.min(barWidth / 4, 4);
 
+  const renderDivider = (): ReactElement => (
+    <View style={{ height: 1, backgroundColor: theme.colors.surface }} />
+  );
+
   const stackData = stacks.map((values) => ({
     stacks: colors.map((color, index) => {
-      const topRadius = values.slice(index + 1).some((value) => value > 0) ? 0 : radius;
+      const value = values[index] ?? 0;
+      const isCovered = values.slice(index + 1).some((upperValue) => upperValue > 0);
+      const topRadius = isCovered ? 0 : radius;
       return {
-        value: values[index] ?? 0,
+        value,
+        innerBarComponent: isCovered && value > 0 ? renderDivider : undefined,
         color: theme.colors[color],
         borderTopLeftRadius: topRadius,
         borderTopRightRadius: topRadius,
@@ -45,7 +52,7 @@ export const BarPlot = ({ stacks, colors, maxValue, height }: BarPlotProps): Rea
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <View style={{ marginTop: -TOP_MARGIN }}>
+        <View style={{ marginTop: -TOP_MARGIN, marginLeft: (slotWidth - barWidth) / 2 }}>
           <BarChart
             stackData={stackData}
             maxValue={maxValue}
@@ -54,7 +61,8 @@ export const BarPlot = ({ stacks, colors, maxValue, height }: BarPlotProps): Rea
             height={height}
             barWidth={barWidth}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            // The library can apply `initialSpacing` twice, so the margin above centers the bars.
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={TOP_MARGIN}
             yAxisLabelWidth={0}

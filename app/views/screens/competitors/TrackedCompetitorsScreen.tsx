@@ -9,6 +9,7 @@ import { Avatar } from "../../components/Avatar";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { FloatingButton } from "../../components/FloatingButton";
+import { OfflineState } from "../../components/OfflineState";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
@@ -16,6 +17,7 @@ import { SkeletonRows } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { TextButton } from "../../components/TextButton";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import type { RootScreenProps } from "../../navigation/types";
@@ -66,10 +68,12 @@ export const TrackedCompetitorsScreen = ({
   navigation,
 }: RootScreenProps<"TrackedCompetitors">): ReactElement => {
   const competitors = useCompetitorSettings()?.competitors;
+  const isOffline = useIsOffline();
   const openForm = (competitorId?: string): void =>
     navigation.navigate("CompetitorForm", competitorId ? { competitorId } : undefined);
 
   const renderCompetitors = (): ReactElement => {
+    if (!competitors && isOffline) return <OfflineState message={t("common.offline.notLoaded")} />;
     if (!competitors) return <SkeletonRows rowCount={3} />;
     if (competitors.length === 0) {
       return (
@@ -114,7 +118,7 @@ export const TrackedCompetitorsScreen = ({
         />
       }
     >
-      <CompetitorBanner />
+      {competitors && <CompetitorBanner />}
       {renderCompetitors()}
       <UntrackedNames />
     </DetailScaffold>
