@@ -1,3 +1,4 @@
+import type { Alert } from "@ringnote/domains/alerts/alert";
 import type { Exclusion } from "@ringnote/domains/capture/exclusion";
 import type { IgnoreReason } from "@ringnote/domains/capture/ignoreReason";
 import type { ManualEntry, SummaryInput } from "@ringnote/domains/capture/memberInput";
@@ -5,6 +6,7 @@ import type { CrmRecord, RecordReference } from "@ringnote/domains/crm/crmRecord
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import type { StoreApi } from "zustand/vanilla";
 import type { PermissionName, PermissionStatus } from "../adapters/deviceAdapters";
+import type { ViewStatus } from "../outbox/alertStatusQueue";
 
 export const ACTIVITY_FILTERS = ["all", "call", "text", "email", "meeting", "unmatched"] as const;
 export type ActivityFilter = (typeof ACTIVITY_FILTERS)[number];
@@ -117,6 +119,8 @@ export type MemberActions = {
   addExclusion: (exclusion: Exclusion) => Promise<void>;
   removeExclusion: (value: string) => Promise<void>;
   sendFeedback: (text: string) => Promise<void>;
+  /** Acknowledge, Snooze and Reopen, for this member only. */
+  setAlertStatus: (alert: Alert, status: ViewStatus) => Promise<void>;
   selectSim: (simId: string | null) => Promise<void>;
   dismissStalledWarning: () => Promise<void>;
   /** Removes this phone's push token. Queued items stay, and upload at the next sign-in. */

@@ -126,6 +126,7 @@ export const createActivity = (
     cacheRecord: bindAction((actions) => actions.cacheRecord),
     dismissPrompt: bindAction((actions) => actions.dismissPrompt),
     dial: bindAction((actions) => actions.dial),
+    setAlertStatus: bindAction((actions) => actions.setAlertStatus),
     selectSim: bindAction((actions) => actions.selectSim),
     dismissStalledWarning: bindAction((actions) => actions.dismissStalledWarning),
     saveSummary: bindUploadingAction((actions) => actions.saveSummary),

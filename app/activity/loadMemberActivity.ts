@@ -83,6 +83,7 @@ export const loadMemberActivity = async (
       listen();
       return synchronizer.synchronize("member");
     },
+    setAlertStatus: data.alertChanges.add,
     setDraft: (id, draft) => drafts.update(id, () => draft),
     searchCachedRecords: async (text) => records.search(text),
     cacheRecord: (record) => records.addUsedRecords([record]),

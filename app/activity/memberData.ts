@@ -11,6 +11,7 @@ import {
 import { loadOwnRecordPull, type OwnRecordPull } from "../capture/ownRecordPull";
 import { loadRecordCache, type RecordCache } from "../capture/recordCache";
 import { loadRecordChoices, type RecordChoices } from "../capture/recordChoices";
+import { loadAlertStatusQueue, type AlertStatusQueue } from "../outbox/alertStatusQueue";
 import type { EntryStore } from "../outbox/entry";
 import { ENTRY_FORMAT } from "../outbox/entryFormat";
 import { loadExclusions, type Exclusions } from "../outbox/exclusions";
@@ -59,6 +60,7 @@ export type MemberData = {
   choices: RecordChoices;
   exclusions: Exclusions;
   feedback: FeedbackQueue;
+  alertChanges: AlertStatusQueue;
   feed: ServerFeed;
 };
 
@@ -66,7 +68,7 @@ export const CAPTURE_STATE_NAME = "capture";
 
 export const loadMemberData = async (context: MemberContext): Promise<MemberData> => {
   const { storage, getKey, notifyChange } = context;
-  const [entries, drafts, dialedCall, records, choices, exclusions, feedback, feed] =
+  const [entries, drafts, dialedCall, records, choices, exclusions, feedback, alertChanges, feed] =
     await Promise.all([
       loadStoredCollection(storage, getKey("entries/"), ENTRY_FORMAT, notifyChange),
       loadStoredCollection(storage, getKey("drafts/"), DRAFT_FORMAT),
@@ -75,6 +77,7 @@ export const loadMemberData = async (context: MemberContext): Promise<MemberData
       loadRecordChoices(context),
       loadExclusions(context),
       loadFeedbackQueue(context),
+      loadAlertStatusQueue(context),
       loadServerFeed(context),
     ]);
   const captureState = await loadStoredState(
@@ -96,6 +99,7 @@ export const loadMemberData = async (context: MemberContext): Promise<MemberData
     choices,
     exclusions,
     feedback,
+    alertChanges,
     feed,
   };
 };
@@ -112,6 +116,7 @@ export const clearMemberData = async (data: MemberData, now: number): Promise<vo
     data.ownRecordPull.reset(),
     data.choices.clear(),
     data.feedback.clear(),
+    data.alertChanges.clear(),
     data.feed.clearStoredPage(),
   ]);
 };

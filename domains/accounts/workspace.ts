@@ -18,6 +18,8 @@ export const workspaceSchema = object({
   crmInstanceUrl: nullableTextSchema,
   crmConnected: boolean().required(),
   crmProblem: string().oneOf(CRM_PROBLEMS).nullable().defined(),
+  /** The field or object that the connected user cannot read, which stops each refresh. */
+  crmUnreadableName: nullableTextSchema,
   /** When the record index last changed. Phones match their unmatched items again on a change. */
   crmIndexChangedAt: nullableInstantSchema,
   chatConnected: boolean().required(),

@@ -8,7 +8,7 @@ import { useAppTheme } from "../theme/theme";
 import { FONT_FAMILIES } from "../theme/typography";
 import { MoreTabScreen } from "./routes/accountRoutes";
 import { ActivityTabScreen } from "./routes/activityRoutes";
-import { AlertsTabScreen, useAlertsBadgeCount } from "./routes/alertRoutes";
+import { AlertsTabScreen, useAlertsBadge } from "./routes/alertRoutes";
 import { BriefingTabScreen } from "./routes/briefingRoutes";
 import { ReportsTabScreen } from "./routes/reportRoutes";
 import { useSuggestionsBadge } from "./routes/suggestionRoutes";
@@ -17,7 +17,6 @@ import { useOpenedPath } from "./useOpenedPath";
 
 const TAB_BAR_HEIGHT = 54;
 const MIN_BOTTOM_PADDING = 6;
-const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Activity: "history",
@@ -29,15 +28,10 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const formatBadge = (count: number): string | undefined => {
-  if (count === 0) return undefined;
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
-};
-
 export const MainTabs = (): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const alertsBadge = formatBadge(useAlertsBadgeCount());
+  const alertsBadge = useAlertsBadge();
   const moreBadge = useSuggestionsBadge();
   useOpenedPath();
   return (

@@ -16,6 +16,8 @@ export type OrgOptions = {
   hasExternalIdField: boolean;
   /** False: the field was created without Unique, so two activities can have one value. */
   hasUniqueExternalId: boolean;
+  /** Fields, such as `Contact.Title`, that field-level security hides from queries. */
+  hiddenFields: string[];
   hasSharedActivities: boolean;
   allowsMultidayEvents: boolean;
   rotatesRefreshTokens: boolean;
@@ -33,6 +35,7 @@ export const DEFAULT_ORG_OPTIONS: OrgOptions = {
   name: "Fernhill",
   hasExternalIdField: true,
   hasUniqueExternalId: true,
+  hiddenFields: [],
   hasSharedActivities: true,
   allowsMultidayEvents: true,
   rotatesRefreshTokens: true,

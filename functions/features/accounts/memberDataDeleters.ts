@@ -61,6 +61,7 @@ export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
   // Signals, alerts and competitors
   deleteSignalData,
   createDerivedDeleter("alerts", "interactionId"),
+  createCollectionDeleter("alertSuppressions"),
 
   // Reports and risk
   resetLedgers,

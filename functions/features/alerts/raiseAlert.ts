@@ -1,4 +1,5 @@
 import type { Alert } from "@ringnote/domains/alerts/alert";
+import { getSignalKey } from "@ringnote/domains/alerts/sharedAlerts";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, getAlertCollection } from "../../core/documents";
@@ -14,9 +15,9 @@ type RequiredField = "id" | "workspaceId" | "memberId" | "kind" | "severity";
 export type NewAlert = Pick<Alert, RequiredField> & Partial<Alert>;
 
 /** `{recordId}_{kind}` names the latest alert. Concurrent transactions conflict on this document. */
-const getSuppressionCollection = defineWorkspaceCollection<{ alertId: string }>(
-  "alertSuppressions",
-);
+const getSuppressionCollection = defineWorkspaceCollection<
+  Pick<Alert, "memberId"> & { alertId: string }
+>("alertSuppressions");
 
 const buildAlert = (fields: NewAlert, now: number): Alert => ({
   recordId: null,
@@ -39,11 +40,15 @@ const buildAlert = (fields: NewAlert, now: number): Alert => ({
   ...fields,
 });
 
-const isSuppressedBy = (alert: Alert, latest: Alert | undefined): boolean =>
-  latest !== undefined &&
-  latest.state !== "wrong" &&
-  latest.recordId === alert.recordId &&
-  Math.abs(alert.createdAt - latest.createdAt) < SUPPRESSION_WINDOW_MS;
+const isSuppressedBy = (alert: Alert, latest: Alert): boolean => {
+  // Each member who shares a message is alerted, unless one of them has marked the signal wrong.
+  if (getSignalKey(latest) === getSignalKey(alert)) return latest.state === "wrong";
+  return (
+    latest.state !== "wrong" &&
+    latest.recordId === alert.recordId &&
+    Math.abs(alert.createdAt - latest.createdAt) < SUPPRESSION_WINDOW_MS
+  );
+};
 
 /** Returns the stored alert with the id of `alert`, or null when `alert` is suppressed. */
 const storeAlert = (context: ServerContext, alert: Alert): Promise<Alert | null> =>
@@ -58,8 +63,8 @@ const storeAlert = (context: ServerContext, alert: Alert): Promise<Alert | null>
       );
       const latestId = (await transaction.get(suppression)).data()?.alertId;
       const latest = latestId ? (await transaction.get(alerts.doc(latestId))).data() : undefined;
-      if (isSuppressedBy(alert, latest)) return null;
-      transaction.set(suppression, { alertId: alert.id });
+      if (latest && isSuppressedBy(alert, latest)) return null;
+      transaction.set(suppression, { alertId: alert.id, memberId: alert.memberId });
     }
     transaction.create(alerts.doc(alert.id), alert);
     return alert;

@@ -1,5 +1,6 @@
 import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
 import type { Alert } from "@ringnote/domains/alerts/alert";
+import { removeSharedAlerts } from "@ringnote/domains/alerts/sharedAlerts";
 import { isBriefAlert, RECENT_ALERT_AGE_MS } from "@ringnote/domains/briefings/agenda";
 import type { Brief } from "@ringnote/domains/briefings/brief";
 import { buildBrief, MAX_HISTORY_COUNT } from "@ringnote/domains/briefings/buildBrief";
@@ -44,10 +45,10 @@ const readAlerts = async (
             .where("kind", "==", "opportunity_at_risk"),
         ),
   ]);
-  return results
+  const readable = results
     .flat()
-    .filter((alert) => alert.memberId === member.id || canViewTeam(member))
-    .filter((alert) => isBriefAlert(alert, now));
+    .filter((alert) => alert.memberId === member.id || canViewTeam(member));
+  return removeSharedAlerts(readable, member.id).filter((alert) => isBriefAlert(alert, now));
 };
 
 /** Returns the brief of one of the member's own meetings, within what the member may read. */

@@ -14,6 +14,7 @@ import {
   updateIndexState,
 } from "./indexDocuments";
 import { INDEX_LEASE_NAME, pullIndex } from "./pullIndex";
+import { trackReadAccess } from "./trackReadAccess";
 import { tryCrmRequest } from "./tryCrmRequest";
 
 /** Just under five minutes, so that the fifth run of the one-minute schedule finds it due. */
@@ -46,7 +47,7 @@ const runRefresh = async (
 
 /**
  * Updates the record index and the opportunity snapshots, and schedules the next refresh. What
- * `durationMs` is too short for, the schedule continues. A Salesforce failure is only logged.
+ * `durationMs` is too short for, the schedule continues. A Salesforce failure is not thrown.
  */
 export const refreshCrmData = async (
   context: ServerContext,
@@ -57,10 +58,11 @@ export const refreshCrmData = async (
   const scheduleRefresh = (delayMs: number): Promise<void> =>
     updateIndexState(context, workspaceId, { nextRefreshAt: startedAt + delayMs });
 
-  const { crmConnected } = await readWorkspace(context, workspaceId);
+  const workspace = await readWorkspace(context, workspaceId);
   await scheduleRefresh(REFRESH_INTERVAL_MS);
-  if (!crmConnected) return;
-  const delayMs = await tryCrmRequest(context, runRefresh(context, workspaceId, durationMs));
+  if (!workspace.crmConnected) return;
+  const refresh = runRefresh(context, workspaceId, durationMs);
+  const delayMs = await tryCrmRequest(context, trackReadAccess(context, workspace, refresh));
   if (delayMs !== null && delayMs !== REFRESH_INTERVAL_MS) await scheduleRefresh(delayMs);
 };
 

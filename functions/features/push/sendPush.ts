@@ -2,6 +2,7 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { getPushTime } from "@ringnote/domains/push/pushRules";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { deleteDocuments } from "../../core/batches";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getCollectionGroup, readMember } from "../../core/documents";
@@ -44,6 +45,17 @@ export const sendPush = async (
   const isFirstCall = await tryConditionalWrite(reference.create(receipt));
   if (isFirstCall && !isDelayed) await deliverPush(context, receipt, message, devices);
 };
+
+/** Deletes the unsent pushes that open `path`. */
+export const cancelPushes = (
+  context: ServerContext,
+  workspaceId: string,
+  path: string,
+): Promise<void> =>
+  deleteDocuments(
+    context,
+    getPushCollection(context, workspaceId).where("unsent.message.path", "==", path),
+  );
 
 const processReceipt = async (
   context: ServerContext,

@@ -7,6 +7,7 @@ import { isEqual } from "es-toolkit";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, getAlertCollection, readDocument } from "../../core/documents";
+import { cancelAlertPushes } from "../alerts/pushAlert";
 import { raiseAlert } from "../alerts/raiseAlert";
 import { getRiskSummaryPushText } from "../push/pushStrings";
 import { sendPush } from "../push/sendPush";
@@ -103,6 +104,7 @@ export const updateRiskAlerts = async (
 
   for (const [opportunityId, { alertId }] of Object.entries(state.openAlerts)) {
     if (openAlerts[opportunityId]?.alertId === alertId) continue;
+    await cancelAlertPushes(context, workspaceId, alertId);
     await updateAlert(context, workspaceId, alertId, { state: "resolved", snoozeUntil: null });
   }
 

@@ -7,6 +7,7 @@ import { getInteractionMessage } from "@ringnote/domains/signals/interactionMess
 import type { MessageSignal, SignalKind } from "@ringnote/domains/signals/signal";
 import type { ServerContext } from "../../core/context";
 import { getAlertCollection, readDocuments } from "../../core/documents";
+import { cancelAlertPushes } from "../alerts/pushAlert";
 import { raiseAlert, SUPPRESSION_WINDOW_MS, type NewAlert } from "../alerts/raiseAlert";
 import type { AnalyzedInteraction } from "./analysis";
 
@@ -112,6 +113,7 @@ export const syncAlerts = async (
   for (const alert of await readDocuments(collection.where("activityKey", "==", activityKey))) {
     const candidate = candidates.find(({ fields }) => fields.id === alert.id);
     if (!candidate) {
+      await cancelAlertPushes(context, workspaceId, alert.id);
       await collection.doc(alert.id).delete();
       continue;
     }

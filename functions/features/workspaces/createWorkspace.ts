@@ -32,6 +32,7 @@ export const createWorkspace = (
       crmInstanceUrl: null,
       crmConnected: false,
       crmProblem: null,
+      crmUnreadableName: null,
       crmIndexChangedAt: null,
       chatConnected: false,
       reviewBeforeCreate: form.reviewBeforeCreate,

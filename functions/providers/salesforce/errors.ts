@@ -82,3 +82,14 @@ export const isStaleRecordError = (error: unknown): boolean =>
 /** The write named a field that no longer exists or that the connected user may not write. */
 export const isStaleSchemaError = (error: unknown): boolean =>
   isRefusal(error, "INVALID_FIELD", "INVALID_FIELD_FOR_INSERT_UPDATE");
+
+/**
+ * Returns the `Object.Field` or object that a refused query named and the connected user cannot
+ * read, or null for any other `error`. Salesforce gives the name only in the message.
+ */
+export const getUnreadableName = (error: unknown): string | null => {
+  if (!isRefusal(error, "INVALID_FIELD", "INVALID_TYPE")) return null;
+  const [, field, entity] = /column '(\w+)' on entity '(\w+)'/.exec(error.message) ?? [];
+  if (field) return `${entity}.${field}`;
+  return /(?:type|relationship) '(\w+)'/.exec(error.message)?.[1] ?? error.code;
+};

@@ -1,5 +1,6 @@
 import { connectSalesforce } from "@ringnote/dev/seed/connectSalesforce";
 import { registerDevice } from "@ringnote/dev/seed/registerDevice";
+import { markAlertWrongOperation } from "@ringnote/domains/alerts/operations";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { expect } from "vitest";
 import { test } from "./reportFixtures";
@@ -60,6 +61,18 @@ test("closing the opportunity resolves its alert", async ({ crm, pipeline }) => 
   crm.org.updateRecord(id, { StageName: "Closed Won" });
 
   await pipeline.refresh();
+
+  expect(await pipeline.listAlerts(id)).toMatchObject([{ state: "resolved" }]);
+});
+
+test("Mark wrong leaves a resolved alert resolved", async ({ server, team, crm, pipeline }) => {
+  const id = pipeline.insertOpportunity({ CloseDate: pipeline.getDate(-1) });
+  await pipeline.refresh();
+  crm.org.updateRecord(id, { StageName: "Closed Won" });
+  await pipeline.refresh();
+  const [alert] = await pipeline.listAlerts(id);
+
+  await server.call(markAlertWrongOperation, team.rep, { alertId: alert!.id });
 
   expect(await pipeline.listAlerts(id)).toMatchObject([{ state: "resolved" }]);
 });

@@ -1,8 +1,11 @@
+import { randomUUID } from "node:crypto";
 import {
   markAlertWrongOperation,
   restoreAlertOperation,
 } from "@ringnote/domains/alerts/operations";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
+import { getStartOfDate } from "@ringnote/domains/shared/localTime";
+import { getMemberCollection } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
 import { READY_TO_SIGN, test } from "./signalFixtures";
 
@@ -25,6 +28,24 @@ describe("push", () => {
     expect(server.fakes.fcm.listDeliveries()).toMatchObject([
       { token: "Sam Rivera", title: "Intent to buy", body: "Priya Raman · Larkfield Logistics" },
     ]);
+  });
+
+  test("Ignore cancels a push that waits for the end of quiet hours", async ({
+    server,
+    team,
+    signals,
+  }) => {
+    const members = getMemberCollection(server.context);
+    await Promise.all(
+      team.members.map(({ id }) => members.doc(id).update({ quietHoursEnabled: true })),
+    );
+    server.setTime(getStartOfDate("2030-01-15", team.rep.timezone));
+    await signals.registerDevices();
+    const email = await signals.receive(READY_TO_SIGN);
+    await signals.edit(email, { syncState: "ignored" });
+    server.advanceTime(8 * HOUR_MS);
+    await server.runJobs("sendDuePushes");
+    expect(signals.listPushRecipients()).toEqual([]);
   });
 
   test("imported history raises silent alerts for the last 72 hours only", async ({
@@ -73,6 +94,42 @@ describe("suppression", () => {
     await server.call(markAlertWrongOperation, team.rep, { alertId: alert!.id });
     await signals.receive(READY_TO_SIGN);
     expect((await signals.listAlerts()).map(({ state }) => state).sort()).toEqual(["new", "wrong"]);
+  });
+});
+
+describe("an email that two reps share", () => {
+  const sharedFields = { sharedKey: randomUUID() };
+
+  test("alerts both reps, and pushes once to each manager", async ({ team, signals }) => {
+    await signals.registerDevices();
+    await signals.receive(READY_TO_SIGN, sharedFields, team.rep);
+    await signals.receive(READY_TO_SIGN, sharedFields, team.secondRep);
+    expect(signals.listPushRecipients()).toEqual([
+      "Dana Whitfield",
+      "Ingrid Sollis",
+      "Marcus Bell",
+      "Sam Rivera",
+    ]);
+  });
+
+  test("is marked wrong for both", async ({ server, team, signals }) => {
+    await signals.receive(READY_TO_SIGN, sharedFields, team.rep);
+    await signals.receive(READY_TO_SIGN, sharedFields, team.secondRep);
+    const alertId = (await signals.listAlerts())[0]!.id;
+    await server.call(markAlertWrongOperation, team.manager, { alertId });
+    expect(await signals.listAlerts()).toMatchObject([{ state: "wrong" }, { state: "wrong" }]);
+  });
+
+  test("raises no second alert after the first is marked wrong", async ({
+    server,
+    team,
+    signals,
+  }) => {
+    await signals.receive(READY_TO_SIGN, sharedFields, team.rep);
+    const alertId = (await signals.listAlerts())[0]!.id;
+    await server.call(markAlertWrongOperation, team.rep, { alertId });
+    await signals.receive(READY_TO_SIGN, sharedFields, team.secondRep);
+    expect(await signals.listAlerts()).toHaveLength(1);
   });
 });
 

@@ -9,7 +9,14 @@ import { RootStack } from "../RootStack";
 
 export { AlertsScreen as AlertsTabScreen } from "../../screens/alerts/AlertsScreen";
 
-export const useAlertsBadgeCount = (): number => useOpenAlerts().items?.length ?? 0;
+const MAX_BADGE_COUNT = 99;
+
+export const useAlertsBadge = (): string | undefined => {
+  const { items = [], isCountPartial } = useOpenAlerts();
+  if (items.length === 0) return undefined;
+  const count = Math.min(items.length, MAX_BADGE_COUNT);
+  return isCountPartial || count < items.length ? `${count}+` : String(count);
+};
 
 export const alertRoutes = (
   <>

@@ -54,6 +54,25 @@ const useCrmBanner = (): BannerProps | null => {
   };
 };
 
+const useCrmReadAccessBanner = (): BannerProps | null => {
+  const navigation = useNavigation();
+  const { workspace, member } = useMembership();
+  if (!workspace.crmUnreadableName) return null;
+  const isAdmin = member.role === "admin";
+  return {
+    tone: "warning",
+    icon: "eye-off-outline",
+    title: t("team.crm.unreadable.title"),
+    message: t(`activity.banners.unreadable.${isAdmin ? "adminMessage" : "memberMessage"}`),
+    action: isAdmin
+      ? {
+          label: t("activity.banners.unreadable.action"),
+          onPress: () => navigation.navigate("Salesforce"),
+        }
+      : undefined,
+  };
+};
+
 const usePermissionBanner = (name: "calls" | "sms"): BannerProps | null => {
   const { adapters } = useRuntime();
   const { captureRule } = useMembership();
@@ -146,6 +165,7 @@ export const useActivityBanner = (
     usePermissionBanner("calls"),
     useReconnectBanner(connections),
     useStalledBanner(),
+    useCrmReadAccessBanner(),
     useSummaryBanner(onAddSummary),
     getImportBanner(connections),
     usePermissionBanner("sms"),

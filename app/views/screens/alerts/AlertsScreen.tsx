@@ -19,12 +19,14 @@ const FILTER_KINDS: Record<Filter, readonly AlertKind[]> = {
   competitors: ["competitor_mention"],
 };
 
-const describeCount = (count: number): string =>
-  count === 0 ? t("alerts.nothingOpen") : t("alerts.openCount", { count });
+const describeCount = (count: number, isPartial: boolean): string => {
+  if (count === 0) return t("alerts.nothingOpen");
+  return t(isPartial ? "alerts.openCountPartial" : "alerts.openCount", { count });
+};
 
 export const AlertsScreen = (): ReactElement => {
   const navigation = useNavigation();
-  const { items, loadOlder } = useOpenAlerts();
+  const { items, isCountPartial, loadOlder } = useOpenAlerts();
   const [filter, setFilter] = useState<Filter>("all");
   const openHandled = (): void => navigation.navigate("HandledAlerts");
   const hasOtherAlerts = filter !== "all" && !!items?.length;
@@ -34,7 +36,7 @@ export const AlertsScreen = (): ReactElement => {
       header={
         <TabHeader
           title={t("alerts.title")}
-          subtitle={items ? describeCount(items.length) : t("alerts.tagline")}
+          subtitle={items ? describeCount(items.length, isCountPartial) : t("alerts.tagline")}
           action={
             <IconButton
               isOutlined

@@ -4,20 +4,13 @@ import {
   restoreAlertOperation,
 } from "@ringnote/domains/alerts/operations";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import {
-  getMemberCollectionPath,
-  getWorkspaceCollectionPath,
-} from "@ringnote/domains/shared/paths";
-import { doc, setDoc, updateDoc } from "firebase/firestore";
 import { t } from "../../../i18n";
+import type { ViewStatus } from "../../../outbox/alertStatusQueue";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
 import { COUNT_OPERATIONS } from "../competitors/countOperations";
 import type { AlertItem } from "./useAlerts";
-
-type ViewStatus = Pick<AlertView, "state" | "snoozeUntil">;
 
 export type AlertActions = {
   acknowledge: (item: AlertItem) => void;
@@ -32,34 +25,18 @@ const toViewState = (state: Alert["state"]): AlertView["state"] =>
   state === "wrong" || state === "resolved" ? "new" : state;
 
 export const useAlertActions = (): AlertActions => {
-  const { adapters } = useRuntime();
-  const { member } = useMembership();
+  const { activity, adapters } = useRuntime();
   const markMutation = useOperationMutation(markAlertWrongOperation, COUNT_OPERATIONS);
   const restoreMutation = useOperationMutation(restoreAlertOperation, COUNT_OPERATIONS);
 
-  // The write is not awaited: listeners show it at once, and offline it stays pending.
-  const writeStatus = (
-    { id, memberId, workspaceId, createdAt }: Alert,
-    status: ViewStatus,
-  ): void => {
-    const { firestore } = adapters.firebase;
-    const write =
-      memberId === member.id
-        ? updateDoc(doc(firestore, getWorkspaceCollectionPath(workspaceId, "alerts"), id), status)
-        : setDoc(doc(firestore, getMemberCollectionPath(member.id, "alertViews"), id), {
-            ...status,
-            alertId: id,
-            updatedAt: Math.max(adapters.getTime(), createdAt),
-          });
-    write.catch(showErrorSnackbar);
-  };
-
   const changeStatus = ({ alert, status }: AlertItem, next: ViewStatus): void => {
-    writeStatus(alert, next);
+    const previous = { ...status, state: toViewState(status.state) };
+    const onUndo = (): void =>
+      void activity.setAlertStatus(alert, previous).catch(showErrorSnackbar);
     adapters.playHaptic();
-    showSnackbar(t(`alerts.feedback.${next.state}`), {
-      onUndo: () => writeStatus(alert, { ...status, state: toViewState(status.state) }),
-    });
+    activity
+      .setAlertStatus(alert, next)
+      .then(() => showSnackbar(t(`alerts.feedback.${next.state}`), { onUndo }), showErrorSnackbar);
   };
 
   const restore = (alert: Alert): void =>

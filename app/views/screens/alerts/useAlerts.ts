@@ -1,11 +1,14 @@
 import { canViewTeam } from "@ringnote/domains/accounts/member";
 import { VIEW_STATES, type Alert, type AlertView } from "@ringnote/domains/alerts/alert";
 import { getAlertStatus, type AlertStatus } from "@ringnote/domains/alerts/alertStatus";
+import { removeSharedAlerts } from "@ringnote/domains/alerts/sharedAlerts";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { getMemberCollectionPath, getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
-import { uniqBy } from "es-toolkit/array";
+import {
+  getMemberCollectionPath,
+  getWorkspaceCollectionPath,
+} from "@ringnote/domains/shared/paths";
 import { collection, limit, orderBy, query, where, type Query } from "firebase/firestore";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { create } from "zustand";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -21,7 +24,15 @@ export type AlertList = {
   loadOlder: (() => void) | null;
 };
 
+export type OpenAlertList = AlertList & {
+  /** True when a full page is open and older alerts are not loaded, so the count is a minimum. */
+  isCountPartial: boolean;
+};
+
 const PAGE_SIZE = 30;
+
+/** A manager's handled alerts stay in the team query, so the search for open ones needs a bound. */
+const TEAM_SEARCH_WINDOW_MS = 14 * DAY_MS;
 
 /** The tab's badge and its list share this, so that they show the same count. */
 const useOpenLimitStore = create(() => ({ openLimit: PAGE_SIZE }));
@@ -47,11 +58,12 @@ const useAlertCollection = (): Query => {
   );
 };
 
-/** Joins `alerts`, newest first, with the member's own state of those that teammates own. */
-const useAlertItems = (alerts: Alert[] | undefined): AlertItem[] | undefined => {
+/** Joins `loaded`, newest first, with the member's own state of those that teammates own. */
+const useAlertItems = (loaded: Alert[] | undefined): AlertItem[] | undefined => {
   const { firestore } = useRuntime().adapters.firebase;
   const memberId = useMembership().member.id;
   const now = useCurrentTime();
+  const alerts = loaded && removeSharedAlerts(loaded, memberId);
 
   // A view is never older than its alert. Whole days keep the query stable as alerts arrive.
   const oldest = alerts?.filter((alert) => alert.memberId !== memberId).pop();
@@ -72,11 +84,12 @@ const useAlertItems = (alerts: Alert[] | undefined): AlertItem[] | undefined => 
 };
 
 /** The alerts that need the member's attention: their own, and for a manager the team's. */
-export const useOpenAlerts = (): AlertList => {
+export const useOpenAlerts = (): OpenAlertList => {
   const { member } = useMembership();
   const isManager = canViewTeam(member);
   const allAlerts = useAlertCollection();
   const { openLimit } = useOpenLimitStore();
+  const now = useCurrentTime();
 
   const ownQuery = useMemo(
     () =>
@@ -90,17 +103,32 @@ export const useOpenAlerts = (): AlertList => {
   );
   // An alert that its owner has acknowledged stays open for a manager.
   const teamQuery = useMemo(
-    () => (isManager ? query(allAlerts, where("state", "in", VIEW_STATES), limit(openLimit)) : null),
+    () =>
+      isManager ? query(allAlerts, where("state", "in", VIEW_STATES), limit(openLimit)) : null,
     [allAlerts, isManager, openLimit],
   );
   const own = useRetainedQuery<Alert>(ownQuery);
   const team = useRetainedQuery<Alert>(teamQuery);
 
-  const alerts = own && team && uniqBy([...own, ...team], ({ id }) => id);
-  const items = useAlertItems(alerts?.sort((first, second) => second.createdAt - first.createdAt));
-  const hasOlder = own?.length === openLimit || team?.length === openLimit;
+  const items = useAlertItems(own && team && [...own, ...team])?.filter(
+    ({ status }) => status.state === "new",
+  );
+  const lastOwn = own?.[openLimit - 1];
+  const lastOfTeam = team?.[openLimit - 1];
+  const hasOlder = lastOwn !== undefined || lastOfTeam !== undefined;
+  const isPageFull = items !== undefined && items.length >= PAGE_SIZE;
+
+  // Snoozed and handled alerts take up the loaded range, and must not hide older open ones.
+  const isInSearchWindow = now - (lastOfTeam?.createdAt ?? 0) < TEAM_SEARCH_WINDOW_MS;
+  const needsOlder =
+    items !== undefined && !isPageFull && (lastOwn !== undefined || isInSearchWindow);
+  useEffect(() => {
+    if (needsOlder) useOpenLimitStore.setState({ openLimit: 2 * openLimit });
+  }, [needsOlder, openLimit]);
+
   return {
-    items: items?.filter(({ status }) => status.state === "new"),
+    items,
+    isCountPartial: hasOlder && isPageFull,
     loadOlder: hasOlder
       ? () => useOpenLimitStore.setState({ openLimit: openLimit + PAGE_SIZE })
       : null,
@@ -116,7 +144,11 @@ export const useHandledAlerts = (): AlertList => {
 
   const alertQuery = useMemo(
     () =>
-      query(allAlerts, ...(isManager ? [] : [where("memberId", "==", member.id)]), limit(alertLimit)),
+      query(
+        allAlerts,
+        ...(isManager ? [] : [where("memberId", "==", member.id)]),
+        limit(alertLimit),
+      ),
     [allAlerts, isManager, member.id, alertLimit],
   );
   const alerts = useRetainedQuery<Alert>(alertQuery);

@@ -4,6 +4,7 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { useMembership } from "../../hooks/useSession";
 import { CrmConnectForm } from "../team/CrmConnectForm";
+import { CrmReadAccessBanner } from "../team/CrmReadAccessBanner";
 import { CrmSetupCard } from "../team/CrmSetupCard";
 import { CrmStatusRow, getCrmState } from "../team/CrmStatusRow";
 import { NextStepButton } from "./NextStepButton";
@@ -37,6 +38,7 @@ export const CrmStep = (): ReactElement => {
         </RowGroup>
       )}
       {isAdmin && state === "setup" && <CrmSetupCard />}
+      {isAdmin && <CrmReadAccessBanner />}
       <RowGroup>
         <Row
           icon="check-decagram-outline"

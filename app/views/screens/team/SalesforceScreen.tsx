@@ -19,6 +19,7 @@ import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { ApiUsageCard } from "./ApiUsageCard";
 import { CrmConnectForm } from "./CrmConnectForm";
+import { CrmReadAccessBanner } from "./CrmReadAccessBanner";
 import { CrmSetupCard } from "./CrmSetupCard";
 import { CrmStatusRow, getCrmState } from "./CrmStatusRow";
 
@@ -46,6 +47,7 @@ export const SalesforceScreen = ({ navigation }: RootScreenProps<"Salesforce">):
       <RowGroup>
         <CrmStatusRow />
       </RowGroup>
+      <CrmReadAccessBanner />
       <QueryContent query={status} skeleton={<SkeletonCards cardCount={2} bodyHeight={24} />}>
         {({ loginHost, instanceUrl, connectedUsername, apiUsage }) =>
           hasGrant ? (

@@ -9,7 +9,7 @@ export type FieldPath = { references: NamedField[]; field: NamedField };
 
 const getField = (org: OrgState, type: ObjectType, name: string): NamedField => {
   const field = getFields(org, type).get(name.toLowerCase());
-  if (field) return field;
+  if (field && !org.options.hiddenFields.includes(`${type}.${field.name}`)) return field;
   throw new SalesforceApiError("INVALID_FIELD", `No such column '${name}' on entity '${type}'.`);
 };
 
