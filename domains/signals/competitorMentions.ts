@@ -40,7 +40,7 @@ const VENDOR_PREFIX = compilePhrases(
 const WEAK_VENDOR_PREFIX = compilePhrases(
   `${matchAny(
     `(switch|mov|go|went|stay|stick|com)\\p{L}* ${skipWords(3)}(to|from|with)|look\\p{L}* (at|into)`,
-    "(quote|proposal|offer|pricing|demo) from|consider\\p{L}*|chose|choos\\p{L}+|picked|selected|instead of|than",
+    "(quote|proposal|offer|pricing|demo) from|consider\\p{L}*|chose|choos\\p{L}+|picked|selected|instead of|(?<!(later|earlier|sooner) )than",
     "(currently|already|still|team is|teams are|we're|we are) on|(boards?|projects|data|everything|workflows?) (in|on|from)",
   )}(?= $)`,
 );
@@ -63,6 +63,12 @@ const VENUE_SUFFIX = compilePhrases("^ (link|call|meeting|invite|room|id|details
 /** What follows a name that is a whole noun phrase, unlike "outreach" in "outreach emails". */
 const PHRASE_END =
   /^(?:$|[^\p{L} ']| (?:for|and|or|as|but|at|in|because|since|today|now|right now|too|last|already|currently)\b)/iu;
+/** A capital letter says nothing at the start of a sentence, so the sentence's topic decides. */
+const VENDOR_TOPIC = compilePhrases(
+  "options?|alternatives?|vendors?|competitors?|tools?|features?|crm|software|shortlist|per (seat|user)|than you(rs)?",
+);
+const SUBJECT_SUFFIX = /^('s| (is|was|has|came|and|\p{L}+ed))\b/u;
+const JOB_TITLE_PREFIX = compilePhrases("(head|director|vp|manager) of(?= $)");
 const GREETING = compilePhrases("(hi|hello|hey|dear|thanks|thank you|mrs?|ms|dr)(?=[,.]? $)");
 const PROPER_NOUN_SUFFIX = /^ (?!I\b|CRM\b)\p{Lu}\p{Ll}/u;
 const LIST_SEPARATOR = /^,? (?:(?:and|or|vs\.?|versus) )?$|^ ?\/ ?$/;
@@ -108,6 +114,9 @@ const judgeOccurrence = (text: string, occurrence: Occurrence): Verdict => {
     return hasEvidence && !isScheduling ? "vendor" : "undecided";
   }
   if (PHRASE_END.test(after) && WEAK_VENDOR_PREFIX.test(before)) return "vendor";
+  if (isCapitalized && SUBJECT_SUFFIX.test(after) && VENDOR_TOPIC.test(text)) return "vendor";
+  if (JOB_TITLE_PREFIX.test(before) || (followsDeterminer && PHRASE_END.test(after)))
+    return "undecided";
   const isProperNoun = isCapitalized && (/\p{L}/u.test(before) || / \p{Lu}/u.test(name));
   const isPartOfLongerName = PROPER_NOUN_SUFFIX.test(after) || /\S \p{Lu}\p{Ll}+ $/u.test(before);
   return isProperNoun && !isPartOfLongerName ? "vendor" : "undecided";

@@ -62,9 +62,9 @@ const startsClosing = (lines: string[], index: number): boolean =>
   CLOSING.test(lines[index] ?? "") &&
   isSignatureLine(lines.slice(index + 1, index + 4).find((next) => next !== "") ?? "");
 
-/** A paragraph of a full name and a few short lines, unless a colon introduces it as a list. */
+/** A full name and a few short lines after the last sentence. A list has a lead-in instead. */
 const startsNameBlock = (lines: string[], index: number): boolean => {
-  if (lines[index - 1] !== "" || lines[index - 2]?.endsWith(":")) return false;
+  if (lines[index - 1] !== "" || !/[.?!]$/.test(lines[index - 2] ?? "")) return false;
   const block = lines.slice(index, index + MAX_NAME_BLOCK_LINE_COUNT);
   const isLastText =
     lines.length - index <= MAX_NAME_BLOCK_LINE_COUNT && block.every(isSignatureLine);

@@ -18,7 +18,7 @@ const UNCERTAINTY = compilePhrases(
   "might|may|maybe|perhaps|possibly|hop(e|ing|efully)|almost|nearly|eventually|someday|wish|was|were",
 );
 const OPEN_CONDITION = compilePhrases(
-  "(if|unless|once|assuming|provided|as long as|subject to|pending|only after)(?! (possible|that works|you send|you can send|it arrives|we (get|receive) it))",
+  "(if|in case|unless|once|assuming|provided|as long as|subject to|pending|only after)(?! (possible|that works|you send|you can send|it arrives|we (get|receive) it))",
 );
 const HYPOTHETICAL_CANCELLATION = compilePhrases("(if|in case|should) (we|i) (ever|were to)");
 const PAST_OR_OTHER_PARTY = compilePhrases(

@@ -40,7 +40,7 @@ const COMMERCIAL_DOCUMENT = compilePhrases(
   "contracts?|order form|msa|sow|quote|proposal|(master|services?|subscription) agreement",
 );
 const RESCHEDULING = compilePhrases(
-  "reschedul\\p{L}*|came up|another (time|day)|rain check|sick|(can|could) we (do|move|try)",
+  "reschedul\\p{L}*|came up|another (time|day)|rain check|sick|attendees|travell?ing|(can|could) we (do|move|try)",
 );
 
 /** "Ready to sign" refers to the only document that the message names. */
@@ -49,6 +49,7 @@ const namesOnlyNda = (text: string): boolean =>
 
 const OTHER_VENDOR = compilePhrases(
   "(another|a different|other) (vendor|provider|supplier|solution|tool|platform|direction)|elsewhere|competitor",
+  "shortlist|with (the|a|your) (\\p{L}+ )?(demo|trial|pilot|evaluation|poc)(?=[,.]| (of|on|next|first))",
   "lunch|coffee|dinner|tickets?|(buy|purchase) (\\p{L}+ ){0,2}time|in-house",
 );
 const OTHER_CONTRACT = compilePhrases(
@@ -63,8 +64,8 @@ export const SENTIMENT_RULES: SentimentRule[] = [
     exception: NON_COMMERCIAL_DOCUMENT,
     isMessageExempt: namesOnlyNda,
     pattern: compilePhrases(
-      `(ready|happy|prepared|good|set|cleared|authori[sz]ed|approved|able|approval|go-ahead|green light) to ((\\p{L}+ ){1,3}and )?${SIGN}`,
-      `${DECIDES}${SIGN}|(we|i|and) can ${SIGN}|(am|are|is|be) signing${takesObject(AGREEMENT)}`,
+      `(ready|happy|prepared|good|set|cleared|authori[sz]ed|approved|able|in a position|approval|go-ahead|green light) to ((\\p{L}+ ){1,3}and )?${SIGN}`,
+      `${DECIDES}(?<!needs? to )${SIGN}|(we|i|and) can ${SIGN}|(am|are|is|be) signing${takesObject(AGREEMENT)}`,
       `ready (for (\\p{L}+ )?(signature|signing|execution)|to execute)`,
       "signing (it )?(today|tonight|tomorrow|now|shortly|this \\p{L}+|first thing|on \\p{L}+day)",
       `${DECIDES}(execut(e|ing)|ink|finali[sz]e) (it|(the|our) ${skipWords(1)}(contract|agreement|order form|msa))`,
@@ -73,8 +74,8 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `(will|can|let's|(we|i|they)'ll) (get|have|return|send( back)?) (it|this|the ${skipWords(2)}${AGREEMENT}) (back )?(counter)?signed`,
       `(will|(we|i|you|they)'ll) (have|get|return|send) ${skipWords(2)}signed (copy|${AGREEMENT})`,
       "list[oa]s? para firmar|(vamos a|podemos|queremos) firmar|firmaremos",
-      `bereit,? ${skipWords(5)}zu unter(schreiben|zeichnen)|unterschriftsreif|(werden|können|möchten) ${skipWords(6)}unter(schreiben|zeichnen)`,
-      "prêt(e|s|es)? à signer|(allons|pouvons|souhaitons) signer|signerons",
+      `bereit,? ${skipWords(5)}zu unter(schreiben|zeichnen)|unterschriftsreif|wir unter(schreiben|zeichnen)|(werden|können|möchten) ${skipWords(6)}unter(schreiben|zeichnen)`,
+      "prêt(e|s|es)? à signer|(allons|pouvons|souhaitons) signer|signerons|signons|je signe",
     ),
   },
   {
@@ -134,7 +135,7 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `${END_SERVICE} (our|my|the|this|their|his|her|all) ${skipWords(2)}${SERVICE}(?! (call|meeting|review|demo|discussion|session|period))`,
       `(not|won't|can't|cannot|never|unlikely|don't|doesn't|no longer) (be |going to |plan(ning)? (to|on) |intend(ing)? to |able to |likely to |want to |to |justify )*(renew(ing)?(?=${NO_OBJECT}| (at|for|under|without) | (it|this)${NO_OBJECT}| ${skipWords(3)}${SERVICE})|extend(ing)? (our|the) ${SERVICE})`,
       `(not sure|unsure|doubt|don't think|don't see|deciding|questioning|debating|whether) ${skipWords(4)}(renew(ing)?|keep (the|our) ${SERVICE})`,
-      `non-?renewal|notice (of|to) (termination|cancellation|terminate|cancel)|(termination|cancellation) notice`,
+      `non-?renewal|notice (of|to) (termination|cancellation|terminate|cancel)|(termination|cancellation) notice(?! for)|decided against renew(ing|al)`,
       `(reconsider|rethink|re-?evaluat)\\p{L}* (our|the|their) (${SERVICE})|renewal is (at risk|in (doubt|jeopardy|question)|off the table)`,
       `let(ting)? (our|the|their) ${SERVICE} (lapse|expire|run out)|tak(e|ing) (our|their) business elsewhere`,
       `(wind|shut)(t?ing)? (our|the|my|their) ${SERVICE} down|clos(e|ing) (our|my|their) (account|workspace)`,
@@ -144,12 +145,12 @@ export const SENTIMENT_RULES: SentimentRule[] = [
       `(won't|not) (be |going to )?sign(ing)? (the|a|our) renewal|(won't|not) (be )?continu(e|ing) (with )?(you|(our|the) ${SERVICE}|past|beyond)`,
       `(struggl\\p{L}+ to|hard(er)? to|difficult to|can't|cannot|can no longer) justify (keeping|renewing|continuing|staying|another year|(the|a|our) (renewal|subscription))`,
       "(get out|exit|terminate|cancel) early|replac(e|ing) (you|your (product|platform|tool|software|service))|(pull(ing)? the plug|part(ing)? ways)(?! (with|on) (?!you))",
-      `(be|get|getting|move|moving|migrate|migrating) off (of )?(the|your) (platform|product|service)|our last (month|quarter|year|term) with you`,
+      `(be|get|getting|move|moving|migrate|migrating) off (of )?(the|your) (platform|product|service)|our (last|final) (month|quarter|year|term) (with you|on (the|your) platform)`,
       `(mov|switch|leav|migrat|go)(e|ing)? ${skipWords(4)}(when|once|after|at the end of) (our|the|their) (current )?(term|contract|subscription)`,
       `(switch|mov|migrat)(e|ing)? (away from|off) (you|your \\p{L}+)|stop using (you|your \\p{L}+)`,
       `(${CONSIDERS}|we('re| are) )(switch|mov|look)(e|ing)? (elsewhere|(to|for|at) (another|a different|a new|other) (vendor|provider|supplier)s?|vendors|providers)`,
       `(cancelar|rescindir|dar de baja) (el|la|nuestr[oa]) (contrato|suscripción|servicio|cuenta)|no (vamos a renovar|renovar\\p{L}*)|darnos de baja`,
-      `(vertrag|abonnement|abo) ${skipWords(8)}(kündigen|nicht ${skipWords(1)}verlängern)|kündigen (wir )?${skipWords(3)}(vertrag|abonnement)|hiermit kündigen`,
+      `(vertrag|abonnement|abo) ${skipWords(8)}(kündigen|nicht ${skipWords(1)}verlängern)|kündigen (wir )?${skipWords(3)}(vertrag|abonnement)|hiermit kündigen|kündigung in betracht`,
       "résili(er|ons|erons)|ne (pas renouveler|renouvel\\p{L}+ pas|\\p{L}+ pas renouveler)",
     ),
   },

@@ -16,7 +16,7 @@ export const PRODUCT = matchAny(
 /** A stated decision or plan, up to its verb. A contraction is attached to its subject. */
 export const DECIDES = `${matchAny(
   "would (like|love) to|wants? to|plan(s|ning)? (to|on)|intends? to|(going|ready|prepared|looking|happy|keen) to",
-  "(decided|agreed|chosen|voted|approved|cleared) to|(decision|intention|budget) (is )?to",
+  "(decided|agreed|chosen|voted|approved|cleared) to|(decision|intention|plan|budget) (is )?to",
   `(approval|go-ahead|green light|sign-off) (from ${skipWords(3)})?to`,
   "will( be)?|needs? to|(we|i|they|he|she)'ll( be)?|(we|i|they|he|she)'d (like|love) to|let's",
 )} (\\p{L}+ly |now |also |go ahead and |move forward and )?`;
@@ -31,7 +31,7 @@ export const CONSIDERS = matchAny(
 export const NO_OBJECT = matchAny(
   "( )?([^\\p{L}\\p{N}' -]|$)| - ",
   ` ${matchAny(
-    "if|unless|when|whenever|once|before|after|by|as soon as|and|so|because|though|with you|from you",
+    "if|unless|when|whenever|once|before|after|by|as (soon|early) as|and|so|because|though|with you|from you",
     "today|tonight|tomorrow|now|soon|shortly|immediately|asap|right away|straight away|first thing|electronically",
     "(this|next) (morning|afternoon|evening|week|month|quarter|year)|(on )?\\p{L}+day|on the \\d+\\p{L}*|within",
     "in (q\\d|the (morning|next|new)|january|february|march|april|may|june|july|august|\\p{L}+ber)",

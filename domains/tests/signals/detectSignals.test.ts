@@ -41,6 +41,8 @@ describe("sentiment", () => {
     "We're not ready to sign.",
     "Here is our NDA. We're ready to sign.",
     "Our customers often cancel their subscriptions in May.",
+    "Our CFO needs to sign the contract.",
+    "Let's proceed with the product demo next week.",
     "Either party may terminate the agreement.",
     "I don't think we are ready to sign yet.",
     "Once legal approves, we will sign.",
@@ -163,6 +165,10 @@ describe("text that names no vendor", () => {
 
   it("keeps a list that a colon introduces", () => {
     expect(detectCompetitors("Our shortlist:\n\nAcme Cloud\nBrightpath")).toEqual(["Brightpath"]);
+  });
+
+  it("skips a deadline", () => {
+    expect(detectCompetitors("I need it no later than Monday.")).toEqual([]);
   });
 
   it("skips a weekday beside another weekday", () => {
