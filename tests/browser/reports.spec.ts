@@ -47,6 +47,16 @@ test("acceptance check 9: an opportunity idle for 15 days raises an alert, and S
   await expect(card).toBeVisible();
 });
 
+test("an at-risk alert opens its opportunity in Salesforce", async ({ team, crm, phone, page }) => {
+  await phone.signIn(team.rep, { path: "alerts" });
+
+  await page.getByText("Tessel pilot").click();
+  await page.getByRole("button", { name: "Open in Salesforce" }).click();
+
+  const { openedUrls } = await phone.device.getOutput();
+  expect(openedUrls).toEqual([expect.stringContaining(`/${crm.opportunityIds.tessel}`)]);
+});
+
 test("acceptance check 10: a rep sees only their own figures, and a manager sees each rep", async ({
   server,
   team,

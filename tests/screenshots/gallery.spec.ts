@@ -3,13 +3,14 @@ import { connectSalesforce } from "@ringnote/dev/seed/connectSalesforce";
 import { createTeam } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { seedMeetings } from "@ringnote/dev/seed/meetings";
-import { seedCrmHistory } from "@ringnote/dev/seed/seedHistory";
+import { seedCrmHistory, storeInteractions } from "@ringnote/dev/seed/seedHistory";
 import { seedMailboxes } from "@ringnote/dev/seed/seedMailboxes";
-import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { captureWithText, getVisibleText } from "../support/accountScreens";
 import { getActivityRow, getButton, getTextField } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
-import { storeCompetitorEmails, storeLedgers } from "./seedReports";
+import { seedMentions } from "./seedMentions";
+import { storeLedgers } from "./storeLedgers";
 
 const LOCAL_HOUR = 14;
 const SUMMARY =
@@ -31,7 +32,13 @@ test("the README's gallery", async ({ server, domain, phone, page, createPhone }
   await seedCompetitors(server, team);
   const history = await seedCrmHistory(server, team, crm);
   await storeLedgers(server, team, history);
-  await storeCompetitorEmails(server, team, history, 30);
+  await storeInteractions(
+    server,
+    team,
+    history.filter(
+      ({ source, startedAt }) => source === "device" && startedAt > Date.now() - 2 * HOUR_MS,
+    ),
+  );
   seedMeetings(server, team);
   await seedMailboxes(server, team);
 
@@ -65,6 +72,7 @@ test("the README's gallery", async ({ server, domain, phone, page, createPhone }
   const managerPhone = await createPhone();
   await managerPhone.signIn(team.manager, { path: "reports" });
   await captureWithText(managerPhone, "Activities per day", "gallery/reports");
+  await seedMentions(server, team, crm);
   await managerPhone.launch({ path: "competitors/brightpath?periodDays=30" });
   await expect(managerPhone.page.getByTestId("quote-row").first()).toBeVisible();
   await managerPhone.capture("gallery/competitor");

@@ -5,7 +5,8 @@ import { seedCrmHistory } from "@ringnote/dev/seed/seedHistory";
 import { captureWithText } from "../support/accountScreens";
 import { expect, test } from "../support/browserFixtures";
 import { LONG_NAME } from "./longNames";
-import { storeCompetitorEmails, storeLedgers } from "./seedReports";
+import { seedMentions } from "./seedMentions";
+import { storeLedgers } from "./storeLedgers";
 
 const FIRST_NAMES = ["Ava", "Bruno", "Chloe", "Dev", "Elena", "Farid", "Greta", "Hugo"];
 const LAST_NAMES = ["Adler", "Brandt", "Costa", "Duval", "Eze", "Fontaine"];
@@ -25,9 +26,8 @@ const scrollToHeading = (page: Page, name: string) =>
 
 test("reports with history", async ({ server, team, crm, phone, createPhone }) => {
   await seedCompetitors(server, team);
-  const history = await seedCrmHistory(server, team, crm);
-  await storeLedgers(server, team, history);
-  await storeCompetitorEmails(server, team, history, 14);
+  await storeLedgers(server, team, await seedCrmHistory(server, team, crm));
+  await seedMentions(server, team, crm);
 
   const { page } = phone;
   await phone.signIn(team.manager);

@@ -12,7 +12,7 @@ import { importThreads } from "../support/suggestionScreens";
 import { storeMessage } from "../support/storeMessage";
 import { LONG_COMPANY, LONG_NAME } from "./longNames";
 import { scaleText } from "./scaleText";
-import { storeLedgers } from "./seedReports";
+import { storeLedgers } from "./storeLedgers";
 
 const { priya } = CUSTOMERS;
 const EMAIL_TEXT = "Unless you match the price of Brightpath, we won’t renew in March.";

@@ -68,5 +68,5 @@ export const MainTabs = (): ReactElement => {
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, elevation: 0 },
   label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 15 },
-  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10, end: -9 },
+  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10, end: -7 },
 });

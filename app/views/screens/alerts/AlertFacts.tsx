@@ -4,11 +4,13 @@ import { getAlertStatus } from "@ringnote/domains/alerts/alertStatus";
 import { findCompetitor } from "@ringnote/domains/competitors/competitor";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatDate, formatDayAndTime, joinDetails } from "../../../i18n/formatters";
+import { formatDate, formatDayAndTime } from "../../../i18n/formatters";
 import { Avatar } from "../../components/Avatar";
+import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
+import { useOpenInCrm } from "../../hooks/useOpenInCrm";
 import { useCompetitorSettings } from "../competitors/useCompetitorSettings";
 import { describeStatus } from "./alertText";
 import { useOwnerName } from "./useOwnerName";
@@ -20,8 +22,9 @@ export const AlertLinks = ({ alert, now }: AlertFactsProps): ReactElement | null
   const navigation = useNavigation();
   const competitors = useCompetitorSettings()?.competitors ?? [];
   const competitor = findCompetitor(competitors, alert.competitor ?? "");
-  const { interactionId, recordId, recordName } = alert;
-  if (!interactionId && !recordId) return null;
+  const openInCrm = useOpenInCrm();
+  const { interactionId, recordId, recordName, opportunityId } = alert;
+  if (!interactionId && !recordId && !(opportunityId && openInCrm)) return null;
 
   return (
     <RowGroup>
@@ -37,8 +40,17 @@ export const AlertLinks = ({ alert, now }: AlertFactsProps): ReactElement | null
         <Row
           leading={<Avatar name={recordName} />}
           title={recordName}
-          subtitle={joinDetails(alert.company, alert.opportunityName)}
+          subtitle={alert.company}
           onPress={() => navigation.navigate("Record", { recordId })}
+        />
+      )}
+      {opportunityId && openInCrm && (
+        <Row
+          leading={<Avatar icon="briefcase-outline" />}
+          title={alert.opportunityName ?? t("activity.detail.opportunity")}
+          subtitle={t("alerts.detail.openInCrm")}
+          trailing={<Icon name="open-in-new" size={18} />}
+          onPress={() => openInCrm(opportunityId)}
         />
       )}
       {competitor && (

@@ -5,6 +5,7 @@ import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
+import { IconText } from "../../components/IconText";
 import { TextButton } from "../../components/TextButton";
 import { SPACING } from "../../theme/metrics";
 
@@ -43,7 +44,7 @@ export const ContentCard = ({ row }: { row: ActivityRow }): ReactElement | null 
       {email?.text === null && (
         <AppText variant="secondary">{t("activity.detail.bodyNotStored")}</AppText>
       )}
-      {meeting?.location ? <AppText variant="secondary">{meeting.location}</AppText> : null}
+      {meeting?.location ? <IconText icon="map-marker-outline" text={meeting.location} /> : null}
     </Card>
   );
 };
