@@ -67,7 +67,10 @@ export default defineConfig(
   },
   {
     files: ["{app,dev/phone,dev/preview}/**/*.js"],
-    languageOptions: { sourceType: "commonjs" },
+    languageOptions: {
+      sourceType: "commonjs",
+      globals: { __filename: "readonly", process: "readonly" },
+    },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
