@@ -25,11 +25,14 @@ export type AlertList = {
 };
 
 export type OpenAlertList = AlertList & {
-  /** True when a full page is open and older alerts are not loaded, so the count is a minimum. */
+  /** True when older alerts are not loaded, so the count is a minimum. */
   isCountPartial: boolean;
 };
 
 const PAGE_SIZE = 30;
+
+/** The count is read at every start of the app, so it is exact only below this. */
+const MIN_PARTIAL_COUNT = 10;
 
 /** A manager's handled alerts stay in the team query, so the search for open ones needs a bound. */
 const TEAM_SEARCH_WINDOW_MS = 14 * DAY_MS;
@@ -116,19 +119,19 @@ export const useOpenAlerts = (): OpenAlertList => {
   const lastOwn = own?.[openLimit - 1];
   const lastOfTeam = team?.[openLimit - 1];
   const hasOlder = lastOwn !== undefined || lastOfTeam !== undefined;
-  const isPageFull = items !== undefined && items.length >= PAGE_SIZE;
+  const hasEnoughOpen = items !== undefined && items.length >= MIN_PARTIAL_COUNT;
 
   // Snoozed and handled alerts take up the loaded range, and must not hide older open ones.
   const isInSearchWindow = now - (lastOfTeam?.createdAt ?? 0) < TEAM_SEARCH_WINDOW_MS;
   const needsOlder =
-    items !== undefined && !isPageFull && (lastOwn !== undefined || isInSearchWindow);
+    items !== undefined && !hasEnoughOpen && (lastOwn !== undefined || isInSearchWindow);
   useEffect(() => {
     if (needsOlder) useOpenLimitStore.setState({ openLimit: 2 * openLimit });
   }, [needsOlder, openLimit]);
 
   return {
     items,
-    isCountPartial: hasOlder && isPageFull,
+    isCountPartial: hasOlder && hasEnoughOpen,
     loadOlder: hasOlder
       ? () => useOpenLimitStore.setState({ openLimit: openLimit + PAGE_SIZE })
       : null,
