@@ -77,6 +77,6 @@ test("a manager's alerts on a small phone", async ({ server, team, phone, page }
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await phone.capture("alerts/loading");
   await phone.setOnline(false);
-  await expect(page.getByText("Your alerts load when")).toBeVisible();
+  await expect(page.getByText("Alerts load when")).toBeVisible();
   await phone.capture("alerts/unavailable");
 });

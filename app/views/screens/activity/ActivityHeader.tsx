@@ -22,6 +22,7 @@ export const ActivityHeader = ({ connections }: { connections: Connection[] }): 
   const { activity } = useRuntime();
   const filter = useActivity((state) => state.filter);
   const { count, isPartial } = useActivity((state) => state.loggedToday);
+  const isCountKnown = useActivity(({ status }) => status === "ready") || count > 0;
   const [summaryRowId, setSummaryRowId] = useState<string | null>(null);
   const summaryRow = useActivity(({ rowsAwaitingSummary, prompt }) =>
     prompt ? undefined : rowsAwaitingSummary.find(({ id }) => id === summaryRowId),
@@ -32,7 +33,11 @@ export const ActivityHeader = ({ connections }: { connections: Connection[] }): 
     <>
       <TabHeader
         title={t("activity.title")}
-        subtitle={t(isPartial ? "activity.loggedTodayPartial" : "activity.loggedToday", { count })}
+        subtitle={
+          isCountKnown
+            ? t(isPartial ? "activity.loggedTodayPartial" : "activity.loggedToday", { count })
+            : t("activity.tagline")
+        }
         action={
           <IconButton
             icon="magnify"

@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
-import { OfflineState } from "../../components/OfflineState";
 import { SkeletonRows } from "../../components/Skeleton";
 import { useActivity } from "../../hooks/useActivity";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -32,11 +31,22 @@ export const ActivityPlaceholder = ({
           onPress: () => navigation.navigate("Connections"),
         };
 
-  if (status === "error") {
-    return <ErrorState error={new OperationError("offline")} onRetry={activity.refresh} />;
+  // An empty list proves nothing while offline, and the header's banner already names the cause.
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="history"
+        tone="neutral"
+        title={t("activity.empty.offline")}
+        message={t("activity.empty.offlineMessage")}
+        action={
+          status === "error" ? { label: t("common.retry"), onPress: activity.refresh } : undefined
+        }
+      />
+    );
   }
-  if (status === "loading" && isOffline) {
-    return <OfflineState message={t("activity.empty.offline")} />;
+  if (status === "error") {
+    return <ErrorState error={new OperationError("unexpected")} onRetry={activity.refresh} />;
   }
   if (status === "loading") return <SkeletonRows rowCount={7} />;
   if (filter === "all") {

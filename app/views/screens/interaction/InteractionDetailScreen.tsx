@@ -6,13 +6,13 @@ import { Banner } from "../../components/Banner";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
-import { SkeletonCards } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { useActivityRow } from "../../hooks/useActivityRow";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
+import { PersonSkeleton } from "../records/PersonSkeleton";
 import { useRecordDetail } from "../records/useRecordDetail";
 import { toSummaryInput } from "../summary/summaryInput";
 import { useSummaryDraft } from "../summary/useSummaryDraft";
@@ -122,7 +122,7 @@ export const InteractionDetailScreen = ({
       {row === undefined && isOffline && (
         <ErrorState error={new OperationError("offline")} onRetry={activity.refresh} />
       )}
-      {row === undefined && !isOffline && <SkeletonCards bodyHeight={72} />}
+      {row === undefined && !isOffline && <PersonSkeleton />}
     </DetailScaffold>
   );
 };

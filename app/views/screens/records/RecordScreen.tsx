@@ -13,7 +13,7 @@ import { OfflineBanner } from "../../components/OfflineBanner";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
-import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
+import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
@@ -23,6 +23,7 @@ import { ContactActions } from "./ContactActions";
 import { HistoryRow } from "./HistoryRow";
 import { OpportunityRow } from "./OpportunityRow";
 import { PersonCard } from "./PersonCard";
+import { PersonSkeleton } from "./PersonSkeleton";
 import { useRecord } from "./useRecord";
 import { useRecordDetail } from "./useRecordDetail";
 import { useRefetchAfterSync } from "./useRefetchAfterSync";
@@ -73,7 +74,7 @@ export const RecordScreen = ({ navigation, route }: RootScreenProps<"Record">): 
   if (!record) {
     return (
       <DetailScaffold header={<StackHeader title={t("records.detail.title")} />}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards bodyHeight={96} />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <PersonSkeleton />}
       </DetailScaffold>
     );
   }
@@ -92,7 +93,7 @@ export const RecordScreen = ({ navigation, route }: RootScreenProps<"Record">): 
       }
       onRefresh={refetch}
     >
-      {isOffline && <OfflineBanner />}
+      {isOffline && detail && <OfflineBanner />}
       {!isOffline && detail?.isHistoryComplete === false && (
         <Banner
           tone="warning"
