@@ -1,9 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { getOrigin } from "./dev/network";
-import { findCommand } from "./dev/stack/prerequisites";
+import { findChromium } from "./dev/stack/prerequisites";
 import { TEST_ADDRESS } from "./dev/stack/stackAddress";
-
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 export default defineConfig({
   globalSetup: "./tests/support/browserSetup.ts",
@@ -21,9 +19,7 @@ export default defineConfig({
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        findCommand(CHROMIUM_COMMANDS, "Install Chromium or set CHROMIUM_PATH."),
+      executablePath: findChromium(),
       args: ["--disable-gpu", "--disable-quic"],
     },
   },

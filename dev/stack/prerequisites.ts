@@ -25,6 +25,13 @@ export const findCommand = (commands: string[], installHint: string): string => 
   return commandPath;
 };
 
+export const findChromium = (): string =>
+  process.env.CHROMIUM_PATH ??
+  findCommand(
+    ["chromium", "chromium-browser", "google-chrome"],
+    "Install Chromium or set CHROMIUM_PATH.",
+  );
+
 const isPortFree = (address: StackAddress, service: ServiceName): Promise<boolean> =>
   new Promise((resolve) => {
     const server = createServer();

@@ -1,6 +1,7 @@
 import { LOOPBACK_HOST, type StackAddress } from "../network";
 
 const DEFAULT_PORT_BASE = 9400;
+const BENCHMARK_PORT_OFFSET = 25;
 const TEST_PORT_OFFSET = 50;
 
 const portBase = Number(process.env.RINGNOTE_PORT_BASE ?? DEFAULT_PORT_BASE);
@@ -15,4 +16,9 @@ export const DEV_ADDRESS: StackAddress = {
 export const TEST_ADDRESS: StackAddress = {
   host: LOOPBACK_HOST,
   portBase: portBase + TEST_PORT_OFFSET,
+};
+
+export const BENCHMARK_ADDRESS: StackAddress = {
+  host: LOOPBACK_HOST,
+  portBase: portBase + BENCHMARK_PORT_OFFSET,
 };

@@ -62,16 +62,21 @@ const waitForFunctions = async (address: StackAddress, logPath: string): Promise
   }
 };
 
+/** Holds the configuration, the log, and in `functions` the bundle, which the emulator watches. */
+export const getEmulatorDirectory = ({ portBase }: StackAddress): string =>
+  path.join(BUILD_DIRECTORY, `emulators-${portBase}`);
+
 /** Starts the Auth and Firestore emulators, and the Functions emulator if given an entry point. */
 export const startEmulators = async (
   address: StackAddress,
   functionsEntryPath: string | null,
+  env: NodeJS.ProcessEnv = {},
 ): Promise<Pick<BackgroundProcess, "stop">> => {
   findCommand(["java"], "Install Java 17 or later for the Firestore emulator.");
   const firebasePath = findCommand(["firebase"], "Run `npm install --global firebase-tools@14`.");
   await assertPortsFree(address, EMULATOR_SERVICES);
 
-  const directory = path.join(BUILD_DIRECTORY, `emulators-${address.portBase}`);
+  const directory = getEmulatorDirectory(address);
   const logPath = path.join(directory, "emulators.log");
   await mkdir(directory, { recursive: true });
   await copyFile(
@@ -101,6 +106,7 @@ export const startEmulators = async (
         RINGNOTE_PORT_BASE: String(address.portBase),
         // The CLI finds other emulators of a project through a file in the temporary directory.
         TMPDIR: await mkdtemp(path.join(tmpdir(), "ringnote-")),
+        ...env,
       },
     },
   );

@@ -1,5 +1,5 @@
-import { getRecordName, type CrmRecord } from "../crm/crmRecord";
-import { foldSearchText } from "../crm/searchText";
+import type { CrmRecord } from "../crm/crmRecord";
+import { foldLetters, foldSearchText } from "../crm/searchText";
 
 const MAX_RESULT_COUNT = 25;
 const PHONE_QUERY = /^[\d\s()+./-]+$/;
@@ -10,17 +10,15 @@ export type RecordIndex = {
   search: (text: string) => CrmRecord[];
 };
 
-/** An index is rebuilt from mostly the same records, and folding is the expensive step. */
-const searchTextByRecord = new WeakMap<CrmRecord, string>();
+/** No Salesforce field can hold this character. */
+const RECORD_SEPARATOR = "\0";
 
-const getSearchText = (record: CrmRecord): string => {
-  const cachedText = searchTextByRecord.get(record);
-  if (cachedText !== undefined) return cachedText;
-  const fields = [getRecordName(record), record.company, ...record.emails, ...record.phonesE164];
-  const searchText = foldSearchText(fields.join(" "));
-  searchTextByRecord.set(record, searchText);
-  return searchText;
-};
+const joinFields = ({ firstName, lastName, company, emails, phonesE164 }: CrmRecord): string =>
+  `${firstName} ${lastName} ${company ?? ""} ${emails.join(" ")} ${phonesE164.join(" ")}`;
+
+/** Without a JIT compiler, folding one long string is several times faster than many short ones. */
+const listSearchTexts = (records: readonly CrmRecord[]): string[] =>
+  foldLetters(records.map(joinFields).join(RECORD_SEPARATOR)).split(RECORD_SEPARATOR);
 
 /** A typed number loses its punctuation and trunk prefix, which E.164 does not have. */
 const getSearchWords = (text: string): string[] => {
@@ -36,17 +34,16 @@ export const createRecordIndex = (records: readonly CrmRecord[]): RecordIndex =>
     }
   }
 
+  let searchTexts: string[] | undefined;
+
   return {
     findByPhone: (phoneE164) => recordsByPhone.get(phoneE164) ?? [],
     search: (text) => {
-      const words = getSearchWords(text);
-      const results: CrmRecord[] = [];
-      for (const record of records) {
-        const searchText = getSearchText(record);
-        if (words.every((word) => searchText.includes(word))) results.push(record);
-        if (results.length === MAX_RESULT_COUNT) break;
-      }
-      return results;
+      const texts = (searchTexts ??= listSearchTexts(records));
+      const [firstWord = "", ...otherWords] = getSearchWords(text);
+      const hasWords = (searchText = ""): boolean =>
+        searchText.includes(firstWord) && otherWords.every((word) => searchText.includes(word));
+      return records.filter((_, index) => hasWords(texts[index])).slice(0, MAX_RESULT_COUNT);
     },
   };
 };

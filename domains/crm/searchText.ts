@@ -10,12 +10,13 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   "’": "'",
 };
 
-/** Returns `text` in lower case, without accents, and with single spaces between its words. */
-export const foldSearchText = (text: string): string =>
+/** Returns `text` in lower case and without accents. */
+export const foldLetters = (text: string): string =>
   text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[æđıłøœß’]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/\s+/g, " ")
-    .trim();
+    .replace(/[\u0300-\u036fæđıłøœß’]/g, (character) => LETTER_REPLACEMENTS[character] ?? "");
+
+/** Like `foldLetters`, with single spaces between the words. */
+export const foldSearchText = (text: string): string =>
+  foldLetters(text).replace(/\s+/g, " ").trim();

@@ -8,6 +8,7 @@ import {
 import { ValidationError, type Schema } from "yup";
 import type { ServerContext } from "./context";
 import { readMember } from "./documents";
+import { enforceRequestLimit } from "./requestLimit";
 
 /** The claims of a verified Firebase ID token. */
 export type User = { id: string; email: string | null; isEmailVerified: boolean };
@@ -65,6 +66,7 @@ export const implementOperation = <Input, Output, Access extends OperationAccess
   functionName: operation.functionName ?? DEFAULT_FUNCTION_NAME,
   access: operation.access,
   execute: async (context, user, input) => {
+    if (user) enforceRequestLimit(user.id, context.getTime());
     const caller = (await authorizeCaller(context, user, operation.access)) as Caller<Access>;
     return handle(context, caller, validateInput(operation.inputSchema, input));
   },

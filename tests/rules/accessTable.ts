@@ -173,6 +173,7 @@ const SERVER_ONLY_PATHS = [
   ...listPaths(
     `${WORKSPACE_PATH}/`,
     `alertSuppressions analyses connectionCursors credentials crmAccounts crmRecordAliases crmRecords
+    crmRecordKeys opportunityHashes
     leadLists leases ledgerChanges ledgers meetingReminders mentions mentionWeeks pipelineDays pushes
     reportState chatRequests`,
   ),

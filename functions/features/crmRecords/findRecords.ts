@@ -5,6 +5,7 @@ import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getOpportunityCollection, readDocumentsById } from "../../core/documents";
 import { getAliasCollection, getRecordCollection, toCrmRecord } from "./indexDocuments";
+import { readRecordIdsByKeys } from "./recordKeys";
 
 /** A converted lead's contact can be merged, and the retained contact merged again. */
 const MAX_ALIAS_DEPTH = 5;
@@ -51,7 +52,8 @@ export const findRecordsByKey = async (
 
   const keySet = new Set(keys);
   const collection = getRecordCollection(context, workspaceId);
-  for (const record of await readByValues(collection, field, "array-contains-any", keys)) {
+  const recordIds = await readRecordIdsByKeys(context, workspaceId, keys);
+  for (const record of await readDocumentsById(collection, recordIds)) {
     record[field]
       .filter((key) => keySet.has(key))
       .forEach((key) => addRecord(key, toCrmRecord(record)));

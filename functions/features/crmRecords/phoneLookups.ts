@@ -1,15 +1,15 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import type { OwnRecordPage, PhoneLookupResult } from "@ringnote/domains/crm/operations";
-import { uniq, uniqBy } from "es-toolkit";
+import { difference, uniq } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
-import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
-import { readDocuments } from "../../core/documents";
+import { readDocuments, readDocumentsById } from "../../core/documents";
 import { getRecordCollection, toCrmRecord } from "./indexDocuments";
 import { lookUpRecords } from "./matchCounterparts";
 import { assertIndexComplete, getCrmUserId } from "./preconditions";
 import { checkRecordAccess, filterReadable } from "./recordAccess";
+import { readRecordIdsByKeys } from "./recordKeys";
 
 const OWN_RECORD_PAGE_SIZE = 500;
 const MAX_OWN_RECORD_PAGE_COUNT = 10;
@@ -61,14 +61,16 @@ export const listOwnRecords = async (
 
   // With only one of the records that share a number, the phone would match where the server won't.
   const phones = ownRecords.flatMap(({ phonesE164 }) => phonesE164);
-  const sharingRecords = await readByValues(collection, "phonesE164", "array-contains-any", phones);
+  const sharingIds = await readRecordIdsByKeys(context, member.workspaceId, phones);
+  const ownIds = ownRecords.map(({ id }) => id);
+  const sharingRecords = await readDocumentsById(collection, difference(sharingIds, ownIds));
   const readableRecords = await filterReadable(context, member, sharingRecords);
 
   const pageCount = Number(previousPageCount) + 1;
   const hasMore =
     ownRecords.length === OWN_RECORD_PAGE_SIZE && pageCount < MAX_OWN_RECORD_PAGE_COUNT;
   return {
-    records: uniqBy([...ownRecords, ...readableRecords], ({ id }) => id).map(toCrmRecord),
+    records: [...ownRecords, ...readableRecords].map(toCrmRecord),
     nextCursor: hasMore ? `${pageCount}:${ownRecords.at(-1)?.id}` : null,
   };
 };

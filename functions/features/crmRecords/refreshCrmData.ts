@@ -6,6 +6,7 @@ import { describeError } from "../../core/describeError";
 import { getOpportunityCollection, readWorkspace } from "../../core/documents";
 import { waitForLease } from "../../core/lease";
 import { refreshOpportunities } from "../opportunities/refreshOpportunities";
+import { getSnapshotHashCollection } from "../opportunities/storeSnapshots";
 import {
   getAccountCollection,
   getAliasCollection,
@@ -14,6 +15,7 @@ import {
   updateIndexState,
 } from "./indexDocuments";
 import { INDEX_LEASE_NAME, pullIndex } from "./pullIndex";
+import { getRecordKeyCollection } from "./recordKeys";
 import { trackReadAccess } from "./trackReadAccess";
 import { tryCrmRequest } from "./tryCrmRequest";
 
@@ -84,6 +86,8 @@ export const deleteCrmData = async (context: ServerContext, workspaceId: string)
   await getIndexStateCollection(context).doc(workspaceId).delete();
   await Promise.all([
     deleteDocuments(context, getRecordCollection(context, workspaceId)),
+    deleteDocuments(context, getRecordKeyCollection(context, workspaceId)),
+    deleteDocuments(context, getSnapshotHashCollection(context, workspaceId)),
     deleteDocuments(context, getAliasCollection(context, workspaceId)),
     deleteDocuments(context, getAccountCollection(context, workspaceId)),
     deleteDocuments(context, getOpportunityCollection(context, workspaceId)),

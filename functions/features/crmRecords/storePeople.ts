@@ -15,6 +15,7 @@ import {
 import type { SalesforcePerson } from "../../providers/salesforce/recordRows";
 import { findCountryRegion } from "./countryRegion";
 import { getAliasCollection, getRecordCollection, type SearchableRecord } from "./indexDocuments";
+import { storeRecordKeys } from "./recordKeys";
 import { buildSearchKeys } from "./searchKeys";
 
 type RegionGetter = (person: SalesforcePerson) => CountryCode;
@@ -112,6 +113,7 @@ export const storePeople = async (
   await writeInBatches(context, aliases, (batch, alias) =>
     batch.set(getAliasCollection(context, workspaceId).doc(alias.id), alias),
   );
+  await storeRecordKeys(context, workspaceId, changed, storedById);
   await writeInBatches(context, changed, (batch, item) => batch.set(collection.doc(item.id), item));
   await writeInBatches(context, removed, (batch, { id }) => batch.delete(collection.doc(id)));
   const hasChanged =

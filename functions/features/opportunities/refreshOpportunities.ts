@@ -1,9 +1,6 @@
-import { isDeepStrictEqual } from "node:util";
-import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
-import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
-import { getOpportunityCollection, readDocuments, readMembers } from "../../core/documents";
+import { readMembers } from "../../core/documents";
 import type { SalesforceClient } from "../../providers/salesforce/client";
 import {
   queryCurrencySetup,
@@ -13,6 +10,7 @@ import {
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
 import { readIndexState, updateIndexState } from "../crmRecords/indexDocuments";
 import { reviewPipeline } from "../reports/reviewPipeline";
+import { storeSnapshots } from "./storeSnapshots";
 import { toSnapshot } from "./toSnapshot";
 
 const CURRENCY_SETUP_LIFETIME_MS = 6 * HOUR_MS;
@@ -28,24 +26,6 @@ const readCurrencySetup = async (
   const currencySetup = { ...(await queryCurrencySetup(client)), fetchedAt: now };
   await updateIndexState(context, workspaceId, { currencySetup });
   return currencySetup;
-};
-
-/** Writes the snapshots that changed, and deletes those of closed or deleted opportunities. */
-const storeSnapshots = async (
-  context: ServerContext,
-  workspaceId: string,
-  snapshots: OpportunitySnapshot[],
-): Promise<void> => {
-  const collection = getOpportunityCollection(context, workspaceId);
-  const storedById = new Map((await readDocuments(collection)).map((item) => [item.id, item]));
-  const changed = snapshots.filter((snapshot) => {
-    const stored = storedById.get(snapshot.id);
-    return !isDeepStrictEqual(stored, { ...snapshot, fetchedAt: stored?.fetchedAt });
-  });
-  const openIds = new Set(snapshots.map(({ id }) => id));
-  const closedIds = [...storedById.keys()].filter((id) => !openIds.has(id));
-  await writeInBatches(context, changed, (batch, item) => batch.set(collection.doc(item.id), item));
-  await writeInBatches(context, closedIds, (batch, id) => batch.delete(collection.doc(id)));
 };
 
 /** Mirrors the open opportunities and reviews the pipeline. Returns the number of API calls. */

@@ -41,11 +41,12 @@ const readSources = async (
   activityKey: string,
 ): Promise<Source[]> => {
   const collection = getInteractionCollection(context, workspaceId);
-  const [own, shared] = await Promise.all([
-    readDocument(collection.doc(activityKey)),
-    readDocuments(collection.where("sharedKey", "==", activityKey)),
-  ]);
-  return (shared.length > 0 || !own ? shared : [own]).flatMap((interaction) => {
+  const own = await readDocument(collection.doc(activityKey));
+  const interactions =
+    own?.sharedKey === null
+      ? [own]
+      : await readDocuments(collection.where("sharedKey", "==", activityKey));
+  return interactions.flatMap((interaction) => {
     const message = getInteractionMessage(interaction);
     return message ? { interaction, message, hash: hashMessage(message) } : [];
   });

@@ -259,3 +259,14 @@ describe("lookUpPhoneNumbers", () => {
     expect(JSON.stringify(server.logs)).not.toContain("5550142");
   });
 });
+
+test("a number that a contact has lost no longer matches", async ({ crm, records }) => {
+  const contactId = records.addContact({ Phone: "+14155550171" });
+  await records.refresh();
+  crm.org.updateRecord(contactId, { Phone: "+14155550172" });
+  await records.refresh();
+
+  expect(await records.match({ phoneE164: "+14155550171" })).toMatchObject({
+    matchState: "unmatched",
+  });
+});

@@ -5,6 +5,7 @@ import { getLocalDate } from "@ringnote/domains/shared/localTime";
 import { getOpportunityCollection } from "@ringnote/functions/core/documents";
 import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
 import { expect } from "vitest";
+import { countFirestoreOperations } from "../../support/countFirestoreOperations";
 import type { TestServer } from "../../support/createTestServer";
 import { test } from "./recordFixtures";
 
@@ -85,4 +86,26 @@ test("an idle workspace makes two API calls in five minutes", async ({ server, r
   });
 
   expect(callCount).toBe(2);
+});
+
+test("an idle refresh reads no more for a larger pipeline", async ({
+  server,
+  team,
+  crm,
+  records,
+}) => {
+  const countRefresh = async () => {
+    await records.refresh();
+    return countFirestoreOperations(() => refreshCrmData(server.context, team.workspaceId));
+  };
+  const initialCount = await countRefresh();
+  for (let index = 0; index < 20; index += 1) {
+    crm.org.insertRecord("Opportunity", {
+      Name: "Renewal",
+      StageName: "Proposal",
+      CloseDate: "2099-01-01",
+    });
+  }
+
+  expect(await countRefresh()).toBeLessThanOrEqual(initialCount);
 });

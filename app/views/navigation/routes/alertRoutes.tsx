@@ -1,6 +1,6 @@
 import { AlertDetailScreen } from "../../screens/alerts/AlertDetailScreen";
 import { HandledAlertsScreen } from "../../screens/alerts/HandledAlertsScreen";
-import { useOpenAlerts } from "../../screens/alerts/useAlerts";
+import { MIN_PARTIAL_COUNT, useOpenAlerts } from "../../screens/alerts/useAlerts";
 import { CompetitorDetailScreen } from "../../screens/competitors/CompetitorDetailScreen";
 import { CompetitorFormScreen } from "../../screens/competitors/CompetitorFormScreen";
 import { CompetitorsScreen } from "../../screens/competitors/CompetitorsScreen";
@@ -12,7 +12,7 @@ export { AlertsScreen as AlertsTabScreen } from "../../screens/alerts/AlertsScre
 const MAX_BADGE_COUNT = 99;
 
 export const useAlertsBadge = (): string | undefined => {
-  const { items = [], isCountPartial } = useOpenAlerts();
+  const { items = [], isCountPartial } = useOpenAlerts(MIN_PARTIAL_COUNT);
   if (items.length === 0) return undefined;
   const count = Math.min(items.length, MAX_BADGE_COUNT);
   return isCountPartial || count < items.length ? `${count}+` : String(count);

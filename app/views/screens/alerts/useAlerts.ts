@@ -32,13 +32,16 @@ export type OpenAlertList = AlertList & {
 const PAGE_SIZE = 30;
 
 /** The count is read at every start of the app, so it is exact only below this. */
-const MIN_PARTIAL_COUNT = 10;
+export const MIN_PARTIAL_COUNT = 10;
 
 /** A manager's handled alerts stay in the team query, so the search for open ones needs a bound. */
 const TEAM_SEARCH_WINDOW_MS = 14 * DAY_MS;
 
 /** The tab's badge and its list share this, so that they show the same count. */
-const useOpenLimitStore = create(() => ({ openLimit: PAGE_SIZE }));
+const useOpenLimitStore = create(() => ({ openLimit: 0 }));
+
+const raiseOpenLimit = (minLimit: number): void =>
+  useOpenLimitStore.setState(({ openLimit }) => ({ openLimit: Math.max(openLimit, minLimit) }));
 
 /** Keeps the previous results on screen while a changed query loads. */
 const useRetainedQuery = <Document>(liveQuery: Query | null): Document[] | undefined => {
@@ -87,11 +90,11 @@ const useAlertItems = (loaded: Alert[] | undefined): AlertItem[] | undefined => 
 };
 
 /** The alerts that need the member's attention: their own, and for a manager the team's. */
-export const useOpenAlerts = (): OpenAlertList => {
+export const useOpenAlerts = (pageSize = PAGE_SIZE): OpenAlertList => {
   const { member } = useMembership();
   const isManager = canViewTeam(member);
   const allAlerts = useAlertCollection();
-  const { openLimit } = useOpenLimitStore();
+  const openLimit = useOpenLimitStore((state) => Math.max(state.openLimit, pageSize));
   const now = useCurrentTime();
 
   const ownQuery = useMemo(
@@ -125,15 +128,13 @@ export const useOpenAlerts = (): OpenAlertList => {
   const isInSearchWindow = now - (lastOfTeam?.createdAt ?? 0) < TEAM_SEARCH_WINDOW_MS;
   const needsOlder =
     items !== undefined && !hasEnoughOpen && (lastOwn !== undefined || isInSearchWindow);
-  useEffect(() => {
-    if (needsOlder) useOpenLimitStore.setState({ openLimit: 2 * openLimit });
-  }, [needsOlder, openLimit]);
+  useEffect(() => raiseOpenLimit(needsOlder ? 2 * openLimit : openLimit), [needsOlder, openLimit]);
 
   return {
     items,
     isCountPartial: hasOlder && hasEnoughOpen,
     loadOlder: hasOlder
-      ? () => useOpenLimitStore.setState({ openLimit: openLimit + PAGE_SIZE })
+      ? () => raiseOpenLimit(openLimit + PAGE_SIZE)
       : null,
   };
 };
