@@ -13,6 +13,32 @@ const matchWorkspaces = (...names) => ({
 
 const restrictImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 
+const HERMES_MESSAGE = "Hermes lacks this API on Android, on iOS or on both.";
+
+/** Node and Chromium have these, so no test would fail. Listed for Hermes 250829098. */
+const HERMES_RULES = {
+  "no-restricted-globals": [
+    "error",
+    ...["crypto", "Buffer", "Iterator", "window", "document", "localStorage"].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    ...[
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+      "MemberExpression[object.name=/^(Object|Map|Array)$/][property.name=/^(groupBy|fromAsync)$/]",
+      "CallExpression[callee.property.name=/^(toSorted|formatToParts|formatRange)$/]",
+      "CallExpression[callee.property.name=/^(union|intersection|difference|is(Subset|Superset)Of)$/]",
+      "Property[key.name=/^(notation|compactDisplay|signDisplay|dayPeriod|numberingSystem)$/]",
+      "Literal[regex.flags=/v/]",
+      // Every other export of `uuid` reads `crypto.getRandomValues`.
+      "ImportDeclaration[source.value='uuid'] > ImportSpecifier[imported.name!='v5']",
+    ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
+  ],
+};
+
 export default defineConfig(
   globalIgnores(["**/build/", "**/.expo/", "**/android/", "**/ios/", "test-results/"]),
   js.configs.recommended,
@@ -57,6 +83,7 @@ export default defineConfig(
       message: "Import a subpath: Metro bundles everything that an index module exports.",
     }),
   },
+  { files: ["{app,domains}/**/*.{ts,tsx}"], ignores: TEST_FILES, rules: HERMES_RULES },
   { files: ["app/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
   {
     files: [...TEST_FILES, "**/*.js"],

@@ -40,6 +40,9 @@ export type DialedCall = {
 
 export type Prompt = { type: "row"; row: ActivityRow } | { type: "dialed"; call: DialedCall };
 
+/** `boundary` is the start of the oldest row while older ones remain, else null. */
+export type HistoryPage = { rows: ActivityRow[]; boundary: number | null };
+
 export type Sim = { id: string; name: string | null };
 
 export type ActivityState = {
@@ -71,7 +74,7 @@ export type ActivityState = {
   sims: Sim[];
   /** Null logs every SIM. */
   selectedSimId: string | null;
-  /** The link path of a tapped notification. Navigation opens it, then calls `clearOpenedPath`. */
+  /** The link path of a notification or a link. Navigation opens it, then calls `clearOpenedPath`. */
   openedPath: string | null;
 };
 
@@ -79,6 +82,8 @@ export type ActivityState = {
 export type MemberActions = {
   setFilter: (filter: ActivityFilter) => Promise<void>;
   loadMore: () => Promise<void>;
+  /** Reads the server's rows that started at `until` or earlier. Rejects offline. */
+  readHistoryPage: (until: number) => Promise<HistoryPage>;
   /** Scans, matches and uploads now, and restarts a failed listener. */
   refresh: () => Promise<void>;
 
@@ -123,7 +128,7 @@ export type MemberActions = {
   setAlertStatus: (alert: Alert, status: ViewStatus) => Promise<void>;
   selectSim: (simId: string | null) => Promise<void>;
   dismissStalledWarning: () => Promise<void>;
-  /** Removes this phone's push token. Queued items stay, and upload at the next sign-in. */
+  /** Captures the latest calls. Queued items stay, and upload at the next sign-in. */
   prepareSignOut: () => Promise<void>;
 };
 
@@ -133,6 +138,8 @@ export type Activity = MemberActions & {
   watchRow: (id: string) => () => void;
   getDraft: (id: string) => SummaryInput | null;
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
+  /** Opens the link path `path` as soon as the tabs exist. */
+  openPath: (path: string) => void;
   clearOpenedPath: () => void;
   /** Removes everything that this module stores for the signed-in member. */
   clearLocalData: () => Promise<void>;

@@ -77,8 +77,10 @@ export const createActivity = (
       if (await getMemberActivity()) await runAsMember(task);
     });
 
+  const openPath = (path: string): void => store.setState({ openedPath: path });
+
   const handleResponse = async (response: NotificationResponse): Promise<void> => {
-    if (response.action === "open") return store.setState({ openedPath: response.path });
+    if (response.action === "open") return openPath(response.path);
     await runInBackground(async ({ actions, saveReply, synchronizer }) => {
       if (response.action === "reply") await saveReply(response.notificationId, response.text);
       else await actions.postponeSummary(response.notificationId);
@@ -121,6 +123,7 @@ export const createActivity = (
     store,
     setFilter: bindAction((actions) => actions.setFilter),
     loadMore: bindAction((actions) => actions.loadMore),
+    readHistoryPage: bindAction((actions) => actions.readHistoryPage),
     refresh: bindAction((actions) => actions.refresh),
     searchCachedRecords: bindAction((actions) => actions.searchCachedRecords),
     cacheRecord: bindAction((actions) => actions.cacheRecord),
@@ -159,6 +162,7 @@ export const createActivity = (
     },
     prepareSignOut: () => runInBackground(({ actions }) => actions.prepareSignOut()),
     clearLocalData: async () => (await getMemberActivity())?.clearLocalData(),
+    openPath,
     clearOpenedPath: () => store.setState({ openedPath: null }),
   };
 

@@ -15,6 +15,7 @@ import { createManualActions, endDialedCall } from "./manualActions";
 import type { MemberContext } from "./memberContext";
 import { clearMemberData, loadMemberData } from "./memberData";
 import { createPromptNotifications } from "./promptNotifications";
+import { readHistoryPage } from "./readHistoryPage";
 import { createRowActions } from "./rowActions";
 import { createSettingActions } from "./settingActions";
 
@@ -79,6 +80,7 @@ export const loadMemberActivity = async (
     ...createSettingActions(data),
     setFilter: async (filter) => feed.setFilter(filter),
     loadMore: async () => feed.loadMore(),
+    readHistoryPage: (until) => readHistoryPage(context, until),
     refresh: () => {
       listen();
       return synchronizer.synchronize("member");
@@ -87,10 +89,7 @@ export const loadMemberActivity = async (
     setDraft: (id, draft) => drafts.update(id, () => draft),
     searchCachedRecords: async (text) => records.search(text),
     cacheRecord: (record) => records.addUsedRecords([record]),
-    prepareSignOut: async () => {
-      await runStep("Scan", () => scan("member"));
-      await runStep("Device removal", registration.remove);
-    },
+    prepareSignOut: () => runStep("Scan", () => scan("member")),
   };
 
   return {

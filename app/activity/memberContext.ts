@@ -4,12 +4,14 @@ import type { Adapters, KeyValueStorage } from "../adapters/adapters";
 import type { CallOperation } from "../runtime/callOperation";
 import type { ConnectivityStore } from "../runtime/connectivity";
 import type { Membership } from "../runtime/membership";
+import type { PushRegistrations } from "../runtime/pushRegistrations";
 
 /** What the parts of one member's session share. */
 export type MemberContext = {
   adapters: Adapters;
   connectivity: ConnectivityStore;
   callOperation: CallOperation;
+  pushRegistrations: PushRegistrations;
   /** Refuses writes once the session has ended. */
   storage: KeyValueStorage;
   /** Returns a storage key that is specific to the member and their workspace. */

@@ -6,6 +6,7 @@ import { CAPTURE_STATE_FORMAT } from "../capture/captureState";
 import type { CallOperation } from "../runtime/callOperation";
 import type { ConnectivityStore } from "../runtime/connectivity";
 import type { Membership } from "../runtime/membership";
+import type { PushRegistrations } from "../runtime/pushRegistrations";
 import type { SessionStore } from "../runtime/session";
 import { createStoredValue, getMemberKey } from "../storage/storedValue";
 import type { ActivityState } from "./activityTypes";
@@ -22,6 +23,7 @@ export type ActivityDependencies = {
   connectivity: ConnectivityStore;
   session: SessionStore;
   callOperation: CallOperation;
+  pushRegistrations: PushRegistrations;
 };
 
 export type MemberSession = {
@@ -56,7 +58,7 @@ const endCapture = async (storage: KeyValueStorage, key: string): Promise<void> 
 
 /** Loads a member's activity, and runs it on the events of the device and the session. */
 export const startMemberSession = (
-  { adapters, connectivity, session, callOperation }: ActivityDependencies,
+  { adapters, connectivity, session, callOperation, pushRegistrations }: ActivityDependencies,
   store: StoreApi<ActivityState>,
   initialMembership: Membership,
 ): MemberSession => {
@@ -71,6 +73,7 @@ export const startMemberSession = (
     adapters,
     connectivity,
     callOperation,
+    pushRegistrations,
     storage: guardWrites(adapters.storage, () => isActive),
     getKey: (name) => getMemberKey(memberId, `${workspaceId}/${name}`),
     getMembership: () => membership,

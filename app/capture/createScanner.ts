@@ -111,6 +111,7 @@ export const createScanner = (
       (item): item is CapturedItem =>
         item !== null &&
         !knownIds.has(item.id) &&
+        !entries.isLocked(item.id) &&
         item.startedAt >= captureAfter &&
         isInCaptureScope(item, cursor, getTime()),
     );

@@ -6,6 +6,7 @@ import type { Adapters } from "../adapters/adapters";
 import { createOperationCaller, type CallOperation } from "./callOperation";
 import { createConnectivityStore, followNetwork, type ConnectivityStore } from "./connectivity";
 import { followMember } from "./followMember";
+import { followPushRegistrations } from "./pushRegistrations";
 import { createQueryClient, persistQueryCache } from "./queryCache";
 import { createSessionStore, followSession, type SessionStore } from "./session";
 
@@ -26,18 +27,26 @@ export const createRuntime = (adapters: Adapters): Runtime => {
   const session = createSessionStore();
   const callOperation = createOperationCaller(adapters.firebase.functions, connectivity);
   const queryClient = createQueryClient();
+  const pushRegistrations = followPushRegistrations(
+    adapters.storage,
+    connectivity,
+    session,
+    callOperation,
+  );
 
   const { activity, stopActivity } = createActivity({
     adapters,
     connectivity,
     session,
     callOperation,
+    pushRegistrations,
   });
   const onboarding = createOnboarding(adapters, session);
 
   const subscriptions = [
     onboarding.stop,
     stopActivity,
+    pushRegistrations.stop,
     followNetwork(adapters, connectivity),
     followSession(adapters, connectivity, session),
     followMember(session, ({ id }) => persistQueryCache(adapters.storage, queryClient, id)),

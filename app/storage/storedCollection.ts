@@ -1,11 +1,13 @@
 import { Mutex } from "async-mutex";
 import type { KeyValueStorage } from "../adapters/adapters";
-import { parseValue, serializeValue, type StoredFormat } from "./storedValue";
+import { hasNewerVersion, parseValue, serializeValue, type StoredFormat } from "./storedValue";
 
 /** Items with one storage key each, so that every change is one atomic write. */
 export type StoredCollection<Item> = {
   get: (id: string) => Item | null;
   getAll: () => Item[];
+  /** True for an item of a newer format version. It can hold queued work, so `update` rejects. */
+  isLocked: (id: string) => boolean;
   /**
    * Updates run one at a time, and memory changes only after the write has succeeded. Returning
    * null removes the item, and returning the current item writes nothing.
@@ -33,23 +35,29 @@ export const loadStoredCollection = async <Item, Stored>(
 ): Promise<StoredCollection<Item>> => {
   const mutex = new Mutex();
   const items = new Map<string, Item>();
+  const lockedIds = new Set<string>();
   const listKeys = async (): Promise<string[]> =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
 
   const storedKeys = await listKeys();
   for (const [key, text] of storedKeys.length > 0 ? await storage.multiGet(storedKeys) : []) {
-    const stored = text === null ? null : parseValue(format, text);
-    if (stored !== null) items.set(key.slice(keyPrefix.length), format.decode(stored));
+    if (text === null) continue;
+    const id = key.slice(keyPrefix.length);
+    const stored = parseValue(format, text);
+    if (stored !== null) items.set(id, format.decode(stored));
+    else if (hasNewerVersion(format, text)) lockedIds.add(id);
   }
 
   return {
     get: (id) => items.get(id) ?? null,
     getAll: () => [...items.values()],
+    isLocked: (id) => lockedIds.has(id),
     update: (id, getNextItem) =>
       mutex.runExclusive(async () => {
         const item = items.get(id) ?? null;
         const nextItem = getNextItem(item);
         if (nextItem === item) return;
+        if (lockedIds.has(id)) throw new Error(`Item has a format version above ${format.version}`);
         if (nextItem === null) {
           await storage.removeItem(keyPrefix + id);
           items.delete(id);
@@ -64,6 +72,7 @@ export const loadStoredCollection = async <Item, Stored>(
         const keys = await listKeys();
         if (keys.length > 0) await storage.multiRemove(keys);
         items.clear();
+        lockedIds.clear();
         onChange?.();
       }),
   };

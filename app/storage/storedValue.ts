@@ -36,6 +36,15 @@ export const parseValue = <Value>(format: StoredFormat<Value>, text: string): Va
   }
 };
 
+/** True for text that a later release of the app wrote, which this one reads after a downgrade. */
+export const hasNewerVersion = <Value>(format: StoredFormat<Value>, text: string): boolean => {
+  try {
+    return (JSON.parse(text) as { version: number }).version > format.version;
+  } catch {
+    return false;
+  }
+};
+
 export const createStoredValue = <Value>(
   storage: KeyValueStorage,
   key: string,

@@ -1,6 +1,7 @@
-import { authorizeSalesforce } from "@ringnote/dev/seed/connectSalesforce";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { answerConsent } from "../support/accountScreens";
 import {
   dialRecord,
   fillManualCall,
@@ -101,7 +102,7 @@ test("acceptance check 6: without the call permission, a banner shows and manual
 test("acceptance check 11: calls stay Pending while the token is revoked, and sync after a reconnect", async ({
   phone,
   page,
-  server,
+  createPhone,
   team,
   crm,
 }) => {
@@ -112,7 +113,10 @@ test("acceptance check 11: calls stay Pending while the token is revoked, and sy
   await saveSummary(page, SUMMARY);
   await expect(page.getByText("Reconnect Salesforce")).toBeVisible();
   await expect(getActivityRow(page, priya.name)).toContainText("Pending");
-  await authorizeSalesforce(server, team.admin, crm.org);
+  const adminPhone = await createPhone();
+  await openEmptyActivity(adminPhone, team.admin);
+  await getButton(adminPhone.page, "Reconnect").click();
+  await answerConsent(adminPhone.page, "Reconnect Salesforce", team.admin.email);
 
   await expect(getActivityRow(page, priya.name)).toContainText("Synced");
   await expect(page.getByText("Reconnect Salesforce")).toBeHidden();
@@ -185,6 +189,32 @@ test("editing a synced call updates its Task and adds one follow-up Task", async
       { Description: SUMMARY, IsClosed: true },
       { WhoId: crm.recordIds.priya, IsClosed: false },
     ]);
+});
+
+test("the opportunity that the rep chooses becomes the Task's related record", async ({
+  phone,
+  page,
+  server,
+  team,
+  crm,
+}) => {
+  const opportunityId = crm.org.insertRecord("Opportunity", {
+    Name: "Larkfield add-on",
+    AccountId: crm.accountIds.larkfield,
+    OwnerId: crm.userIds.rep,
+    StageName: "Proposal",
+    CloseDate: "2099-01-01",
+  });
+  await refreshCrmData(server.context, team.workspaceId);
+  await openEmptyActivity(phone, team.rep);
+  await phone.device.addCall({ phoneNumber: priya.phone, type: "missed", durationSec: 0 });
+  await expect(getActivityRow(page, priya.name)).toContainText("Synced");
+  await getActivityRow(page, priya.name).click();
+
+  await getButton(page, /Opportunity/).click();
+  await page.getByRole("radio", { name: /Larkfield add-on/ }).click();
+
+  await expect.poll(() => crm.org.listRecords("Task")).toMatchObject([{ WhatId: opportunityId }]);
 });
 
 test("Remove from Salesforce deletes the Task and leaves the call Ignored", async ({

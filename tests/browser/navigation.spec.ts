@@ -19,6 +19,20 @@ test("a notification tapped before the tabs exist opens its screen above Activit
   await expect(page.getByRole("heading", { name: "Activity" })).toBeVisible();
 });
 
+test("a link opened while signed out opens its screen after sign-in", async ({
+  phone,
+  page,
+  team,
+}) => {
+  await phone.launch({ path: "settings" });
+
+  await getTextField(page, "Work email").fill(team.rep.email);
+  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
+  await getButton(page, "Sign in").click();
+
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+});
+
 test("leaving a form with typed text asks first", async ({ phone, page, team }) => {
   await phone.signIn(team.rep);
   await getButton(page, "Log a call").click();

@@ -82,6 +82,36 @@ test("a Salesforce duplicate offers the existing record", async ({ phone, page, 
   expect(listCreatedLeads(crm)).toEqual([]);
 });
 
+test("Create anyway saves a lead that Salesforce reported as a duplicate", async ({
+  phone,
+  page,
+  crm,
+}) => {
+  crm.org.addDuplicateRule({ field: "Email", action: "alert" });
+  await openNewRecordForm(phone);
+  await fillLead(page);
+  await getTextField(page, "Email").fill(CUSTOMERS.jonas.email);
+
+  await getButton(page, "Save").click();
+  await getButton(page, "Create anyway").click();
+
+  await expect(page.getByText("Logged to Salesforce", { exact: true })).toBeVisible();
+  expect(listCreatedLeads(crm)).toMatchObject([{ Id: crm.org.listRecords("Task")[0]!.WhoId }]);
+});
+
+test("Exclude as personal ignores the call and the number's next call", async ({ phone, page }) => {
+  const rows = getActivityRow(page, UNKNOWN_NUMBER.formatted);
+  await phone.device.addCall({ phoneNumber: UNKNOWN_NUMBER.e164, type: "missed", durationSec: 0 });
+  await rows.click();
+
+  await getButton(page, "More actions").click();
+  await getButton(page, /Exclude as personal/).click();
+  await getButton(page, "Back").click();
+  await phone.device.addCall({ phoneNumber: UNKNOWN_NUMBER.e164 });
+
+  await expect(rows).toContainText([/Excluded number.*Ignored/, /Excluded number.*Ignored/]);
+});
+
 test("a validation rule shows its message and keeps the form", async ({ phone, page, crm }) => {
   const message = "A lead needs an email address.";
   crm.org.addValidationRule({ objectType: "Lead", message, isViolated: ({ Email }) => !Email });

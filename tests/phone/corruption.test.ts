@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { expect } from "vitest";
 import type { TestPhone } from "../support/createTestPhone";
-import { PRIYA, test } from "./phoneFixtures";
+import { endCall, PRIYA, test } from "./phoneFixtures";
 
 const corruptValue = ({ storage }: TestPhone, name: string) => {
   const key = [...storage.values.keys()].find((candidate) => candidate.endsWith(`/${name}`));
@@ -34,4 +34,24 @@ test("a corrupt scan cursor loses no call", async ({ server, team, phone, listUp
   await phone.launch(team.rep);
 
   expect(await listUploads()).toHaveLength(1);
+});
+
+test("an entry of a newer format is kept, and later calls are still captured", async ({
+  team,
+  phone,
+  listUploads,
+}) => {
+  const newerText = '{"version":99,"value":{"summary":"Queued by a later release"}}';
+  phone.setOnline(false);
+  const { id } = await endCall(phone);
+  await phone.kill();
+  const key = [...phone.storage.values.keys()].find((candidate) => candidate.endsWith(id))!;
+  phone.storage.values.set(key, newerText);
+  await phone.device.addCall({ phoneNumber: PRIYA.phone, type: "missed", durationSec: 0 });
+  phone.setOnline(true);
+
+  await phone.launch(team.rep);
+
+  expect(phone.storage.values.get(key)).toBe(newerText);
+  expect(await listUploads()).toMatchObject([{ direction: "missed" }]);
 });

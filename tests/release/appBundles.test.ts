@@ -34,16 +34,22 @@ describe.for(["android", "ios"])("the %s bundle of the production entry", (platf
   const getBundlePath = async (): Promise<string> =>
     JSON.parse(await readOutput("metadata.json")).fileMetadata[platform].bundle;
 
-  test("has modules only from app, domains and dependencies", async () => {
-    const { sources } = JSON.parse(await readOutput(`${await getBundlePath()}.map`)) as {
-      sources: string[];
-    };
+  const listSources = async (): Promise<string[]> =>
+    JSON.parse(await readOutput(`${await getBundlePath()}.map`)).sources;
 
-    const directories = sources
+  test("has modules only from app, domains and dependencies", async () => {
+    const directories = (await listSources())
       .filter((source) => source.startsWith("/"))
       .map((source) => source.split("/")[1]);
 
     expect(new Set(directories)).toEqual(new Set(["app", "domains", "node_modules"]));
+  });
+
+  // Firebase registers its services in this module, so a second copy fails at start.
+  test("has one copy of @firebase/app", async () => {
+    expect(
+      (await listSources()).filter((source) => source.includes("/@firebase/app/")),
+    ).toHaveLength(1);
   });
 
   test("has no test login", async () => {

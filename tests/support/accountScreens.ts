@@ -69,7 +69,9 @@ export const answerConsent = async (
 
 export const addExclusion = async (page: Page, party: string, label = "") => {
   await getButton(page, "Add exclusion").click();
-  await getTextField(page, "Number, email address or domain").fill(party);
+  const partyField = getTextField(page, "Number, email address or domain");
+  await expect(partyField).toBeFocused();
+  await partyField.fill(party);
   await getTextField(page, "Label (optional)").fill(label);
   await getButton(page, "Exclude").click();
 };

@@ -6,33 +6,21 @@ import { File, Paths } from "expo-file-system";
 import * as Haptics from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import * as Sharing from "expo-sharing";
-import * as WebBrowser from "expo-web-browser";
 import { isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
-import { AppState, Linking, Platform, Share } from "react-native";
+import { Linking, Platform, Share } from "react-native";
 import type { Adapters } from "../adapters";
-import type { AppStateAdapter, SharedFile } from "../deviceAdapters";
+import type { SharedFile } from "../deviceAdapters";
 import { logError } from "../logger";
+import { appState } from "./appState";
 import { createNotifications } from "./notifications";
+import { openAuthSession } from "./openAuthSession";
 import { createPermissions } from "./permissions";
 import { createPhoneHistory } from "./phoneHistory";
 
-/** Equal to the server's `appRedirectUrl`. */
-const CONSENT_REDIRECT_URL = "ringnote://oauth";
 const DEFAULT_REGION = "US";
 
 // NetInfo would otherwise poll a Google address to test reachability, which the app never reads.
 NetInfo.configure({ reachabilityShouldRun: () => false });
-
-const appState: AppStateAdapter = {
-  isForeground: () => AppState.currentState === "active",
-  subscribe: (listener) => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      // iOS is `inactive` under a system dialog, which is no departure from the app.
-      if (state !== "inactive") listener(state === "active");
-    });
-    return () => subscription.remove();
-  },
-};
 
 const shareFile = async ({ name, mimeType, content }: SharedFile): Promise<void> => {
   const file = new File(Paths.cache, name);
@@ -60,10 +48,7 @@ export const createNativeAdapters = (): Omit<Adapters, "firebase"> => ({
   notifications: createNotifications(),
   appState,
   openUrl: (url) => Linking.openURL(url),
-  openAuthSession: async (url) => {
-    const result = await WebBrowser.openAuthSessionAsync(url, CONSENT_REDIRECT_URL);
-    return result.type === "success" ? result.url : null;
-  },
+  openAuthSession,
   copyText: async (text) => void (await Clipboard.setStringAsync(text)),
   shareText: async (message) => void (await Share.share({ message })),
   shareFile,

@@ -57,6 +57,19 @@ describe("Activity", () => {
     expect(jest.mocked(getRowSubtitle).mock.calls).toEqual([[syncedRow]]);
   });
 
+  test("searches older activity on request", async () => {
+    const { activity } = await renderActivityScreens({ hasMore: true });
+    const rows = [createRow("Mei", { summary: "Asked about pallets" }), createRow("Tomas")];
+    activity.readHistoryPage.mockResolvedValue({ rows, boundary: null });
+    await pressButton("Search");
+    fireEvent.changeText(screen.getByLabelText("Search contacts and leads"), "pallets");
+
+    await pressButton("Search older activity");
+
+    expect(screen.getByTestId("interaction-row")).toHaveTextContent(/Mei/);
+    expect(screen.queryByRole("button", { name: "Search older activity" })).toBeNull();
+  });
+
   test("shows only the most urgent banner", async () => {
     const { connectivity } = await renderActivityScreens({ isCaptureStalled: true });
     expect(screen.getByText("Calls are captured late")).toBeOnTheScreen();

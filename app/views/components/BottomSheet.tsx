@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -13,13 +14,14 @@ import { t } from "../../i18n";
 import { RADIUS, SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { AppText } from "./AppText";
+import { useModalQueue } from "./useModalQueue";
 import { useSheetMotion } from "./useSheetMotion";
 
 type BottomSheetProps = {
   isVisible: boolean;
   /** Called for a tap on the backdrop, a downward drag of the handle and Android back. */
   onDismiss: () => void;
-  /** Called when the sheet's window exists, before which Android cannot show the keyboard. */
+  /** Focus an input here, not with `autoFocus`: Android shows no keyboard before the window exists. */
   onShow?: () => void;
   title?: string;
   children: ReactNode;
@@ -38,10 +40,17 @@ export const BottomSheet = ({
 }: BottomSheetProps): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { translateY, dragHandlers } = useSheetMotion(isVisible, onDismiss);
+  const isPresented = useModalQueue(isVisible);
+  const { translateY, dragHandlers } = useSheetMotion(isPresented, onDismiss);
+
+  // `KeyboardAvoidingView` does not avoid a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isPresented) Keyboard.dismiss();
+  }, [isPresented]);
+
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { create } from "zustand";
 import { t } from "../../i18n";
@@ -27,6 +27,7 @@ const settleRequest = (isConfirmed: boolean): void => {
 /** Shows a dialog and resolves to true if the user confirms. It cancels an open request. */
 export const confirmAction = (confirmation: Confirmation): Promise<boolean> =>
   new Promise((resolve) => {
+    Keyboard.dismiss();
     settleRequest(false);
     useRequestStore.setState({ request: { ...confirmation, resolve } });
   });

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { t } from "../../i18n";
 import { SPACING } from "../theme/metrics";
 import { confirmAction } from "./ConfirmDialog";
@@ -19,7 +19,6 @@ export const FormScaffold = ({
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    Keyboard.dismiss();
     const isConfirmed = await confirmAction({
       title: t("common.discard.title"),
       message: t("common.discard.message"),

@@ -19,8 +19,14 @@ type NameSheetProps = {
 };
 
 /** Edits one name. Typed text is kept when the sheet is dismissed. */
-export const NameSheet = ({ label, name, schema, onSave, ...sheetProps }: NameSheetProps): ReactElement => {
-  const { control, handleSubmit, setError, formState } = useForm({
+export const NameSheet = ({
+  label,
+  name,
+  schema,
+  onSave,
+  ...sheetProps
+}: NameSheetProps): ReactElement => {
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: yupResolver(object({ name: schema })),
     values: { name },
   });
@@ -35,14 +41,16 @@ export const NameSheet = ({ label, name, schema, onSave, ...sheetProps }: NameSh
     <BottomSheet
       {...sheetProps}
       title={label}
-      footer={<Button label={t("common.save")} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      onShow={() => setFocus("name")}
+      footer={
+        <Button label={t("common.save")} isLoading={formState.isSubmitting} onPress={submitForm} />
+      }
     >
       <FormTextField
         control={control}
         name="name"
         label={label}
         isLabelHidden
-        autoFocus
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}

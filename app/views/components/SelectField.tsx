@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { CONTROL_HEIGHT, RADIUS, SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { AppText } from "./AppText";
@@ -29,7 +29,10 @@ export const SelectField = ({
     <Field {...fieldProps}>
       <Touchable
         aria-label={[label, value ?? placeholder].join(", ")}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, { borderColor, backgroundColor: colors.surface }]}
       >
         {isLabelHidden && <AppText color="onSurfaceVariant">{label}</AppText>}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { create } from "zustand";
 import { t } from "../../i18n";
@@ -32,7 +32,7 @@ export const useIsSnackbarVisible = (): boolean =>
 
 const hideSnackbar = (): void => useSnackbarStore.setState({ message: null });
 
-export const SnackbarHost = (): ReactElement | null => {
+const CurrentSnackbar = (): ReactElement | null => {
   const { sequenceNumber, message, onUndo } = useSnackbarStore();
   if (message === null) return null;
   return (
@@ -56,7 +56,17 @@ export const SnackbarHost = (): ReactElement | null => {
   );
 };
 
+/** Stays mounted, because `KeyboardAvoidingView` avoids only a keyboard that it has seen open. */
+export const SnackbarHost = (): ReactElement => (
+  <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={styles.layer}>
+      <CurrentSnackbar />
+    </View>
+  </KeyboardAvoidingView>
+);
+
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: "box-none" },
   wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
 });

@@ -2,6 +2,7 @@ import { toCsv, type CsvRow } from "@ringnote/domains/shared/csv";
 import { lightFormat } from "date-fns/lightFormat";
 import { t } from "../../i18n";
 import { showErrorSnackbar } from "../components/Snackbar";
+import { presentSystemSheet } from "../components/useModalQueue";
 import { useRuntime } from "./useRuntime";
 
 const toFileNamePart = (title: string): string =>
@@ -19,6 +20,7 @@ export const useShareCsv = (): ((title: string, rows: CsvRow[]) => void) => {
       name: toFileNamePart(title),
       date: lightFormat(getTime(), "yyyy-MM-dd"),
     });
-    shareFile({ name, mimeType: "text/csv", content: toCsv(rows) }).catch(showErrorSnackbar);
+    const file = { name, mimeType: "text/csv", content: toCsv(rows) };
+    presentSystemSheet(() => shareFile(file)).catch(showErrorSnackbar);
   };
 };

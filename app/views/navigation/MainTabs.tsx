@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
 import { Icon, type IconName } from "../components/Icon";
@@ -15,7 +15,8 @@ import { useSuggestionsBadge } from "./routes/suggestionRoutes";
 import type { TabParamList } from "./types";
 import { useOpenedPath } from "./useOpenedPath";
 
-const TAB_BAR_HEIGHT = 54;
+const LABEL_LINE_HEIGHT = 15;
+const BAR_HEIGHT_WITHOUT_LABEL = 39;
 const MIN_BOTTOM_PADDING = 6;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -31,6 +32,9 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export const MainTabs = (): ReactElement => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
+  const barHeight = BAR_HEIGHT_WITHOUT_LABEL + LABEL_LINE_HEIGHT * fontScale + bottomPadding;
   const alertsBadge = useAlertsBadge();
   const moreBadge = useSuggestionsBadge();
   useOpenedPath();
@@ -44,12 +48,10 @@ export const MainTabs = (): ReactElement => {
         ),
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: true,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.badge, { color: colors.onError }],
-        tabBarStyle: [
-          styles.bar,
-          { height: TAB_BAR_HEIGHT + Math.max(insets.bottom, MIN_BOTTOM_PADDING) },
-        ],
+        tabBarStyle: [styles.bar, { height: barHeight }],
       })}
     >
       <Tabs.Screen name="Activity" component={ActivityTabScreen} />
@@ -67,6 +69,6 @@ export const MainTabs = (): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, elevation: 0 },
-  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 15 },
+  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: LABEL_LINE_HEIGHT },
   badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10, end: -7 },
 });

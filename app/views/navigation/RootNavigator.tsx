@@ -1,11 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { createURL } from "expo-linking";
 import { useMemo, type ReactElement } from "react";
 import { useSession } from "../hooks/useSession";
 import { PromptHost } from "../screens/summary/PromptHost";
 import { toNavigationTheme, useAppTheme } from "../theme/theme";
 import { LaunchScreen } from "./LaunchScreen";
-import { LINK_CONFIG } from "./linking";
 import { MainTabs } from "./MainTabs";
 import { RootStack } from "./RootStack";
 import {
@@ -21,12 +19,13 @@ import { reportRoutes } from "./routes/reportRoutes";
 import { suggestionRoutes } from "./routes/suggestionRoutes";
 import { useAppPhase } from "./useAppPhase";
 import { useInviteLink } from "./useInviteLink";
+import { useLinkingOptions } from "./useLinkingOptions";
 
 export const RootNavigator = (): ReactElement => {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
-  const linking = useMemo(() => ({ prefixes: [createURL("/")], config: LINK_CONFIG }), []);
   const phase = useAppPhase();
+  const linking = useLinkingOptions(phase);
   const isAdmin = useSession((state) => state.membership?.member.role === "admin");
   useInviteLink();
 

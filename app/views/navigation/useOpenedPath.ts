@@ -4,7 +4,7 @@ import { logError } from "../../adapters/logger";
 import { useActivity } from "../hooks/useActivity";
 import { useRuntime } from "../hooks/useRuntime";
 
-/** Opens the screen of a tapped notification, including the one that started the app. */
+/** Opens the screen of a tapped notification or a deferred link, also one that started the app. */
 export const useOpenedPath = (): void => {
   // `useLinkTo` dispatches to the container, which is not ready during the first effects.
   const navigation = useNavigation();

@@ -16,7 +16,7 @@ type Caller = (typeof CALLERS)[number];
 const EXPECTED_ACCESS: { callers: readonly Caller[]; operations: string }[] = [
   {
     callers: CALLERS,
-    operations: "listProviders startSingleSignOn completeSingleSignOn",
+    operations: "listProviders startSingleSignOn completeSingleSignOn releaseDevice",
   },
   {
     callers: ["removed", "rep", "manager", "admin", "otherWorkspaceRep"],

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
-import { BusyOverlay } from "../../components/BusyOverlay";
+import { ConsentOverlay } from "../../components/ConsentOverlay";
 import { Button } from "../../components/Button";
 import { InlineError } from "../../components/InlineError";
 import { useAccountProviders } from "../../hooks/useAccountProviders";
@@ -33,7 +33,7 @@ export const SingleSignOnButtons = (): ReactElement | null => {
       {(outcome?.status === "denied" || outcome?.status === "admin_approval_required") && (
         <InlineError message={t(`accounts.singleSignOn.${outcome.status}`)} />
       )}
-      {isPending && <BusyOverlay isVisible label={t("accounts.signIn.busy")} />}
+      {isPending && <ConsentOverlay label={t("accounts.signIn.busy")} />}
     </View>
   );
 };

@@ -30,6 +30,9 @@ const ActionButton = ({ action, onPress }: ActionButtonProps): ReactElement => (
 
 const reportOpenFailure = (): void => showSnackbar(t("activity.openFailed"));
 
+/** iOS also reports a failure when the member cancels its call confirmation. */
+const reportDialFailure = (): void => showSnackbar(t("activity.callNotStarted"));
+
 type ContactActionsProps = {
   record: RecordReference | null;
   phonesE164: string[];
@@ -57,7 +60,7 @@ export const ContactActions = ({
 
   const contactNumber = (action: PhoneAction, phoneE164: string): Promise<void> =>
     action === "call"
-      ? activity.dial(phoneE164, record).catch(reportOpenFailure)
+      ? activity.dial(phoneE164, record).catch(reportDialFailure)
       : openUrl(`sms:${phoneE164}`);
 
   return (

@@ -13,14 +13,14 @@ import { SearchField } from "../../components/SearchField";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
-import { useActivity } from "../../hooks/useActivity";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { InteractionRow } from "../activity/InteractionRow";
 import { tryLocalWrite } from "../activity/tryLocalWrite";
+import { OlderActivityButton } from "./OlderActivityButton";
 import { RecordRow } from "./RecordRow";
-import { searchActivityRows } from "./searchActivityRows";
+import { useActivitySearch } from "./useActivitySearch";
 import { useMatchToRecord } from "./useMatchToRecord";
 import { useRecordSearch } from "./useRecordSearch";
 
@@ -37,8 +37,8 @@ export const RecordSearchScreen = ({
   const matchToRecord = useMatchToRecord();
   const [text, setText] = useState("");
   const { records, isSearching, isCacheOnly, error, retry } = useRecordSearch(text);
-  const rowsById = useActivity((state) => state.rowsById);
-  const rows = interactionId ? [] : searchActivityRows([...rowsById.values()], text);
+  const activitySearch = useActivitySearch(interactionId ? "" : text);
+  const { rows, hasOlderRows } = activitySearch;
   const hasText = text.trim() !== "";
   const isEmpty = records.length === 0 && rows.length === 0 && !isSearching;
 
@@ -114,6 +114,7 @@ export const RecordSearchScreen = ({
           action={createAction}
         />
       )}
+      {hasText && hasOlderRows && !interactionId && <OlderActivityButton search={activitySearch} />}
       {isEmpty && !hasText && (
         <EmptyState
           icon="account-search-outline"

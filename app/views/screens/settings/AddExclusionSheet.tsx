@@ -37,6 +37,7 @@ export const AddExclusionSheet = (sheetProps: AddExclusionSheetProps): ReactElem
     <BottomSheet
       {...sheetProps}
       title={t("settings.exclusions.sheetTitle")}
+      onShow={() => setFocus("party")}
       footer={<Button label={t("settings.exclusions.submit")} onPress={submitForm} />}
     >
       <FormTextField
@@ -44,7 +45,6 @@ export const AddExclusionSheet = (sheetProps: AddExclusionSheetProps): ReactElem
         name="party"
         label={t("settings.exclusions.value")}
         inputMode="email"
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { Banner, type BannerProps } from "../../components/Banner";
-import { BusyOverlay } from "../../components/BusyOverlay";
+import { ConsentOverlay } from "../../components/ConsentOverlay";
 import { showErrorSnackbar } from "../../components/Snackbar";
+import { presentSystemSheet } from "../../components/useModalQueue";
 import type { AuthorizationOutcome, useAuthorization } from "../../hooks/useAuthorization";
 import { useRuntime } from "../../hooks/useRuntime";
 
@@ -55,9 +56,9 @@ export const ConsentFeedback = ({ authorization }: ConsentFeedbackProps): ReactE
   const { data: outcome, error, isPending } = authorization;
 
   const shareApprovalUrl = (url: string): Promise<void> =>
-    adapters
-      .shareText(t("connections.consent.approvalShareText", { url }))
-      .catch(showErrorSnackbar);
+    presentSystemSheet(() =>
+      adapters.shareText(t("connections.consent.approvalShareText", { url })),
+    ).catch(showErrorSnackbar);
 
   const banner = outcome && describeOutcome(outcome, shareApprovalUrl);
   return (
@@ -71,7 +72,7 @@ export const ConsentFeedback = ({ authorization }: ConsentFeedbackProps): ReactE
           message={getErrorMessage(error)}
         />
       )}
-      {isPending && <BusyOverlay isVisible label={t("connections.consent.busy")} />}
+      {isPending && <ConsentOverlay label={t("connections.consent.busy")} />}
     </>
   );
 };

@@ -44,7 +44,6 @@ export const useAccountActions = (): AccountActions => {
       unsyncedCount > 0
         ? t("settings.signOut.unsynced", { count: unsyncedCount })
         : t("settings.signOut.message"),
-      // Offline, the push token cannot be removed from the server.
       !connectivity.getState().isOnline && t("settings.signOut.offline"),
     ];
     const isConfirmed = await confirmAction({

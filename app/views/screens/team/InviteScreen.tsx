@@ -18,6 +18,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonCards } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
+import { presentSystemSheet } from "../../components/useModalQueue";
 import { StackHeader } from "../../components/StackHeader";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
@@ -44,11 +45,11 @@ const InviteCard = ({ code }: { code: string }): ReactElement => {
       .then(() => showSnackbar(t("team.invite.copied")), showErrorSnackbar);
 
   const shareInvite = (): Promise<void> =>
-    adapters
-      .shareText(
+    presentSystemSheet(() =>
+      adapters.shareText(
         t("team.invite.shareText", { workspace, link: getInviteLink(code), code: formattedCode }),
-      )
-      .catch(showErrorSnackbar);
+      ),
+    ).catch(showErrorSnackbar);
 
   return (
     <Card title={t("team.invite.heading")} style={styles.card}>
