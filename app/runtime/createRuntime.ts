@@ -50,6 +50,12 @@ export const createRuntime = (adapters: Adapters): Runtime => {
     followNetwork(adapters, connectivity),
     followSession(adapters, connectivity, session),
     followMember(session, ({ id }) => persistQueryCache(adapters.storage, queryClient, id)),
+    // The member has deleted their data, possibly on another phone.
+    session.subscribe(({ membership }, { membership: previous }) => {
+      if (!membership || !previous) return;
+      if (membership.member.captureAfter > previous.member.captureAfter)
+        void queryClient.resetQueries();
+    }),
     connectivity.subscribe((state, previousState) => {
       if (state.isOnline && !previousState.isOnline) void queryClient.invalidateQueries();
     }),

@@ -64,11 +64,9 @@ export const persistQueryCache = (
   }, logStorageError);
 
   const stopListener = queryClient.getQueryCache().subscribe((event) => {
-    if (
-      event.type === "updated" &&
-      event.action.type === "success" &&
-      event.query.meta?.keepOffline
-    ) {
+    if (event.type !== "updated" || !event.query.meta?.keepOffline) return;
+    // `resetQueries` dispatches `setState`.
+    if (event.action.type === "success" || event.action.type === "setState") {
       stored.write(selectNewestQueries(queryClient)).catch(logStorageError);
     }
   });

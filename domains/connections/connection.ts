@@ -16,6 +16,8 @@ export type Connection = {
   accountEmail: string;
   /** `revoked` asks the member to reconnect. Throttling and outages leave it `active`. */
   status: "active" | "revoked";
+  /** True while the polls of an active connection keep failing, as for an account without a mailbox. */
+  isDelayed: boolean;
   /** The number of items imported so far, or null when no import is running. */
   importedCount: number | null;
   connectedAt: number;

@@ -33,8 +33,11 @@ export type AuthorizationInput = {
 const callbackUrlSchema = string().required().max(8000);
 
 /** Lists the providers that this deployment configures. */
-export const listProvidersOperation: Operation<object, { providers: OAuthProviderId[] }, "public"> =
-  { name: "listProviders", access: "public", inputSchema: object({}) };
+export const listProvidersOperation: Operation<
+  object,
+  { providers: OAuthProviderId[]; isApnsConfigured: boolean },
+  "public"
+> = { name: "listProviders", access: "public", inputSchema: object({}) };
 
 /** Any member connects Google or Microsoft. Only an admin connects Salesforce or Slack. */
 export const startAuthorizationOperation: Operation<AuthorizationInput, ConsentPage> = {

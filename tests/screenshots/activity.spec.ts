@@ -109,6 +109,7 @@ test("Activity's banners", async ({ phone, page, server, team, crm }) => {
     provider: "google",
     accountEmail: "dana@fernhill.example",
     status: "revoked",
+    isDelayed: false,
     importedCount: null,
     connectedAt: Date.now(),
     lastSyncedAt: null,

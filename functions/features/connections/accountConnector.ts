@@ -76,6 +76,7 @@ const activateConnection = async (
       provider,
       accountEmail,
       status: "active",
+      isDelayed: false,
       importedCount: previous ? previous.importedCount : initialImportedCount,
       connectedAt,
       lastSyncedAt: previous?.lastSyncedAt ?? null,

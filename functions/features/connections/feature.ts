@@ -18,6 +18,7 @@ export const connectionsFeature: Feature = {
   operations: [
     implementOperation(listProvidersOperation, async ({ settings }) => ({
       providers: OAUTH_PROVIDER_IDS.filter((provider) => settings[provider] !== null),
+      isApnsConfigured: settings.apns !== null,
     })),
 
     implementOperation(startAuthorizationOperation, startAuthorization),

@@ -13,6 +13,9 @@ const LEASE_DURATION_MS = 3 * MINUTE_MS;
 const FIRST_BACKOFF_MS = 30 * SECOND_MS;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 
+/** The backoff reaches this count after about 10 minutes. */
+const DELAYED_FAILURE_COUNT = 5;
+
 const getBackoffMs = (error: unknown, failureCount: number): number => {
   const exponentialMs = Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
   const retryAfterMs = error instanceof ProviderThrottledError ? error.retryAfterMs : null;
@@ -31,7 +34,9 @@ const recordFailure = async (
   const retryAt = context.getTime() + getBackoffMs(error, failureCount);
   await run.saveChanges(
     { failureCount, retryAt },
-    error instanceof CredentialRevokedError ? { status: "revoked" } : {},
+    error instanceof CredentialRevokedError
+      ? { status: "revoked" }
+      : { isDelayed: failureCount >= DELAYED_FAILURE_COUNT },
   );
 };
 
@@ -48,7 +53,10 @@ const pollConnection = async (
   const run = createSyncRun(context, { workspaceId, connection }, snapshot, lease);
   try {
     await SERVICE_SYNCS[connection.service].sync(context, run);
-    await run.saveChanges({ failureCount: 0 }, { lastSyncedAt: context.getTime() });
+    await run.saveChanges(
+      { failureCount: 0 },
+      { lastSyncedAt: context.getTime(), isDelayed: false },
+    );
   } catch (error) {
     if (error instanceof ConnectionReplacedError) throw error;
     await recordFailure(context, run, error, stored.failureCount + 1);

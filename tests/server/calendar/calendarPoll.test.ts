@@ -230,3 +230,20 @@ describe("what a poll stores", () => {
     ]);
   });
 });
+
+test("a calendar is delayed from its fifth failed poll until one succeeds", async ({
+  calendar,
+  server,
+  team,
+}) => {
+  await calendar.connect();
+  server.fakes.google.identity.injectFault(team.rep.email, { failure: "throttled", count: 5 });
+
+  const states: boolean[] = [];
+  for (let pollCount = 0; pollCount < 6; pollCount += 1) {
+    await calendar.poll(15 * MINUTE_MS);
+    states.push((await calendar.readConnection()).isDelayed);
+  }
+
+  expect(states).toEqual([false, false, false, false, true, false]);
+});

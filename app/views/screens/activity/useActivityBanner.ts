@@ -143,7 +143,9 @@ const useSummaryBanner = (onAddSummary: (rowId: string) => void): BannerProps | 
 };
 
 const getImportBanner = (connections: Connection[]): BannerProps | null => {
-  const connection = connections.find(({ importedCount }) => importedCount !== null);
+  const connection = connections.find(
+    ({ importedCount, isDelayed }) => importedCount !== null && !isDelayed,
+  );
   if (!connection) return null;
   return {
     icon: "cloud-download-outline",

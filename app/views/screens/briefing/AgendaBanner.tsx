@@ -46,6 +46,16 @@ export const AgendaBanner = ({
       />
     );
   }
+  if (connection.isDelayed) {
+    return (
+      <Banner
+        tone="warning"
+        icon="calendar-clock-outline"
+        title={t("briefing.delayed.title")}
+        message={t("briefing.delayed.message")}
+      />
+    );
+  }
   if (connection.importedCount === null) return null;
   return (
     <Banner

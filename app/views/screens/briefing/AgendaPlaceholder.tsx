@@ -27,7 +27,8 @@ export const selectPlaceholder = (state: AgendaState): Placeholder | null => {
   if (!captureRule.logMeetings) return "loggingOff";
   if (connection === undefined) return isOffline ? null : "loading";
   if (connection === null) return "notConnected";
-  const isImporting = connection.status === "active" && connection.importedCount !== null;
+  const isImporting =
+    connection.status === "active" && !connection.isDelayed && connection.importedCount !== null;
   return isImporting ? "loading" : null;
 };
 

@@ -38,26 +38,30 @@ export const useAgenda = (now: number): AgendaMeeting[] | undefined => {
     [adapters, member.workspaceId, member.id, startOfToday],
   );
   const interactions = useLiveQuery<Interaction>(meetingQuery);
+  const liveMeetings = useMemo(
+    () =>
+      interactions
+        ?.filter(({ meeting, isDeleted }) => meeting?.status === "confirmed" && !isDeleted)
+        .map(toAgendaMeeting),
+    [interactions],
+  );
 
   // Firestore's cache ends with the session, so the stored query cache holds the offline copy.
-  const { data: meetings } = useQuery<AgendaMeeting[]>({
+  const { data: storedMeetings } = useQuery<AgendaMeeting[]>({
     queryKey: AGENDA_QUERY_KEY,
     queryFn: skipToken,
     meta: { keepOffline: true },
     gcTime: Infinity,
   });
   useEffect(() => {
-    if (!interactions) return;
-    const confirmed = interactions.filter(
-      ({ meeting, isDeleted }) => meeting?.status === "confirmed" && !isDeleted,
-    );
-    queryClient.setQueryData(AGENDA_QUERY_KEY, confirmed.map(toAgendaMeeting));
+    if (!liveMeetings) return;
+    queryClient.setQueryData(AGENDA_QUERY_KEY, liveMeetings);
     // The brief on screen may be that of a meeting that has just changed.
     void queryClient.invalidateQueries(
       { queryKey: [getBriefOperation.name] },
       { cancelRefetch: false },
     );
-  }, [interactions, queryClient]);
+  }, [liveMeetings, queryClient]);
 
-  return meetings;
+  return liveMeetings ?? storedMeetings;
 };

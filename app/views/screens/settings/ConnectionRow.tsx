@@ -14,14 +14,20 @@ type ConnectionRowProps = {
   onPress?: () => void;
 };
 
-type Summary = { status: "connected" | "importing" | "revoked"; tone: Tone; detail: string };
+type Summary = {
+  status: "connected" | "importing" | "delayed" | "revoked";
+  tone: Tone;
+  detail: string;
+};
 
 const summarizeConnection = (
-  { status, importedCount, lastSyncedAt }: Connection,
+  { status, isDelayed, importedCount, lastSyncedAt }: Connection,
   now: number,
 ): Summary => {
   if (status === "revoked")
     return { status, tone: "error", detail: t("connections.detail.revoked") };
+  if (isDelayed)
+    return { status: "delayed", tone: "warning", detail: t("connections.detail.delayed") };
   if (importedCount !== null) {
     return {
       status: "importing",

@@ -1,5 +1,6 @@
 import { NOTIFICATION_KINDS, type NotificationKind } from "@ringnote/domains/accounts/member";
 import { ALERT_KINDS } from "@ringnote/domains/alerts/alert";
+import { listProvidersOperation } from "@ringnote/domains/connections/operations";
 import { difference } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
@@ -10,6 +11,8 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { showErrorSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { SwitchRow } from "../../components/SwitchRow";
+import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import { usePermissions } from "./usePermissions";
 import { useUpdateProfile } from "./useUpdateProfile";
@@ -23,6 +26,10 @@ export const NotificationsScreen = (): ReactElement => {
   const isPermissionMissing = permissions.some(
     ({ name, status }) => name === "notifications" && status !== "granted",
   );
+
+  const { platform } = useRuntime().adapters;
+  const { data: configuration } = useOperationQuery(listProvidersOperation, {});
+  const isPushUnavailable = platform === "ios" && configuration?.isApnsConfigured === false;
 
   const setKindEnabled = (kind: NotificationKind, isEnabled: boolean): void => {
     const otherKinds = difference(mutedNotifications, [kind]);
@@ -42,6 +49,14 @@ export const NotificationsScreen = (): ReactElement => {
 
   return (
     <DetailScaffold header={<StackHeader title={t("settings.notifications.title")} />}>
+      {isPushUnavailable && (
+        <Banner
+          tone="warning"
+          icon="server-off"
+          title={t("settings.notifications.unavailableTitle")}
+          message={t("settings.notifications.offMessage")}
+        />
+      )}
       {isPermissionMissing && (
         <Banner
           tone="warning"

@@ -1,3 +1,4 @@
+import { listProvidersOperation } from "@ringnote/domains/connections/operations";
 import {
   parseLoginHost,
   PRODUCTION_LOGIN_HOST,
@@ -5,11 +6,13 @@ import {
 } from "@ringnote/domains/crmConnection/loginHost";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
+import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Field } from "../../components/Field";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { TextField } from "../../components/TextField";
 import { useAuthorization } from "../../hooks/useAuthorization";
+import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { ConsentFeedback } from "../settings/ConsentFeedback";
 
 const ENVIRONMENTS = ["production", "sandbox", "myDomain"] as const;
@@ -27,6 +30,7 @@ type CrmConnectFormProps = {
 
 export const CrmConnectForm = ({ previousLoginHost }: CrmConnectFormProps): ReactElement => {
   const authorization = useAuthorization();
+  const providers = useOperationQuery(listProvidersOperation, {}).data?.providers;
   const [environment, setEnvironment] = useState(getEnvironment(previousLoginHost));
   const [myDomain, setMyDomain] = useState(
     environment === "myDomain" ? (previousLoginHost ?? "") : "",
@@ -43,6 +47,16 @@ export const CrmConnectForm = ({ previousLoginHost }: CrmConnectFormProps): Reac
     if (loginHost) authorization.mutate({ provider: "salesforce", loginHost });
   };
 
+  if (providers && !providers.includes("salesforce")) {
+    return (
+      <Banner
+        tone="warning"
+        icon="server-off"
+        title={t("team.crm.unavailableTitle")}
+        message={t("team.crm.unavailableMessage")}
+      />
+    );
+  }
   return (
     <>
       <ConsentFeedback authorization={authorization} />
