@@ -12,7 +12,8 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_INVITE_TEXT_LENGTH = 1000;
 const MAX_TIMEZONE_LENGTH = 64;
 
-export const isValidTimezone = (timezone: string): boolean => {
+export /** False also for a new zone that the system's time zone database does not have yet. */
+const isValidTimezone = (timezone: string): boolean => {
   try {
     new Intl.DateTimeFormat("en", { timeZone: timezone });
     return true;

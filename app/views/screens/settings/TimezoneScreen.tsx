@@ -1,7 +1,8 @@
+import { isValidTimezone } from "@ringnote/domains/accounts/forms";
 import { useMemo, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { OptionList } from "../../components/OptionList";
-import { showErrorSnackbar } from "../../components/Snackbar";
+import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { listTimezoneOptions } from "./locationOptions";
@@ -18,6 +19,7 @@ export const TimezoneScreen = ({ navigation }: RootScreenProps<"Timezone">): Rea
       options={options}
       value={member.timezone}
       onChange={(timezone) => {
+        if (!isValidTimezone(timezone)) return showSnackbar(t("settings.timezoneUnknown"));
         updateProfile({ timezone }).catch(showErrorSnackbar);
         navigation.goBack();
       }}
