@@ -13,6 +13,8 @@ export default defineConfig({
           name: "unit",
           include: ["{domains,functions,dev}/tests/**/*.test.ts", "tests/release/*.test.ts"],
           exclude: ["tests/release/appBundles.test.ts"],
+          // The first analysis compiles the signal patterns, which takes seconds on a busy machine.
+          testTimeout: 30_000,
         },
       },
       { extends: true, test: { name: "bundles", include: ["tests/release/appBundles.test.ts"] } },

@@ -1,4 +1,4 @@
-import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interactions/interaction";
 import { pickMatchFields } from "../capture/matchFields";
 import { isOnlyOnPhone, type Entry } from "../outbox/entry";
 import type { ActivityRow } from "./activityTypes";
@@ -6,7 +6,8 @@ import type { ActivityRow } from "./activityTypes";
 /** True while the server has not received or not yet processed the phone's latest version. */
 const isEntryAhead = (entry: Entry, document: Interaction): boolean => {
   if (entry.pendingWrite || !entry.isOnServer) return true;
-  const isUnprocessed = document.nextAttemptAt === 0 && document.pendingReason === null;
+  const isUnprocessed =
+    document.nextAttemptAt === DUE_IMMEDIATELY && document.pendingReason === null;
   const { revision } = entry.interaction;
   return document.revision < revision || (document.revision === revision && isUnprocessed);
 };

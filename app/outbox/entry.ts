@@ -1,6 +1,6 @@
 import type { IgnoreReason } from "@ringnote/domains/capture/ignoreReason";
 import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
-import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interactions/interaction";
 import type { StoredCollection } from "../storage/storedCollection";
 
 /** The fields of an uploaded interaction that its owner can patch. */
@@ -82,7 +82,7 @@ export const queueWrite = (entry: Entry, changes: InteractionChanges = {}): Entr
         pendingWrite: {
           changes: { ...entry.pendingWrite?.changes, ...changes },
           failedAttemptCount: 0,
-          nextAttemptAt: 0,
+          nextAttemptAt: DUE_IMMEDIATELY,
         },
       };
 
@@ -101,7 +101,7 @@ export const editEntry = (
     ...provisionalFields,
     attempts: 0,
     lastError: null,
-    nextAttemptAt: 0,
+    nextAttemptAt: DUE_IMMEDIATELY,
     updatedAt: now,
   };
   return queueWrite({ ...entry, interaction, isEdited: true, ignoreReason: null }, allChanges);

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { extname, join } from "node:path";
-import { extractReplyText, type MessageBody } from "@ringnote/domains/email/replyText";
+import type { MessageBody } from "@ringnote/domains/email/mailMessage";
+import { extractReplyText } from "@ringnote/domains/email/replyText";
 import PostalMime from "postal-mime";
 import type { Evaluation } from "./score";
 

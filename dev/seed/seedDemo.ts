@@ -10,21 +10,11 @@ import { seedMailboxes } from "./seedMailboxes";
 /** Creates the workspace that `npm run dev` opens with. */
 export const seedDemo = async (server: DevServer, options: TeamOptions): Promise<Team> => {
   const team = await createTeam(server, { ...options, captureRule: { logTexts: true } });
-
-  // Salesforce
   const crm = await connectSalesforce(server, team);
-
-  // Competitors
   await seedCompetitors(server, team);
-
-  // Mailboxes and calendars
   seedMeetings(server, team);
   await seedMailboxes(server, team);
-
-  // Slack
   await connectSlack(server, team);
-
-  // History
   await seedHistory(server, team, crm);
 
   return team;

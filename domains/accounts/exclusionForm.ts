@@ -1,10 +1,9 @@
 import type { CountryCode } from "libphonenumber-js";
 import { object, string } from "yup";
-import type { Exclusion } from "../capture/exclusion";
+import { type Exclusion, MAX_EXCLUSION_LABEL_LENGTH } from "../capture/exclusion";
 import { normalizePhoneNumber } from "../phone/normalizePhoneNumber";
 import { normalizeDomain } from "./domainName";
-
-const emailSchema = string().required().max(254).email();
+import { emailSchema } from "./forms";
 
 /** Classifies typed text as an email address, a domain or a phone number. Null for none of them. */
 export const parseExcludedParty = (
@@ -23,5 +22,5 @@ export const parseExcludedParty = (
 
 export const exclusionFormSchema = object({
   party: string().required("exclusion_invalid"),
-  label: string().trim().max(80, "name_too_long").defined(),
+  label: string().trim().max(MAX_EXCLUSION_LABEL_LENGTH, "name_too_long").defined(),
 });

@@ -1,6 +1,7 @@
 import { isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
 import { boolean, mixed, object, string, type InferType } from "yup";
 import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
+import { MAX_EMAIL_LENGTH } from "../shared/fields";
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
 // Each validation message is a reason that has a string at `errors.<reason>`.
@@ -8,7 +9,6 @@ import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const MAX_EMAIL_LENGTH = 254;
 const MAX_INVITE_TEXT_LENGTH = 1000;
 const MAX_TIMEZONE_LENGTH = 64;
 
@@ -22,7 +22,7 @@ const isValidTimezone = (timezone: string): boolean => {
   }
 };
 
-const emailSchema = string()
+export const emailSchema = string()
   .trim()
   .lowercase()
   .required("email_required")

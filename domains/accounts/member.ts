@@ -37,3 +37,7 @@ export type Member = InferType<typeof memberSchema>;
 
 /** Admins have a manager's access. */
 export const canViewTeam = (member: Pick<Member, "role">): boolean => member.role !== "rep";
+
+/** True when `viewer` may see the alerts, mentions and figures of the member `ownerId`. */
+export const canViewDataOf = (viewer: Pick<Member, "id" | "role">, ownerId: string): boolean =>
+  viewer.id === ownerId || canViewTeam(viewer);

@@ -1,7 +1,7 @@
 import { object, string } from "yup";
 import { captureRuleSchema, type CaptureRule } from "../capture/captureRule";
 import { idSchema } from "../shared/fields";
-import type { Operation } from "../shared/operation";
+import type { NoInput, Operation } from "../shared/operation";
 import {
   joinWorkspaceFormSchema,
   newWorkspaceFormSchema,
@@ -14,7 +14,6 @@ import {
 } from "./forms";
 import { ROLES, type Role } from "./member";
 
-type NoInput = Record<string, never>;
 type Membership = { workspaceId: string };
 type Invite = { code: string };
 

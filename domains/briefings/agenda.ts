@@ -2,7 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { Alert } from "../alerts/alert";
 import { getEndedAt } from "../interactions/getEndedAt";
 import { DAY_MS } from "../shared/durations";
-import { addDaysToDate } from "../shared/localTime";
+import { addDaysToDate, countDaysBetween } from "../shared/localTime";
 import type { AgendaMeeting } from "./brief";
 
 /** An alert describes the customer's position for this long. */
@@ -32,7 +32,7 @@ export const getMeetingDates = (meeting: AgendaMeeting): string[] => {
   const lastInstant = Math.max(meeting.startedAt, getEndedAt(meeting) - 1);
   const firstDate = meeting.allDay?.firstDate ?? lightFormat(meeting.startedAt, "yyyy-MM-dd");
   const lastDate = meeting.allDay?.lastDate ?? lightFormat(lastInstant, "yyyy-MM-dd");
-  const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
   return Array.from({ length: Math.min(dayCount, MAX_MARKED_DAY_COUNT) }, (_, index) =>
     addDaysToDate(firstDate, index),
   );

@@ -1,5 +1,7 @@
 import { object, string, type InferType } from "yup";
-import { nullableTextSchema } from "../shared/fields";
+import { MAX_EMAIL_LENGTH, nullableTextSchema } from "../shared/fields";
+
+export const MAX_EXCLUSION_LABEL_LENGTH = 80;
 
 /** `members/{memberId}/exclusions/{encodeURIComponent(value)}`: a party that is never logged. */
 export const exclusionSchema = object({
@@ -7,7 +9,7 @@ export const exclusionSchema = object({
     .oneOf(["phone", "email", "domain"] as const)
     .required(),
   /** An E.164 number, a lower-case email address or a lower-case domain. */
-  value: string().required().max(254),
-  label: nullableTextSchema.max(80),
+  value: string().required().max(MAX_EMAIL_LENGTH),
+  label: nullableTextSchema.max(MAX_EXCLUSION_LABEL_LENGTH),
 });
 export type Exclusion = InferType<typeof exclusionSchema>;

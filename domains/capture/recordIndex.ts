@@ -1,8 +1,7 @@
 import type { CrmRecord } from "../crm/crmRecord";
-import { foldLetters, foldSearchText } from "../crm/searchText";
+import { foldLetters, foldSearchText, getSearchDigits } from "../crm/searchText";
 
 const MAX_RESULT_COUNT = 25;
-const PHONE_QUERY = /^[\d\s()+./-]+$/;
 
 export type RecordIndex = {
   findByPhone: (phoneE164: string) => CrmRecord[];
@@ -20,9 +19,8 @@ const joinFields = ({ firstName, lastName, company, emails, phonesE164 }: CrmRec
 const listSearchTexts = (records: readonly CrmRecord[]): string[] =>
   foldLetters(records.map(joinFields).join(RECORD_SEPARATOR)).split(RECORD_SEPARATOR);
 
-/** A typed number loses its punctuation and trunk prefix, which E.164 does not have. */
 const getSearchWords = (text: string): string[] => {
-  const digits = PHONE_QUERY.test(text) ? text.replace(/\D/g, "").replace(/^0+/, "") : "";
+  const digits = getSearchDigits(text);
   return digits ? [digits] : foldSearchText(text).split(" ");
 };
 

@@ -1,9 +1,9 @@
 import { CRM_RECORD_TYPES, type CrmRecordType } from "../crm/crmRecord";
 import { MAX_SEARCH_TEXT_LENGTH } from "../crm/operations";
-import { PERIOD_LENGTHS, type PeriodDays } from "../reports/period";
+import { DEFAULT_PERIOD_DAYS, PERIOD_LENGTHS, type PeriodDays } from "../reports/period";
+import { CRM_ID_PATTERN } from "../shared/fields";
 
 export const MAX_COMMAND_LENGTH = 500;
-const DEFAULT_PERIOD_DAYS = 30;
 
 /** `default` selects all that the caller may see. */
 type Audience = "default" | "self" | "team";
@@ -36,7 +36,6 @@ const PERIOD_WORDS = new Map([
 
 const RECORD_TYPE_PATTERN = /^(?:an?\s+)?(?:new\s+)?(lead|contact)s?\b[\s:,-]*/i;
 const BRIEF_PREFIX_PATTERN = /^(?:me(?:\s+|$))?(?:(?:on|about|for)\s+)?/i;
-const RECORD_ID_PATTERN = /^\w{15,18}$/;
 
 /** Without a record type, the form adds a lead. */
 const parseAddCommand = (text: string): ChatCommand => {
@@ -84,7 +83,7 @@ export const parseChatCommand = (text: string): ChatCommand => {
     case "briefing":
       return parseBriefCommand(argumentText);
     case "record":
-      return RECORD_ID_PATTERN.test(argumentText)
+      return CRM_ID_PATTERN.test(argumentText)
         ? { name: "record", recordId: argumentText }
         : { name: "help", problem: "unknown_command" };
     case "report":

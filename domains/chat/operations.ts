@@ -1,6 +1,6 @@
 import { object } from "yup";
 import { idSchema } from "../shared/fields";
-import type { Operation } from "../shared/operation";
+import type { NoInput, Operation } from "../shared/operation";
 
 /** An active person in the Slack team. `email` is null unless Slack has confirmed it. */
 export type ChatUser = { id: string; name: string; email: string | null };
@@ -12,20 +12,20 @@ export type ChatStatus = { isConfigured: boolean; teamName: string | null };
 
 export type ChatUserLink = { memberId: string; chatUserId: string | null };
 
-export const getChatStatusOperation: Operation<object, ChatStatus, "admin"> = {
+export const getChatStatusOperation: Operation<NoInput, ChatStatus, "admin"> = {
   name: "getChatStatus",
   access: "admin",
   inputSchema: object({}),
 };
 
 /** Revokes the bot token and removes every member's link. */
-export const disconnectChatOperation: Operation<object, null, "admin"> = {
+export const disconnectChatOperation: Operation<NoInput, null, "admin"> = {
   name: "disconnectChat",
   access: "admin",
   inputSchema: object({}),
 };
 
-export const listChatUsersOperation: Operation<object, LinkableChatUser[], "admin"> = {
+export const listChatUsersOperation: Operation<NoInput, LinkableChatUser[], "admin"> = {
   name: "listChatUsers",
   access: "admin",
   inputSchema: object({}),

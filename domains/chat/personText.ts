@@ -1,7 +1,7 @@
 import { deriveCompanyName } from "../crm/companyDomain";
 import type { CrmRecordType } from "../crm/crmRecord";
 import type { NewRecord } from "../crm/newRecord";
-import { foldSearchText } from "../crm/searchText";
+import { foldCompactText } from "../crm/searchText";
 import { isFreeMailAddress } from "../email/address";
 import { derivePersonName } from "../suggestions/personName";
 
@@ -24,14 +24,13 @@ const splitSegments = (text: string): string[] =>
     .map((segment) => segment.replace(/\s+/g, " ").trim())
     .filter((segment) => !FILLER_PATTERN.test(segment));
 
-const toComparable = (text: string): string => foldSearchText(text).replace(/[\s-]/g, "");
-
 /** Splits `Jo Doe Acme Corp` before the word that begins `domainName`. */
 const splitAtDomainName = (segment: string, domainName: string): string[] => {
   const words = segment.split(" ");
   const companyIndex = words.findIndex(
     (_word, index) =>
-      index >= 2 && toComparable(words.slice(index).join("")).startsWith(toComparable(domainName)),
+      index >= 2 &&
+      foldCompactText(words.slice(index).join("")).startsWith(foldCompactText(domainName)),
   );
   return companyIndex < 0
     ? [segment]

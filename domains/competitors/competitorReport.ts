@@ -1,5 +1,5 @@
 import { uniqBy } from "es-toolkit/array";
-import type { DateRange } from "../reports/period";
+import type { DateRange } from "../shared/dateRange";
 import type { Mention, MentionEntry, MentionSide } from "./mention";
 
 export type MentionCounts = {

@@ -1,3 +1,4 @@
+import { uniqBy, xorBy } from "es-toolkit/array";
 import { foldSearchText } from "../crm/searchText";
 import { OperationError } from "../shared/operation";
 import {
@@ -20,10 +21,7 @@ export const removeCompetitor = (
 ): TrackedCompetitor[] => competitors.filter((competitor) => competitor.id !== id);
 
 const removeRepeatedAliases = (competitor: TrackedCompetitor): TrackedCompetitor => {
-  const folded = listSpellings(competitor).map(foldSearchText);
-  const aliases = competitor.aliases.filter(
-    (alias, index) => folded.indexOf(foldSearchText(alias)) === index + 1,
-  );
+  const [, ...aliases] = uniqBy(listSpellings(competitor), foldSearchText);
   return { ...competitor, aliases };
 };
 
@@ -65,10 +63,7 @@ export const mergeCompetitors = (
 export const listAffectedSpellings = (
   before: TrackedCompetitor[],
   after: TrackedCompetitor[],
-): string[] => {
-  const serialize = (competitor: TrackedCompetitor): string =>
-    JSON.stringify([competitor.id, listSpellings(competitor)]);
-  const subtract = (from: TrackedCompetitor[], other: TrackedCompetitor[]): TrackedCompetitor[] =>
-    from.filter((competitor) => !other.map(serialize).includes(serialize(competitor)));
-  return [...subtract(before, after), ...subtract(after, before)].flatMap(listSpellings);
-};
+): string[] =>
+  xorBy(before, after, (competitor) =>
+    JSON.stringify([competitor.id, listSpellings(competitor)]),
+  ).flatMap(listSpellings);

@@ -1,7 +1,7 @@
 import { boolean, number, object, string } from "yup";
 import { reportScopeSchema, type ReportScope } from "../reports/period";
 import { idSchema } from "../shared/fields";
-import type { Operation } from "../shared/operation";
+import type { NoInput, Operation } from "../shared/operation";
 import type { CompetitorNames } from "../signals/signal";
 import { competitorNamesSchema } from "./competitor";
 import type { CompetitorDetail, CompetitorReport, Quote, RankedItem } from "./competitorReport";
@@ -48,7 +48,7 @@ export const markMentionOperation: Operation<{ mentionId: string; isWrong: boole
 };
 
 /** Returns the names that the language model found in the last 90 days and nobody tracks. */
-export const listUntrackedNamesOperation: Operation<object, RankedItem[], "admin"> = {
+export const listUntrackedNamesOperation: Operation<NoInput, RankedItem[], "admin"> = {
   name: "listUntrackedNames",
   access: "admin",
   inputSchema: object({}),

@@ -1,5 +1,5 @@
 import { array, object, string } from "yup";
-import type { Operation } from "../shared/operation";
+import type { NoInput, Operation } from "../shared/operation";
 import {
   ACCOUNT_PROVIDERS,
   CONNECTION_SERVICES,
@@ -34,7 +34,7 @@ const callbackUrlSchema = string().required().max(8000);
 
 /** Lists the providers that this deployment configures. */
 export const listProvidersOperation: Operation<
-  object,
+  NoInput,
   { providers: OAuthProviderId[]; isApnsConfigured: boolean },
   "public"
 > = { name: "listProviders", access: "public", inputSchema: object({}) };
@@ -90,7 +90,7 @@ export const disconnectAccountOperation: Operation<{ services: ConnectionService
 };
 
 /** Requests a poll of the caller's mailbox and calendar, and returns before it runs. */
-export const syncNowOperation: Operation<object, null> = {
+export const syncNowOperation: Operation<NoInput, null> = {
   name: "syncNow",
   access: "member",
   inputSchema: object({}),

@@ -1,3 +1,4 @@
+import { upperFirst } from "es-toolkit/string";
 import { getDomain, getDomainWithoutSuffix } from "tldts";
 
 /** Returns `acme.co.uk` for the URL `https://www.acme.co.uk/` or the address `jo@eu.acme.co.uk`. */
@@ -9,5 +10,5 @@ export const deriveCompanyName = (address: string): string =>
   (getDomainWithoutSuffix(address) ?? address.slice(address.lastIndexOf("@") + 1))
     .split("-")
     .filter(Boolean)
-    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .map(upperFirst)
     .join(" ");

@@ -1,4 +1,5 @@
 import { object, string, type InferType } from "yup";
+import { CRM_ID_PATTERN } from "../shared/fields";
 import { CRM_RECORD_TYPES } from "./crmRecord";
 
 /** Salesforce's field lengths. */
@@ -28,10 +29,7 @@ export const newRecordSchema = object({
     .max(NEW_RECORD_MAX_LENGTHS.company, TOO_LONG)
     .defined()
     .when("type", { is: "lead", then: (schema) => schema.required("validation.companyRequired") }),
-  accountId: string()
-    .matches(/^\w{15,18}$/)
-    .nullable()
-    .defined(),
+  accountId: string().matches(CRM_ID_PATTERN).nullable().defined(),
   email: string()
     .trim()
     .lowercase()
@@ -45,6 +43,3 @@ export const newRecordSchema = object({
     .defined(),
 });
 export type NewRecord = InferType<typeof newRecordSchema>;
-
-/** `workspaces/{workspaceId}/settings/crmDefaults`: field values by API name for new records. */
-export type CrmDefaults = { lead: Record<string, string>; contact: Record<string, string> };

@@ -20,3 +20,22 @@ export const foldLetters = (text: string): string =>
 /** Like `foldLetters`, with single spaces between the words. */
 export const foldSearchText = (text: string): string =>
   foldLetters(text).replace(/\s+/g, " ").trim();
+
+/** Folds `text` and removes its spaces and hyphens, so that `Hub-Spot` equals `hubspot`. */
+export const foldCompactText = (text: string): string => foldSearchText(text).replace(/[ -]/g, "");
+
+/** Returns the `items` whose whole name is `searchText`, or all of them when there is none. */
+export const preferExactMatches = <Item>(
+  items: Item[],
+  searchText: string,
+  getName: (item: Item) => string,
+): Item[] => {
+  const exactMatches = items.filter(
+    (item) => foldSearchText(getName(item)) === foldSearchText(searchText),
+  );
+  return exactMatches.length > 0 ? exactMatches : items;
+};
+
+/** Returns the digits of a typed number without its trunk prefix, or "" for any other `text`. */
+export const getSearchDigits = (text: string): string =>
+  /^[\d\s()+./-]+$/.test(text) ? text.replace(/\D/g, "").replace(/^0+/, "") : "";

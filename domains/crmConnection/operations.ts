@@ -1,34 +1,33 @@
 import { object } from "yup";
-import type { CrmDefaults } from "../crm/newRecord";
 import { idSchema } from "../shared/fields";
-import type { Operation } from "../shared/operation";
-import { crmDefaultsSchema, type RequiredCrmField } from "./crmDefaults";
+import type { NoInput, Operation } from "../shared/operation";
+import { type CrmDefaults, crmDefaultsSchema, type RequiredCrmField } from "./crmDefaults";
 import type { CrmStatus, CrmUser, MemberSyncHealth } from "./crmStatus";
 
-export const getCrmStatusOperation: Operation<object, CrmStatus, "admin"> = {
+export const getCrmStatusOperation: Operation<NoInput, CrmStatus, "admin"> = {
   name: "getCrmStatus",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
 /** Describes the org again, and releases the pending interactions if nothing is missing. */
-export const checkCrmSetupOperation: Operation<object, CrmStatus, "admin"> = {
+export const checkCrmSetupOperation: Operation<NoInput, CrmStatus, "admin"> = {
   name: "checkCrmSetup",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
-export const disconnectCrmOperation: Operation<object, null, "admin"> = {
+export const disconnectCrmOperation: Operation<NoInput, null, "admin"> = {
   name: "disconnectCrm",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
 /** Lists the org's active users by name. */
-export const listCrmUsersOperation: Operation<object, CrmUser[], "admin"> = {
+export const listCrmUsersOperation: Operation<NoInput, CrmUser[], "admin"> = {
   name: "listCrmUsers",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
 /** A null `crmUserId` removes the link. */
@@ -43,10 +42,10 @@ export const linkCrmUserOperation: Operation<
 };
 
 export const getRequiredCrmFieldsOperation: Operation<
-  object,
+  NoInput,
   { lead: RequiredCrmField[]; contact: RequiredCrmField[]; defaults: CrmDefaults },
   "admin"
-> = { name: "getRequiredCrmFields", access: "admin", inputSchema: object() };
+> = { name: "getRequiredCrmFields", access: "admin", inputSchema: object({}) };
 
 export const saveCrmDefaultsOperation: Operation<CrmDefaults, null, "admin"> = {
   name: "saveCrmDefaults",
@@ -54,17 +53,17 @@ export const saveCrmDefaultsOperation: Operation<CrmDefaults, null, "admin"> = {
   inputSchema: crmDefaultsSchema,
 };
 
-export const getSyncHealthOperation: Operation<object, MemberSyncHealth[], "admin"> = {
+export const getSyncHealthOperation: Operation<NoInput, MemberSyncHealth[], "admin"> = {
   name: "getSyncHealth",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
 /** Makes every failed interaction of the workspace pending again. */
-export const retryAllFailedOperation: Operation<object, { retriedCount: number }, "admin"> = {
+export const retryAllFailedOperation: Operation<NoInput, { retriedCount: number }, "admin"> = {
   name: "retryAllFailed",
   access: "admin",
-  inputSchema: object(),
+  inputSchema: object({}),
 };
 
 /** Marks the caller's interaction as ignored and deletes the activity that Ringnote created. */

@@ -1,3 +1,5 @@
+import type { DateRange } from "../shared/dateRange";
+
 type ActivityBase = {
   subject: string;
   description: string | null;
@@ -21,7 +23,7 @@ export type MeetingActivity = ActivityBase & {
   startAt: number;
   endAt: number;
   /** The inclusive dates of an all-day meeting, which replace `startAt` and `endAt`. */
-  allDay: { firstDate: string; lastDate: string } | null;
+  allDay: DateRange | null;
 };
 
 /** What the CRM must hold for one external key. */

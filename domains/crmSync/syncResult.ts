@@ -1,15 +1,9 @@
 import type { Member } from "../accounts/member";
 import type { Workspace } from "../accounts/workspace";
 import { getNextAttemptAt } from "../interactions/backoff";
-import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
+import { DUE_IMMEDIATELY, type Interaction, type PendingReason } from "../interactions/interaction";
 import { DAY_MS, MINUTE_MS } from "../shared/durations";
-import {
-  getPendingReason,
-  getWorkspacePendingReason,
-  isDiscarded,
-  isFromPhone,
-  type PendingReason,
-} from "./syncRules";
+import { getPendingReason, getWorkspacePendingReason, isDiscarded, isFromPhone } from "./syncRules";
 
 /** The fields to store on an interaction after a sync attempt, or its deletion. */
 export type SyncResult = Partial<Interaction> | "delete";

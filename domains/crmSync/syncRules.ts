@@ -1,14 +1,16 @@
 import type { Member } from "../accounts/member";
 import type { Workspace } from "../accounts/workspace";
-import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
-
-export type PendingReason = NonNullable<Interaction["pendingReason"]>;
+import { DUE_IMMEDIATELY, type Interaction, type PendingReason } from "../interactions/interaction";
 
 export const isFromPhone = ({ kind }: Interaction): boolean => kind === "call" || kind === "text";
 
 /** False only for a meeting that was cancelled, declined or made private. */
 export const isAttended = ({ meeting }: Interaction): boolean =>
   meeting === null || meeting.status === "confirmed";
+
+/** False for an item that the member ignored and for a meeting that does not take place. */
+export const isLoggable = (interaction: Interaction): boolean =>
+  interaction.syncState !== "ignored" && isAttended(interaction);
 
 /** True for a meeting of which nothing is kept, in the CRM or in Ringnote. */
 export const isDiscarded = ({ meeting, summary }: Interaction): boolean =>

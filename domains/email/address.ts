@@ -1,9 +1,9 @@
 import freeEmailDomains from "free-email-domains";
 import type { Exclusion } from "../capture/exclusion";
+import { MAX_EMAIL_LENGTH } from "../shared/fields";
 
 const FREE_MAIL_DOMAINS = new Set<string>(freeEmailDomains);
 
-const MAX_ADDRESS_LENGTH = 254;
 const ADDRESS_PATTERN = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
 
 /** Matches anywhere in a local part, as in `sc-noreply` or `bounces+123`. */
@@ -32,7 +32,7 @@ const isWithinDomain = (address: string, domain: string): boolean =>
 /** Returns the lower-case address, or null for any other text, such as an X.500 name. */
 export const normalizeEmailAddress = (rawAddress: string | null | undefined): string | null => {
   const address = (rawAddress ?? "").trim().toLowerCase();
-  return address.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.test(address) ? address : null;
+  return address.length <= MAX_EMAIL_LENGTH && ADDRESS_PATTERN.test(address) ? address : null;
 };
 
 // The functions below take a normalized address.

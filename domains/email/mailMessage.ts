@@ -17,5 +17,7 @@ export type MailMessage = {
   headers: Record<string, string>;
   /** True for a meeting invitation, update, cancellation or response. */
   isCalendarMessage: boolean;
-  body: { text?: string | undefined; html?: string | undefined };
+  body: MessageBody;
 };
+
+export type MessageBody = { text?: string | undefined; html?: string | undefined };

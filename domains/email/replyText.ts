@@ -1,7 +1,6 @@
 import EmailReplyParser from "email-reply-parser";
 import { compile } from "html-to-text";
-
-export type MessageBody = { text?: string | undefined; html?: string | undefined };
+import type { MessageBody } from "./mailMessage";
 
 /** The new text comes first in a message, so input past these limits is not read. */
 const MAX_HTML_LENGTH = 500_000;
@@ -26,7 +25,7 @@ const ATTRIBUTION_END = /([:：]|[^-]---+)$/;
 const ADDRESS = /[\w.+-]@[\w-]/;
 const TIME_OF_DAY = /\d[:.]\d\d/;
 const YEAR = /(19|20)\d\d|\d[./]\d\d?[./]\d\d/;
-const POSTSCRIPT = /^p\.? ?[sd]\b/i;
+export const POSTSCRIPT = /^p\.? ?[sd]\b/i;
 
 const convertHtmlToText = compile({
   wordwrap: false,

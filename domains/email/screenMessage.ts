@@ -1,17 +1,9 @@
 import { uniqBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
-import type { Exclusion } from "../capture/exclusion";
-import {
-  getEmailDomain,
-  isAutomatedAddress,
-  isExcludedAddress,
-  isFreeMailAddress,
-  isInternalAddress,
-  normalizeEmailAddress,
-} from "./address";
+import { MAX_PARTICIPANT_COUNT } from "../interactions/participants";
+import { isAutomatedAddress, isExcludedAddress, normalizeEmailAddress } from "./address";
+import { type AddressRules, isExternalAddress, isTeamAddress } from "./addressRules";
 import type { MailAddress, MailMessage } from "./mailMessage";
-
-const MAX_PARTICIPANT_COUNT = 50;
 
 const AUTOMATED_HEADER_NAMES = ["list-unsubscribe", "list-id", "x-autoreply", "x-autorespond"];
 const GROUP_HEADER_NAMES = ["list-unsubscribe", "list-id", "precedence"];
@@ -20,11 +12,7 @@ const DELIVERY_REPORT_TYPE = /^multipart\/report/i;
 /** Exchange exposes no headers for mail that it generated within the organization. */
 const AUTOMATIC_REPLY_SUBJECT = /^(automatic reply|auto[- ]?reply|out of (the )?office):/i;
 
-export type ScreeningRules = {
-  /** The member's sign-in address and the mailbox's address. */
-  ownAddresses: string[];
-  internalDomains: string[];
-  exclusions: Exclusion[];
+export type ScreeningRules = AddressRules & {
   /** Nothing that was received before this instant is captured. */
   earliestAt: number;
 };
@@ -44,16 +32,6 @@ const isAutomatedMessage = ({ headers, subject, from }: MailMessage): boolean =>
   DELIVERY_REPORT_TYPE.test(headers["content-type"] ?? "") ||
   AUTOMATIC_REPLY_SUBJECT.test(subject) ||
   (from !== null && isAutomatedAddress(from.email));
-
-const isTeamAddress = (address: string, rules: ScreeningRules): boolean => {
-  const ownDomains = rules.ownAddresses
-    .filter((own) => !isFreeMailAddress(own))
-    .map(getEmailDomain);
-  return (
-    rules.ownAddresses.includes(address) ||
-    isInternalAddress(address, [...rules.internalDomains, ...ownDomains])
-  );
-};
 
 /**
  * Returns a message that one of the team's Google Groups forwarded as its author sent it. A group
@@ -86,8 +64,7 @@ export const screenMessage = (
   if (!isOutbound && isExcludedAddress(from.email, rules.exclusions)) return null;
 
   const participants = uniqBy(isOutbound ? recipients : [from, ...recipients], ({ email }) => email)
-    .filter(({ email }) => !isTeamAddress(email, rules) && !isAutomatedAddress(email))
-    .filter(({ email }) => !isExcludedAddress(email, rules.exclusions))
+    .filter(({ email }) => isExternalAddress(email, rules))
     .slice(0, MAX_PARTICIPANT_COUNT);
   if (participants.length === 0) return null;
   return { message, direction: isOutbound ? "outbound" : "inbound", participants };

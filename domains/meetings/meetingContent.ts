@@ -1,14 +1,12 @@
 import type { MatchFields } from "../crm/counterpartMatch";
-import type { Interaction } from "../interactions/interaction";
+import { type Interaction, MAX_SUBJECT_LENGTH } from "../interactions/interaction";
+import { assignRecordIds, getParticipantFields } from "../interactions/participants";
 import { SECOND_MS } from "../shared/durations";
 import { truncateText } from "../shared/truncateText";
 import type { Guest } from "./classifyMeeting";
 import { removeUrls } from "./joinUrl";
 import type { Meeting } from "./meeting";
 import { getTimeRange } from "./meetingTime";
-
-/** The length of Salesforce's `Subject` and `Location`. */
-const MAX_TEXT_LENGTH = 255;
 
 /** The fields of an interaction that the calendar and the match decide. */
 type MeetingContent = Partial<MatchFields> &
@@ -43,19 +41,13 @@ export const getStoredMatch = ({ matchedRecordId, participants }: Interaction): 
 });
 
 const toShortText = (text: string | null): string | null =>
-  text?.trim() ? truncateText(text.trim(), MAX_TEXT_LENGTH) : null;
+  text?.trim() ? truncateText(text.trim(), MAX_SUBJECT_LENGTH) : null;
 
 export const createMeetingContent = (sources: MeetingSources): MeetingContent => {
   const { meeting, guests, match, calendarId, timezone } = sources;
   const { time } = meeting;
   const { startAt, endAt } = getTimeRange(time, timezone);
-  const people = guests.map((guest) => ({
-    ...guest,
-    recordId: match.recordIdByEmail[guest.email] ?? null,
-  }));
-  const counterpart =
-    people.find(({ recordId }) => recordId !== null && recordId === match.fields.matchedRecordId) ??
-    people[0];
+  const participants = assignRecordIds(guests, match.recordIdByEmail);
 
   return {
     ...match.fields,
@@ -63,12 +55,7 @@ export const createMeetingContent = (sources: MeetingSources): MeetingContent =>
     startedAt: startAt,
     durationSec: Math.round((endAt - startAt) / SECOND_MS),
     subject: toShortText(meeting.title),
-    counterpartEmail: counterpart?.email ?? null,
-    counterpartName: counterpart?.name ?? null,
-    participants: [
-      ...people.filter((person) => person === counterpart),
-      ...people.filter((person) => person !== counterpart),
-    ],
+    ...getParticipantFields(participants, match.fields.matchedRecordId),
     meeting: {
       status: "confirmed",
       allDay: time.isAllDay ? { firstDate: time.firstDate, lastDate: time.lastDate } : null,

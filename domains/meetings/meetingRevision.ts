@@ -1,3 +1,4 @@
+import { isTeamVisible } from "../crmSync/syncRules";
 import { DUE_IMMEDIATELY, type Interaction } from "../interactions/interaction";
 import type { MeetingClassification } from "./classifyMeeting";
 import { getEndedAt } from "../interactions/getEndedAt";
@@ -25,7 +26,7 @@ export const reviseMeeting = (
   const revised = { ...stored, ...changes, revision: stored.revision + 1, updatedAt: now };
   if (stored.syncState === "ignored") return revised;
 
-  const teamVisible = revised.matchState === "matched" && revised.meeting?.status === "confirmed";
+  const teamVisible = isTeamVisible(revised);
   return involvesCrm(stored) || involvesCrm(revised)
     ? requestCrmSync({ ...revised, teamVisible })
     : revised;

@@ -1,11 +1,10 @@
-import { addDaysToDate, getStartOfDate } from "../shared/localTime";
+import { type TimeRange, toTimeRange } from "../shared/dateRange";
+import { addDaysToDate } from "../shared/localTime";
 import type { MeetingTime } from "./meeting";
 
 /** The rolling window of a calendar poll. */
 export const WINDOW_PAST_DAYS = 30;
 export const WINDOW_FUTURE_DAYS = 60;
-
-export type TimeRange = { startAt: number; endAt: number };
 
 /** Both providers end an all-day event on the day after its last, which `endDate` names. */
 export const createAllDayTime = (startDate: string, endDate: string): MeetingTime => ({
@@ -17,8 +16,5 @@ export const createAllDayTime = (startDate: string, endDate: string): MeetingTim
 /** An all-day meeting has no instants of its own: it runs between midnights in `timezone`. */
 export const getTimeRange = (time: MeetingTime, timezone: string): TimeRange =>
   time.isAllDay
-    ? {
-        startAt: getStartOfDate(time.firstDate, timezone),
-        endAt: getStartOfDate(addDaysToDate(time.lastDate, 1), timezone),
-      }
+    ? toTimeRange(time, timezone)
     : { startAt: time.startAt, endAt: Math.max(time.startAt, time.endAt) };

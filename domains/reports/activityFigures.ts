@@ -1,7 +1,7 @@
 import { countBy, groupBy, orderBy } from "es-toolkit";
+import { listDates } from "../shared/dateRange";
 import { getStartOfDate } from "../shared/localTime";
 import type { LedgerEntry } from "./ledger";
-import { listDates } from "./period";
 import type { ActivityFigures } from "./report";
 import { selectEntries, toReportMember, type ReportInput } from "./reportInput";
 

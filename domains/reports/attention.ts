@@ -1,13 +1,12 @@
 import { countBy, sortBy } from "es-toolkit";
-import { DAY_MS } from "../shared/durations";
+import { DAY_MS, WEEK_MS } from "../shared/durations";
 import { addOneBusinessDay } from "./businessDays";
 import { selectNeglectedNewLeads, type OpenLead } from "./leads";
-import type { LedgerEntry } from "./ledger";
+import { getLastContactTimes, type LedgerEntry } from "./ledger";
 import type { AttentionFigures } from "./report";
 import { toReportMember, type ReportInput } from "./reportInput";
 import { MAX_WAIT_MS, type ResponseHistory } from "./responses";
 
-const WEEK_MS = 7 * DAY_MS;
 const BASELINE_WEEK_COUNT = 4;
 
 /** One business day is over after this long, whatever the weekday and time zone. */
@@ -17,14 +16,8 @@ const LONGEST_BUSINESS_DAY_MS = 4 * DAY_MS;
 export const ATTENTION_HISTORY_MS = Math.max(MAX_WAIT_MS, (BASELINE_WEEK_COUNT + 1) * WEEK_MS);
 
 /** An answered call or a meeting is no outbound reply, but the customer has stopped waiting. */
-const getLastConversationTimes = (entries: LedgerEntry[]): Map<string, number> => {
-  const times = new Map<string, number>();
-  for (const { kind, direction, party, startedAt } of entries) {
-    const isConversation = kind === "meeting" || (kind === "call" && direction === "inbound");
-    if (isConversation) party.recordIds.forEach((id) => times.set(id, startedAt));
-  }
-  return times;
-};
+const isConversation = ({ kind, direction }: LedgerEntry): boolean =>
+  kind === "meeting" || (kind === "call" && direction === "inbound");
 
 /** Returns the first unanswered message of each customer who has waited over one business day. */
 export const selectWaitingMessages = (
@@ -32,7 +25,7 @@ export const selectWaitingMessages = (
   { unansweredByRecord }: ResponseHistory,
 ): LedgerEntry[] => {
   const timezones = new Map(members.map(({ id, timezone }) => [id, timezone]));
-  const lastConversationTimes = getLastConversationTimes(entries);
+  const lastConversationTimes = getLastContactTimes(entries.filter(isConversation));
 
   const isOverdue = ({ memberId, startedAt }: LedgerEntry): boolean => {
     const timezone = timezones.get(memberId);

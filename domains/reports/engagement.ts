@@ -1,6 +1,6 @@
 import { orderBy, uniqBy } from "es-toolkit";
 import type { InteractionKind } from "../interactions/interaction";
-import type { DateRange } from "./period";
+import type { DateRange } from "../shared/dateRange";
 import type { AccountScore } from "./report";
 import { selectEntries, type ReportInput } from "./reportInput";
 

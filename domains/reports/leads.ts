@@ -1,6 +1,6 @@
 import { countBy, orderBy } from "es-toolkit";
 import { DAY_MS } from "../shared/durations";
-import type { LedgerEntry } from "./ledger";
+import { getLastContactTimes } from "./ledger";
 import type { LeadFigures } from "./report";
 import { createRangeTest, toReportMember, type ReportInput } from "./reportInput";
 
@@ -17,13 +17,6 @@ export type OpenLead = {
 
 const NEW_LEAD_GRACE_MS = 2 * DAY_MS;
 const NEW_LEAD_MAX_AGE_MS = 30 * DAY_MS;
-
-const getLastContactTimes = (entries: LedgerEntry[]): Map<string, number> => {
-  const times = new Map<string, number>();
-  for (const { party, startedAt } of entries)
-    party.recordIds.forEach((id) => times.set(id, startedAt));
-  return times;
-};
 
 /** Returns the leads without activity in the period, by any member or in Salesforce. */
 export const selectUntouchedLeads = (input: ReportInput, leads: OpenLead[]): OpenLead[] => {

@@ -51,3 +51,11 @@ export const toLedgerEntry = (interaction: Interaction): LedgerEntry | null => {
 /** Returns the `yyyy-MM` month in UTC, so that a change of time zone moves no entry. */
 export const getLedgerMonth = (instant: number): string =>
   new Date(instant).toISOString().slice(0, 7);
+
+/** Returns the latest `startedAt` by record id. `entries` is oldest first. */
+export const getLastContactTimes = (entries: LedgerEntry[]): Map<string, number> => {
+  const times = new Map<string, number>();
+  for (const { party, startedAt } of entries)
+    party.recordIds.forEach((id) => times.set(id, startedAt));
+  return times;
+};

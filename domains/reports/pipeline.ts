@@ -45,6 +45,7 @@ export const computePipelineFigures = (
     amount: sumTotals(totals),
     previousAmount:
       previous?.currencyCode === current.currencyCode ? sumTotals(selectTotals(previous)) : null,
+    // The prefix keeps the order: an object lists integer-like keys, such as a stage named "1", first.
     stages: groupRows(totals, ({ stage }) => `stage ${stage}`).map((group) => ({
       stage: group[0].stage,
       count: sumBy(group, ({ count }) => count),

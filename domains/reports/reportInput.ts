@@ -1,7 +1,7 @@
 import type { Member } from "../accounts/member";
-import { addDaysToDate, getStartOfDate } from "../shared/localTime";
+import { type DateRange, toTimeRange } from "../shared/dateRange";
 import type { LedgerEntry } from "./ledger";
-import type { DateRange, Period } from "./period";
+import type { Period } from "./period";
 import type { ReportMember } from "./report";
 
 export type ScopeMember = Pick<Member, "id" | "displayName" | "timezone" | "crmUserId">;
@@ -26,18 +26,10 @@ export const createRangeTest = (
   members: ScopeMember[],
   range: DateRange,
 ): ((memberId: string, instant: number) => boolean) => {
-  const bounds = new Map(
-    members.map(({ id, timezone }) => [
-      id,
-      {
-        start: getStartOfDate(range.firstDate, timezone),
-        end: getStartOfDate(addDaysToDate(range.lastDate, 1), timezone),
-      },
-    ]),
-  );
+  const timeRanges = new Map(members.map(({ id, timezone }) => [id, toTimeRange(range, timezone)]));
   return (memberId, instant) => {
-    const bound = bounds.get(memberId);
-    return bound !== undefined && instant >= bound.start && instant < bound.end;
+    const timeRange = timeRanges.get(memberId);
+    return timeRange !== undefined && instant >= timeRange.startAt && instant < timeRange.endAt;
   };
 };
 

@@ -1,5 +1,5 @@
 import { groupBy, median, orderBy, uniqBy } from "es-toolkit";
-import type { DateRange } from "./period";
+import type { DateRange } from "../shared/dateRange";
 import type { ResponseFigures } from "./report";
 import { createRangeTest, toReportMember, type ReportInput } from "./reportInput";
 import type { Response } from "./responses";

@@ -7,7 +7,7 @@ import { compareAmounts } from "../shared/money";
 export const INACTIVITY_LIMIT_MS = 14 * DAY_MS;
 const CLOSING_SOON_DAY_COUNT = 7;
 
-type RiskCircumstances = {
+type RiskContext = {
   now: number;
   /** The owner's local date. */
   today: string;
@@ -18,7 +18,7 @@ type RiskCircumstances = {
 /** Returns every reason for which the open `opportunity` is at risk, or null if there is none. */
 export const assessRisk = (
   opportunity: OpportunitySnapshot,
-  { now, today, lastInteractionAt }: RiskCircumstances,
+  { now, today, lastInteractionAt }: RiskContext,
 ): OpportunityRisk | null => {
   const { closeDate, stage, amount, currencyCode } = opportunity;
   const inactiveSince =

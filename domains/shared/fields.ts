@@ -5,6 +5,10 @@ export const idSchema = string()
   .required()
   .matches(/^[\w-]{1,128}$/);
 
+export const CRM_ID_PATTERN = /^\w{15,18}$/;
+
+export const MAX_EMAIL_LENGTH = 254;
+
 /** Epoch milliseconds, the format of every stored instant. */
 export const instantSchema = number().integer().required();
 

@@ -1,7 +1,9 @@
 import type { Schema } from "yup";
 
-/** The minimum standing of a caller. `signedIn` needs an account but no workspace. */
-export type OperationAccess = "public" | "signedIn" | "member" | "manager" | "admin";
+/** The minimum access level of a caller. `signedIn` needs an account but no workspace. */
+export type OperationAccess = "public" | "signedIn" | "member" | "admin";
+
+export type NoInput = Record<string, never>;
 
 /** The contract of one server operation, shared by the app and the Cloud Functions. */
 export type Operation<Input, Output, Access extends OperationAccess = "member"> = {

@@ -1,8 +1,8 @@
 import { object } from "yup";
-import type { Operation } from "../shared/operation";
+import type { NoInput, Operation } from "../shared/operation";
 
 /** `modelName` is null while the built-in analyzer is active. */
-export const getAnalyzerOperation: Operation<object, { modelName: string | null }> = {
+export const getAnalyzerOperation: Operation<NoInput, { modelName: string | null }> = {
   name: "getAnalyzer",
   access: "member",
   inputSchema: object({}),

@@ -1,3 +1,4 @@
+import { POSTSCRIPT } from "../email/replyText";
 import { compilePhrases, matchAny, normalizeCharacters, skipWords } from "./patterns";
 import type { Message } from "./signal";
 
@@ -31,7 +32,6 @@ const MAX_SIGNATURE_LINE_LENGTH = 100;
 const MAX_NAME_BLOCK_LINE_COUNT = 10;
 const ENDS_SENTENCE = /\p{Ll}{2}[.?!]$/u;
 const PERSON_NAME = /^\p{Lu}[\p{Ll}'’-]+( \p{Lu}[\p{L}'’.-]*){1,2}( ?[|,–—] .*)?$/u;
-const POSTSCRIPT = /^p\.? ?[sd]\b/i;
 
 const DISCLAIMER = compilePhrases(
   "intended (only |solely )?(for the (sole )?(use|addressee|named|individual|person)|recipient)",

@@ -26,5 +26,3 @@ export const findMatches = (pattern: RegExp, text: string): RegExpExecArray[] =>
 /** Returns `text` with plain apostrophes and spaces. Every character keeps its index. */
 export const normalizeCharacters = (text: string): string =>
   text.replace(/[’‘`´]/g, "'").replace(/\s/g, " ");
-
-export const escapePattern = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&");

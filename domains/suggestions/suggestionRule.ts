@@ -2,6 +2,7 @@ import type { Exclusion } from "../capture/exclusion";
 import { deriveCompanyName } from "../crm/companyDomain";
 import { NEW_RECORD_MAX_LENGTHS, type NewRecord } from "../crm/newRecord";
 import type { CrmAccountReference } from "../crm/operations";
+import { isLoggable } from "../crmSync/syncRules";
 import {
   isExcludedAddress,
   isFreeMailAddress,
@@ -9,7 +10,6 @@ import {
   isRoleAddress,
 } from "../email/address";
 import type { Interaction } from "../interactions/interaction";
-import { isLoggable } from "../interactions/isLoggable";
 import { derivePersonName } from "./personName";
 import type { SuggestionReason } from "./suggestion";
 

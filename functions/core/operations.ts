@@ -1,4 +1,4 @@
-import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
+import type { Member } from "@ringnote/domains/accounts/member";
 import {
   DEFAULT_FUNCTION_NAME,
   OperationError,
@@ -37,10 +37,9 @@ const authorizeCaller = async (
   if (access === "signedIn") return user;
 
   const member = await readMember(context, user.id);
-  const isAllowed =
-    member &&
-    { member: true, manager: canViewTeam(member), admin: member.role === "admin" }[access];
-  if (!isAllowed) throw new OperationError("forbidden");
+  if (!member || (access === "admin" && member.role !== "admin")) {
+    throw new OperationError("forbidden");
+  }
   return member;
 };
 

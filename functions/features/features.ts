@@ -17,33 +17,20 @@ import { suggestionsFeature } from "./suggestions/feature";
 import { workspacesFeature } from "./workspaces/feature";
 
 export const FEATURES: Feature[] = [
-  // Accounts and connections
   accountsFeature,
   workspacesFeature,
   connectionsFeature,
   singleSignOnFeature,
-
-  // Salesforce
   crmRecordsFeature,
   crmConnectionFeature,
   crmSyncFeature,
-
-  // Calendar, briefings and push
   briefingsFeature,
   pushFeature,
-
-  // Mail and suggestions
   suggestionsFeature,
   mailFeature,
-
-  // Signals, alerts and competitors
   signalsFeature,
   alertsFeature,
   competitorsFeature,
-
-  // Reports and risk
   reportsFeature,
-
-  // Chat
   chatFeature,
 ];

@@ -1,5 +1,5 @@
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
-import type { TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 
 /** Read-only access to one account's primary calendar. */
 export type CalendarClient = {

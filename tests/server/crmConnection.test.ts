@@ -190,6 +190,20 @@ describe("user links", () => {
     await server.runJobs("checkCrmSetups");
     expect(await readCrmUserId(server, team.rep)).toBeNull();
   });
+
+  test("removing an unlinked member leaves no record of the unlink", async ({
+    server,
+    team,
+    crm: _crm,
+  }) => {
+    const memberId = team.rep.id;
+    await server.call(linkCrmUserOperation, team.admin, { memberId, crmUserId: null });
+
+    await server.call(removeMemberOperation, team.admin, { memberId });
+
+    const org = await getCrmOrgReference(server.context, team.workspaceId).get();
+    expect(org.data()?.unlinkedMemberIds).toEqual([]);
+  });
 });
 
 describe("defaults for required fields", () => {

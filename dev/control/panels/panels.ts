@@ -10,17 +10,9 @@ import { createSlackPanel } from "./slackPanel";
 export const PANEL_FACTORIES: ControlPanelFactory[] = [
   createPhonePanel,
   createAccountsPanel,
-
-  // Salesforce
   createSalesforcePanel,
-
-  // Mail
   createMailPanel,
-
-  // Calendar
   createCalendarPanel,
-
-  // Push and chat
   createPushPanel,
   createSlackPanel,
 ];

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import type { MeetingResponse } from "@ringnote/domains/meetings/meeting";
-import { getTimeRange, type TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import { getTimeRange } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import {
   addWeeksToTime,
   isInvited,

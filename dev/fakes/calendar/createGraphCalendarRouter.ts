@@ -1,4 +1,4 @@
-import type { TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import express, { type Router } from "express";
 import { getQuery, getRequestAccount } from "../identity/createFakeIdentity";
 import { sendGraphError } from "../microsoft/graphErrors";

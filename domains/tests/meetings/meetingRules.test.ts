@@ -2,16 +2,17 @@ import { describe, expect, test } from "vitest";
 import { getMeetingDates, selectLeadMeeting, selectNextMeetings } from "../../briefings/agenda";
 import { toAgendaMeeting } from "../../briefings/brief";
 import { getReminderTimes, isReminderNeeded } from "../../briefings/reminders";
+import type { AddressRules } from "../../email/addressRules";
 import { createInteraction, type Interaction } from "../../interactions/interaction";
-import { classifyMeeting, type GuestRule } from "../../meetings/classifyMeeting";
+import { classifyMeeting } from "../../meetings/classifyMeeting";
 import type { Meeting, MeetingAttendee } from "../../meetings/meeting";
 import { getTimeRange } from "../../meetings/meetingTime";
 import { DAY_MS, HOUR_MS } from "../../shared/durations";
 
 const NOW = Date.parse("2027-02-01T18:00:00Z");
 
-const GUEST_RULE: GuestRule = {
-  ownEmails: ["sam.rivera@gmail.com"],
+const ADDRESS_RULES: AddressRules = {
+  ownAddresses: ["sam.rivera@gmail.com", "sam@fernhill-emea.example"],
   internalDomains: ["fernhill.example"],
   exclusions: [{ type: "email", value: "coach@gym.example", label: null }],
 };
@@ -28,7 +29,7 @@ const classifyAttendees = (...attendees: (Partial<MeetingAttendee> & { email: st
       ...fields,
     })),
   };
-  return classifyMeeting(meeting, GUEST_RULE);
+  return classifyMeeting(meeting, ADDRESS_RULES);
 };
 
 const ALL_DAY = { firstDate: "2027-02-01", lastDate: "2027-02-03" };
@@ -51,6 +52,7 @@ describe("classifyMeeting", () => {
   test.each([
     { reason: "a colleague", email: "Kofi@EU.Fernhill.example" },
     { reason: "the member's own other address", email: "Sam.Rivera@gmail.com" },
+    { reason: "a colleague at the member's own domain", email: "ingrid@fernhill-emea.example" },
     { reason: "an excluded address", email: "coach@gym.example" },
     { reason: "a booking robot", email: "no-reply@booking.example" },
     { reason: "an X.500 name", email: "/O=EXCHANGELABS/CN=RECIPIENTS/CN=KOFI" },

@@ -5,8 +5,9 @@ import {
 import { deleteDocuments, writeInBatches } from "../../core/batches";
 import { getInteractionCollection } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
+import { deleteCrmUnlink } from "../crmConnection/linkCrmUsers";
 import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
-import { deleteCalendarCursor } from "../calendar/deleteCalendarCursor";
+import { resetCalendarCursor } from "../calendar/resetCalendarCursor";
 import { deleteChatUnlink } from "../chat/linkChatUsers";
 import { deleteConnections } from "../connections/disconnectAccount";
 import { deleteDailySummaryDate } from "../reports/dailySummary";
@@ -47,37 +48,23 @@ const createDerivedDeleter =
  * after the request remains, with what is derived from it.
  */
 export const MEMBER_DATA_DELETERS: MemberDataDeleter[] = [
-  // Salesforce
   deleteRecordRequests,
-
-  // Calendar, briefings and push
-  deleteCalendarCursor,
+  resetCalendarCursor,
   createDerivedDeleter("meetingReminders", "interactionId"),
   createCollectionDeleter("pushes"),
-
-  // Mail and suggestions
   createDerivedDeleter("suggestions", "sourceInteractionId"),
-
-  // Signals, alerts and competitors
   deleteSignalData,
   createDerivedDeleter("alerts", "interactionId"),
   createCollectionDeleter("alertSuppressions"),
-
-  // Reports and risk
   resetLedgers,
-
-  // Chat
   createCollectionDeleter("chatRequests"),
 ];
 
 /** What is also deleted when the member is removed or deletes their account. */
 export const MEMBERSHIP_DELETERS: MemberDataDeleter[] = [
-  // Mailbox and calendar connections
   deleteConnections,
-
-  // Chat
+  deleteCrmUnlink,
   deleteChatUnlink,
-
   createCollectionDeleter("feedback"),
   createCollectionDeleter("leadLists"),
   deleteDailySummaryDate,

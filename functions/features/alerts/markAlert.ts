@@ -1,4 +1,4 @@
-import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
+import { canViewDataOf, type Member } from "@ringnote/domains/accounts/member";
 import type { Alert, AlertState } from "@ringnote/domains/alerts/alert";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { writeInBatches } from "../../core/batches";
@@ -27,7 +27,7 @@ export const markAlert = async (
 ): Promise<null> => {
   const collection = getAlertCollection(context, member.workspaceId);
   const alert = await readDocument(collection.doc(alertId));
-  if (!alert || (alert.memberId !== member.id && !canViewTeam(member))) {
+  if (!alert || !canViewDataOf(member, alert.memberId)) {
     throw new OperationError("alert_not_found");
   }
 

@@ -1,4 +1,4 @@
-import { canViewTeam } from "@ringnote/domains/accounts/member";
+import { canViewDataOf } from "@ringnote/domains/accounts/member";
 import type { Alert } from "@ringnote/domains/alerts/alert";
 import { getSignalKey } from "@ringnote/domains/alerts/sharedAlerts";
 import type { ServerContext } from "../../core/context";
@@ -23,7 +23,7 @@ export const pushAlert = async (context: ServerContext, alert: Alert): Promise<v
   await Promise.all(
     members
       .filter((member) => member !== null)
-      .filter((member) => member.id === alert.memberId || canViewTeam(member))
+      .filter((member) => canViewDataOf(member, alert.memberId))
       .map((member) => sendPush(context, member, push)),
   );
 };

@@ -1,4 +1,4 @@
-import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
+import { canViewDataOf, type Member } from "@ringnote/domains/accounts/member";
 import type { Alert } from "@ringnote/domains/alerts/alert";
 import { removeSharedAlerts } from "@ringnote/domains/alerts/sharedAlerts";
 import { isBriefAlert, RECENT_ALERT_AGE_MS } from "@ringnote/domains/briefings/agenda";
@@ -45,9 +45,7 @@ const readAlerts = async (
             .where("kind", "==", "opportunity_at_risk"),
         ),
   ]);
-  const readable = results
-    .flat()
-    .filter((alert) => alert.memberId === member.id || canViewTeam(member));
+  const readable = results.flat().filter((alert) => canViewDataOf(member, alert.memberId));
   return removeSharedAlerts(readable, member.id).filter((alert) => isBriefAlert(alert, now));
 };
 

@@ -1,5 +1,5 @@
 import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
-import { type TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments } from "../../core/documents";

@@ -1,6 +1,6 @@
 import type { Meeting } from "@ringnote/domains/meetings/meeting";
 import { getMeetingHash, getMeetingInteractionId } from "@ringnote/domains/meetings/meetingIds";
-import type { TimeRange } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import pLimit from "p-limit";
 import type { CalendarClient } from "../../providers/calendarClient";
 import type { CalendarCursor, CursorEntry } from "./calendarCursor";

@@ -31,11 +31,11 @@ const classifyOccurrences = (
   { member, captureRule, exclusions }: CaptureSettings,
   occurrences: Occurrence[],
 ): ClassifiedOccurrence[] => {
-  const ownEmails = [member.email, connection.accountEmail].map((email) => email.toLowerCase());
-  const guestRule = { ownEmails, internalDomains: captureRule.internalDomains, exclusions };
+  const ownAddresses = [member.email, connection.accountEmail].map((email) => email.toLowerCase());
+  const rules = { ownAddresses, internalDomains: captureRule.internalDomains, exclusions };
   return occurrences.map(({ interactionId, meeting }) => ({
     id: interactionId,
-    ...classifyMeeting(meeting, guestRule),
+    ...classifyMeeting(meeting, rules),
   }));
 };
 

@@ -4,8 +4,8 @@ import {
   getTimeRange,
   WINDOW_FUTURE_DAYS,
   WINDOW_PAST_DAYS,
-  type TimeRange,
 } from "@ringnote/domains/meetings/meetingTime";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { chunk } from "es-toolkit";
 import type { ServerContext } from "../../core/context";

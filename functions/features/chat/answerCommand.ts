@@ -3,7 +3,7 @@ import { selectLeadMeeting, selectNextMeetings } from "@ringnote/domains/briefin
 import { toAgendaMeeting } from "@ringnote/domains/briefings/brief";
 import type { QueryCommand, ReportCommand } from "@ringnote/domains/chat/command";
 import { getRecordName } from "@ringnote/domains/crm/crmRecord";
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { preferExactMatches } from "@ringnote/domains/crm/searchText";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments, readWorkspace } from "../../core/documents";
@@ -19,10 +19,10 @@ import {
   buildSearchResults,
   NO_MEETING_MESSAGE,
 } from "./messages/briefMessages";
-import type { Reader } from "./messages/format";
+import type { Recipient } from "./messages/format";
 import { buildCompetitorMessage, buildReportMessage } from "./messages/reportMessages";
 
-export const createReader = async (context: ServerContext, member: Member): Promise<Reader> => {
+export const readRecipient = async (context: ServerContext, member: Member): Promise<Recipient> => {
   const { crmInstanceUrl } = await readWorkspace(context, member.workspaceId);
   return { member, crmInstanceUrl, now: context.getTime() };
 };
@@ -47,7 +47,7 @@ const answerMeetingBrief = async (
   if (!meeting) return NO_MEETING_MESSAGE;
   return buildMeetingBrief(
     await readBrief(context, member, meeting.id),
-    await createReader(context, member),
+    await readRecipient(context, member),
   );
 };
 
@@ -58,7 +58,7 @@ const answerRecordBrief = async (
 ): Promise<SlackMessage> =>
   buildRecordBrief(
     await readRecordDetail(context, member, recordId),
-    await createReader(context, member),
+    await readRecipient(context, member),
   );
 
 /** One result, or one whose whole name is `searchText`, needs no choice. */
@@ -68,10 +68,7 @@ const answerSearch = async (
   searchText: string,
 ): Promise<SlackMessage> => {
   const records = await searchCrmRecords(context, member, searchText);
-  const namesakes = records.filter(
-    (record) => foldSearchText(getRecordName(record)) === foldSearchText(searchText),
-  );
-  const [record, ...others] = namesakes.length > 0 ? namesakes : records;
+  const [record, ...others] = preferExactMatches(records, searchText, getRecordName);
   return record && others.length === 0
     ? answerRecordBrief(context, member, record.id)
     : buildSearchResults(searchText, records);
@@ -84,7 +81,7 @@ const answerReport = async (
 ): Promise<SlackMessage> => {
   const isTeamReport = canViewTeam(member) && command.audience !== "self";
   const scope = { periodDays: command.periodDays, memberId: isTeamReport ? null : member.id };
-  const options = { command, isTeamReport, readerId: member.id };
+  const options = { command, isTeamReport, recipientId: member.id };
   return command.name === "report"
     ? buildReportMessage(await readReport(context, member, scope), options)
     : buildCompetitorMessage(await readCompetitorReport(context, member, scope), options);

@@ -1,14 +1,14 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { RecordFormValues } from "@ringnote/domains/chat/personText";
 import { newRecordSchema } from "@ringnote/domains/crm/newRecord";
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { preferExactMatches } from "@ringnote/domains/crm/searchText";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ModalView } from "@slack/types";
 import type { ServerContext } from "../../core/context";
 import { createCrmRecord } from "../crmRecords/createCrmRecord";
 import { searchAccounts } from "../crmRecords/searchCrmRecords";
-import { createReader } from "./answerCommand";
+import { readRecipient } from "./answerCommand";
 import type { SubmissionTask } from "./chatDocuments";
 import { formatRecord } from "./messages/format";
 import { buildCreatedView, buildRecordForm } from "./messages/recordForm";
@@ -21,8 +21,7 @@ const findAccountId = async (
 ): Promise<string | null> => {
   if (type === "lead" || company === "") return null;
   const accounts = await searchAccounts(context, member, company);
-  const namesakes = accounts.filter(({ name }) => foldSearchText(name) === foldSearchText(company));
-  const [account, ...others] = namesakes.length > 0 ? namesakes : accounts;
+  const [account, ...others] = preferExactMatches(accounts, company, ({ name }) => name);
   if (!account) throw new OperationError("account_not_found");
   if (others.length > 0) {
     const names = [account, ...others].map(({ name }) => name).join(", ");
@@ -44,10 +43,10 @@ export const answerSubmission = async (
     record: newRecordSchema.validateSync({ ...values, accountId }),
     allowDuplicate,
   });
-  const reader = await createReader(context, member);
+  const recipient = await readRecipient(context, member);
   return result.status === "created"
-    ? buildCreatedView(values, formatRecord(result.record, reader))
+    ? buildCreatedView(values, formatRecord(result.record, recipient))
     : buildRecordForm(values, {
-        duplicates: result.records.map((record) => formatRecord(record, reader)),
+        duplicates: result.records.map((record) => formatRecord(record, recipient)),
       });
 };

@@ -1,6 +1,6 @@
 import { readBrief } from "../briefings/readBrief";
 import type { ReminderChannel } from "../briefings/sendReminders";
-import { createReader } from "./answerCommand";
+import { readRecipient } from "./answerCommand";
 import { callSlack } from "./callSlack";
 import { buildMeetingBrief } from "./messages/briefMessages";
 import { reportFailure } from "./reportFailure";
@@ -11,7 +11,7 @@ export const sendBriefMessage: ReminderChannel = async (context, member, meeting
   if (!chatUserId || mutedNotifications.includes("meeting_brief")) return;
   try {
     const brief = await readBrief(context, member, meeting.id);
-    const message = buildMeetingBrief(brief, await createReader(context, member));
+    const message = buildMeetingBrief(brief, await readRecipient(context, member));
     await callSlack(context, workspaceId, (client) =>
       client.sendDirectMessage(chatUserId, message),
     );

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { canViewTeam } from "@ringnote/domains/accounts/member";
+import { canViewDataOf } from "@ringnote/domains/accounts/member";
 import {
   getCompetitor,
   mergeCompetitors,
@@ -37,7 +37,7 @@ export const competitorsFeature: Feature = {
     implementOperation(markMentionOperation, async (context, member, { mentionId, isWrong }) => {
       const { workspaceId } = member;
       const mention = await readDocument(getMentionCollection(context, workspaceId).doc(mentionId));
-      if (!mention || (mention.memberId !== member.id && !canViewTeam(member))) {
+      if (!mention || !canViewDataOf(member, mention.memberId)) {
         throw new OperationError("mention_not_found");
       }
       await markMention(context, workspaceId, mention, isWrong);

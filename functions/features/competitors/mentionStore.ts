@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Mention, MentionEntry } from "@ringnote/domains/competitors/mention";
-import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { WEEK_MS } from "@ringnote/domains/shared/durations";
 import { chunk } from "es-toolkit";
 import { FieldValue, type Query, type WriteBatch } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
@@ -12,7 +12,6 @@ import { defineWorkspaceCollection, readDocuments } from "../../core/documents";
  */
 type MentionWeek = { weekIndex: number; entries: Record<string, MentionEntry> };
 
-const WEEK_MS = 7 * DAY_MS;
 const MENTIONS_PER_BATCH = 200;
 
 export const getMentionCollection = defineWorkspaceCollection<Mention>("mentions");

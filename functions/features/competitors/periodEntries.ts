@@ -1,8 +1,9 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { MentionEntry } from "@ringnote/domains/competitors/mention";
-import { getPeriod, type DateRange, type ReportScope } from "@ringnote/domains/reports/period";
+import { getPeriod, type ReportScope } from "@ringnote/domains/reports/period";
 import { resolveReportMemberId } from "@ringnote/domains/reports/visibleMember";
-import { addDaysToDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
+import { type DateRange, toTimeRange } from "@ringnote/domains/shared/dateRange";
+import { getStartOfDate } from "@ringnote/domains/shared/localTime";
 import type { ServerContext } from "../../core/context";
 import { readMentionEntries } from "./mentionStore";
 
@@ -10,11 +11,10 @@ export type PeriodEntries = { range: DateRange; current: MentionEntry[]; previou
 
 export const selectRange = (
   entries: MentionEntry[],
-  { firstDate, lastDate }: DateRange,
+  range: DateRange,
   timezone: string,
 ): MentionEntry[] => {
-  const startAt = getStartOfDate(firstDate, timezone);
-  const endAt = getStartOfDate(addDaysToDate(lastDate, 1), timezone);
+  const { startAt, endAt } = toTimeRange(range, timezone);
   return entries.filter(({ startedAt }) => startedAt >= startAt && startedAt < endAt);
 };
 

@@ -9,7 +9,7 @@ import {
 } from "@ringnote/domains/competitors/competitorReport";
 import { getCompetitor } from "@ringnote/domains/competitors/editCompetitors";
 import type { CompetitorScope, QuoteQuery } from "@ringnote/domains/competitors/operations";
-import { splitRange } from "@ringnote/domains/reports/period";
+import { splitRange } from "@ringnote/domains/shared/dateRange";
 import { compareAmounts, sumAmounts } from "@ringnote/domains/shared/money";
 import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";

@@ -1,6 +1,6 @@
 import type { Recount, TrackedCompetitor } from "@ringnote/domains/competitors/competitor";
 import { listAffectedSpellings } from "@ringnote/domains/competitors/editCompetitors";
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldCompactText } from "@ringnote/domains/crm/searchText";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
@@ -24,11 +24,9 @@ const LEASE_DURATION_MS = 5 * MINUTE_MS;
 const INLINE_DURATION_MS = 2 * SECOND_MS;
 const JOB_DURATION_MS = 3 * MINUTE_MS;
 
-const toComparable = (text: string): string => foldSearchText(text).replace(/[ -]/g, "");
-
 const containsAny = (interaction: Interaction, comparableNames: string[]): boolean => {
   const message = getInteractionMessage(interaction);
-  const text = message ? toComparable(`${message.subject ?? ""} ${message.body}`) : "";
+  const text = message ? foldCompactText(`${message.subject ?? ""} ${message.body}`) : "";
   return comparableNames.some((name) => text.includes(name));
 };
 
@@ -46,7 +44,7 @@ const recountPage = async (
     .limit(PAGE_SIZE);
   const page = await readDocuments(cursor ? query.startAfter(cursor.startedAt, cursor.id) : query);
 
-  const comparableNames = names.map(toComparable);
+  const comparableNames = names.map(foldCompactText);
   const affected = page.filter((interaction) => containsAny(interaction, comparableNames));
   const limit = pLimit(CONCURRENCY);
   const activityKeys = [...new Set(affected.map(getActivityKey))];

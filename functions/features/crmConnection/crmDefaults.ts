@@ -1,5 +1,5 @@
-import type { CrmDefaults } from "@ringnote/domains/crm/newRecord";
 import {
+  type CrmDefaults,
   isValidFieldValue,
   type RequiredCrmField,
 } from "@ringnote/domains/crmConnection/crmDefaults";

@@ -2,9 +2,11 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import type { CrmUser } from "@ringnote/domains/crmConnection/crmStatus";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { FieldValue } from "firebase-admin/firestore";
+import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { readDocument, readMember, readMembers, readWorkspace } from "../../core/documents";
+import type { MemberDataDeleter } from "../../core/feature";
 import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { storeMemberLink } from "../../core/storeMemberLink";
@@ -79,4 +81,10 @@ export const setCrmUserLink = async (
   if (!(await storeMemberLink(context, member, "crmUserId", crmUserId)))
     throw new OperationError("crm_user_taken");
   await releasePendingInteractions(context, workspaceId, [memberId]);
+};
+
+/** Forgets that an admin unlinked a member who has left the workspace. */
+export const deleteCrmUnlink: MemberDataDeleter = async (context, { id, workspaceId }) => {
+  const unlinkedMemberIds = FieldValue.arrayRemove(id);
+  await tryConditionalWrite(getCrmOrgReference(context, workspaceId).update({ unlinkedMemberIds }));
 };

@@ -1,8 +1,8 @@
 import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
 import type { HistoryEntry } from "@ringnote/domains/crm/recordDetail";
+import { isLoggable } from "@ringnote/domains/crmSync/syncRules";
 import { MAX_SUMMARY_LENGTH, type Interaction } from "@ringnote/domains/interactions/interaction";
 import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
-import { isLoggable } from "@ringnote/domains/interactions/isLoggable";
 import { getLocalDate, getStartOfDate } from "@ringnote/domains/shared/localTime";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import { uniqBy } from "es-toolkit";

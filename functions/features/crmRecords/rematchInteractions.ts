@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { CounterpartMatch } from "@ringnote/domains/crm/counterpartMatch";
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import { isLoggable } from "@ringnote/domains/crmSync/syncRules";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
-import { isLoggable } from "@ringnote/domains/interactions/isLoggable";
+import { assignRecordIds } from "@ringnote/domains/interactions/participants";
 import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readMembers } from "../../core/documents";
@@ -21,10 +22,7 @@ const storeMatch = (
     if (current?.revision !== interaction.revision) return;
     transaction.update(reference, {
       ...fields,
-      participants: current.participants.map((participant) => ({
-        ...participant,
-        recordId: recordIdByEmail[participant.email] ?? null,
-      })),
+      participants: assignRecordIds(current.participants, recordIdByEmail),
       teamVisible: true,
       revision: current.revision + 1,
       syncState: "pending",

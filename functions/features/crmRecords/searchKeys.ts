@@ -1,4 +1,4 @@
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText, getSearchDigits } from "@ringnote/domains/crm/searchText";
 import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 
 /** As long as an E.164 number. A longer word is found by its start. */
@@ -6,7 +6,6 @@ const MAX_KEY_LENGTH = 15;
 const MAX_WORD_COUNT = 24;
 const MAX_QUERY_KEY_COUNT = 6;
 const MIN_DIGIT_COUNT = 3;
-const PHONE_TEXT_PATTERN = /^[\d\s+().-]+$/;
 
 /**
  * Every prefix of every word of a document. Firestore combines equality filters on map fields from
@@ -57,8 +56,8 @@ export const buildSearchKeys = (
 };
 
 export const parseSearchQuery = (text: string): SearchQuery => {
-  const digits = text.replace(/\D/g, "").replace(/^0+/, "");
-  if (PHONE_TEXT_PATTERN.test(text) && digits.length >= MIN_DIGIT_COUNT) {
+  const digits = getSearchDigits(text);
+  if (digits.length >= MIN_DIGIT_COUNT) {
     return { keys: [toKey(digits)], matchesTexts: () => true };
   }
   // A comma separates words, as in "Raman, Priya".

@@ -1,5 +1,6 @@
 import type { CounterpartMatch } from "@ringnote/domains/crm/counterpartMatch";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { assignRecordIds } from "@ringnote/domains/interactions/participants";
 import type { ServerContext } from "../../core/context";
 import { matchTeamCounterparts } from "../crmRecords/matchCounterparts";
 import { findMember, type Participation } from "./syncRun";
@@ -18,10 +19,7 @@ const getMatchFields = (
   { fields, recordIdByEmail }: CounterpartMatch,
 ): Partial<Interaction> => ({
   ...fields,
-  participants: participants.map((participant) => ({
-    ...participant,
-    recordId: recordIdByEmail[participant.email] ?? null,
-  })),
+  participants: assignRecordIds(participants, recordIdByEmail),
   ...(email && fields.matchState === "unmatched" && { email: { ...email, text: null } }),
 });
 

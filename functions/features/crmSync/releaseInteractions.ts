@@ -1,9 +1,5 @@
-import {
-  getPendingReason,
-  getReleaseTime,
-  type PendingReason,
-} from "@ringnote/domains/crmSync/syncRules";
-import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { getPendingReason, getReleaseTime } from "@ringnote/domains/crmSync/syncRules";
+import { type Interaction, PENDING_REASONS } from "@ringnote/domains/interactions/interaction";
 import { chunk } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
@@ -16,12 +12,6 @@ import {
 } from "../../core/documents";
 import { MAX_COLLECTION_SIZE } from "../../providers/salesforce/client";
 import { storeResults } from "./storeResults";
-
-const PENDING_REASONS: PendingReason[] = [
-  "crm_disconnected",
-  "crm_setup_incomplete",
-  "crm_user_unlinked",
-];
 
 /** Makes what `query` selects pending and due, which starts `crmLogActivity`. Returns the count. */
 const makeDue = async (context: ServerContext, query: Query<Interaction>): Promise<number> => {

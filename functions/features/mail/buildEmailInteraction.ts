@@ -7,12 +7,11 @@ import {
   createInteraction,
   DUE_IMMEDIATELY,
   type Interaction,
+  MAX_SUBJECT_LENGTH,
 } from "@ringnote/domains/interactions/interaction";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
+import { assignRecordIds, getParticipantFields } from "@ringnote/domains/interactions/participants";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
-
-const MAX_SUBJECT_LENGTH = 255;
-const MAX_NAME_LENGTH = 120;
 
 const getMessageKey = (message: MailMessage): string =>
   message.internetMessageId?.replace(/[<>\s]/g, "") || message.providerMessageId;
@@ -28,13 +27,7 @@ export const buildEmailInteraction = (
   { now, isImported }: { now: number; isImported: boolean },
 ): Interaction => {
   const isMatched = fields.matchState === "matched";
-  const people = participants.map(({ email, name }) => ({
-    email,
-    name: name && truncateText(name, MAX_NAME_LENGTH),
-    recordId: recordIdByEmail[email] ?? null,
-  }));
-  const counterpart =
-    people.find(({ recordId }) => recordId === fields.matchedRecordId) ?? people[0];
+
   const dueAt = isImported ? now : DUE_IMMEDIATELY;
 
   return createInteraction(
@@ -48,11 +41,10 @@ export const buildEmailInteraction = (
       direction,
       startedAt: message.receivedAt,
       subject: truncateText(message.subject.trim(), MAX_SUBJECT_LENGTH) || null,
-      counterpartEmail: counterpart?.email ?? null,
-      counterpartName: counterpart?.name ?? null,
-      participants: counterpart
-        ? [counterpart, ...people.filter((person) => person !== counterpart)]
-        : [],
+      ...getParticipantFields(
+        assignRecordIds(participants, recordIdByEmail),
+        fields.matchedRecordId,
+      ),
       email: {
         providerMessageId: message.providerMessageId,
         threadId: message.threadId,

@@ -1,6 +1,7 @@
 import { getConnectionId, type Connection } from "@ringnote/domains/connections/connection";
+import { getReleaseTime } from "@ringnote/domains/crmSync/syncRules";
 import { extractReplyText } from "@ringnote/domains/email/replyText";
-import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interactions/interaction";
+import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import type { ServerContext } from "../../core/context";
 import {
   getConnectionCollection,
@@ -59,7 +60,7 @@ const storeMissingText = async (
       email: { ...current.email, text },
       revision: current.revision + 1,
       syncState: "pending",
-      nextAttemptAt: current.isImported ? context.getTime() : DUE_IMMEDIATELY,
+      nextAttemptAt: getReleaseTime(current, context.getTime()),
       updatedAt: context.getTime(),
     });
   });

@@ -1,5 +1,6 @@
 import type { Alert, AlertKind } from "@ringnote/domains/alerts/alert";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { PushMessage } from "./pushDocuments";
 
 /** A lock screen can show this text, so it never quotes a message or a summary. */
@@ -17,14 +18,14 @@ export const getAlertPushText = (alert: Alert): PushText => {
   const subject = alert.risk ? alert.opportunityName : alert.recordName;
   return {
     title: ALERT_TITLES[alert.kind],
-    body: [subject, alert.company].filter(Boolean).join(" · "),
+    body: joinDetails(subject, alert.company),
   };
 };
 
 const getMeetingTitle = ({ subject }: Interaction): string => subject ?? "Meeting";
 
 const describeCounterpart = ({ matchedRecordName, matchedCompany }: Interaction): string =>
-  [matchedRecordName, matchedCompany].filter(Boolean).join(" · ");
+  joinDetails(matchedRecordName, matchedCompany);
 
 export const getBriefPushText = (meeting: Interaction, minuteCount: number): PushText => ({
   title: `In ${minuteCount} min: ${getMeetingTitle(meeting)}`,
@@ -46,5 +47,5 @@ export const getRiskSummaryPushText = (opportunityCount: number): PushText => ({
 
 export const getDailySummaryPushText = (attentionPhrases: string[]): PushText => ({
   title: "Needs attention today",
-  body: attentionPhrases.join(" · "),
+  body: joinDetails(...attentionPhrases),
 });

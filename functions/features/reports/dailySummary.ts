@@ -1,4 +1,4 @@
-import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
+import { canViewDataOf, type Member } from "@ringnote/domains/accounts/member";
 import { ATTENTION_HISTORY_MS, computeAttentionFigures } from "@ringnote/domains/reports/attention";
 import { isBusinessDay } from "@ringnote/domains/reports/businessDays";
 import { getPeriod } from "@ringnote/domains/reports/period";
@@ -43,7 +43,7 @@ export const sendDailySummaries = async (
   const history = traceResponses(entries);
 
   for (const member of dueMembers) {
-    const isVisible = (memberId: string): boolean => canViewTeam(member) || memberId === member.id;
+    const isVisible = (memberId: string): boolean => canViewDataOf(member, memberId);
     const period = getPeriod(7, now, member.timezone);
     const attention = computeAttentionFigures(
       { now, period, entries, members: members.filter(({ id }) => isVisible(id)) },

@@ -1,18 +1,16 @@
 import type { AttentionFigures } from "@ringnote/domains/reports/report";
+import { formatCount } from "../../core/formatCount";
 
-const countNoun = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? "" : "s"}`;
-
-/** Returns one phrase for each kind of item in `attention`, addressed to the member `readerId`. */
+/** Returns one phrase for each kind of item in `attention`, addressed to the member `recipientId`. */
 export const describeAttention = (
   { waitingCount, newLeadCount, slowMembers }: AttentionFigures,
-  readerId: string,
+  recipientId: string,
 ): string[] => {
-  const slowTeammateCount = slowMembers.filter(({ memberId }) => memberId !== readerId).length;
+  const slowTeammateCount = slowMembers.filter(({ memberId }) => memberId !== recipientId).length;
   return [
-    waitingCount > 0 && `${countNoun(waitingCount, "customer")} waiting for a reply`,
-    newLeadCount > 0 && `${countNoun(newLeadCount, "new lead")} untouched`,
-    slowTeammateCount > 0 && `${countNoun(slowTeammateCount, "rep")} less active than usual`,
+    waitingCount > 0 && `${formatCount(waitingCount, "customer")} waiting for a reply`,
+    newLeadCount > 0 && `${formatCount(newLeadCount, "new lead")} untouched`,
+    slowTeammateCount > 0 && `${formatCount(slowTeammateCount, "rep")} less active than usual`,
     slowTeammateCount < slowMembers.length && "Your activity is under half of a usual week",
   ].filter((phrase) => phrase !== false);
 };

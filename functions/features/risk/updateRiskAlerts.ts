@@ -1,4 +1,4 @@
-import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
+import { canViewDataOf, type Member } from "@ringnote/domains/accounts/member";
 import type { Alert } from "@ringnote/domains/alerts/alert";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
@@ -75,9 +75,7 @@ const pushFirstSummary = async (
   member: Member,
   findings: OpportunityFinding[],
 ): Promise<void> => {
-  const count = findings.filter(
-    ({ finding }) => canViewTeam(member) || finding.memberId === member.id,
-  ).length;
+  const count = findings.filter(({ finding }) => canViewDataOf(member, finding.memberId)).length;
   if (count === 0) return;
   await sendPush(context, member, {
     kind: "opportunity_at_risk",

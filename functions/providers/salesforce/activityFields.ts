@@ -1,13 +1,12 @@
 import { EXTERNAL_ID_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
 import type { Activity, MeetingActivity, TaskActivity } from "@ringnote/domains/crmSync/activity";
+import { MAX_PARTICIPANT_COUNT } from "@ringnote/domains/interactions/participants";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { FieldValues, RecordWrite } from "./client";
 import { mergeEventDescription } from "./eventDescription";
 import type { ActivitySchema, ActivityType } from "./orgSchema";
 import { getTaskContentFields, type StoredTaskContent } from "./taskContent";
-
-const MAX_RELATED_CONTACT_COUNT = 50;
 
 /** The longest Event of an org that allows multi-day events. Other orgs allow one day. */
 export const MAX_EVENT_DAY_COUNT = 14;
@@ -82,7 +81,7 @@ const getPeopleFields = (schema: ActivitySchema, { kind, recordIds }: Activity):
   const type = getActivityType(kind);
   const listField = `${type}WhoIds`;
   return (kind === "meeting" || kind === "email") && schema.fields[type][listField]
-    ? { [listField]: recordIds.slice(0, MAX_RELATED_CONTACT_COUNT) }
+    ? { [listField]: recordIds.slice(0, MAX_PARTICIPANT_COUNT) }
     : { WhoId: recordIds[0] ?? null };
 };
 

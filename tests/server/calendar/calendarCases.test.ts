@@ -2,13 +2,11 @@ import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
 import { ACCOUNT_PROVIDERS } from "@ringnote/domains/connections/connection";
 import { disconnectAccountOperation } from "@ringnote/domains/connections/operations";
-import { DAY_MS, HOUR_MS } from "@ringnote/domains/shared/durations";
+import { DAY_MS, HOUR_MS, WEEK_MS } from "@ringnote/domains/shared/durations";
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import { getMemberCollection } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
 import { NOW, test, TOMORROW } from "./calendarFixtures";
-
-const WEEK_MS = 7 * DAY_MS;
 
 describe.for(ACCOUNT_PROVIDERS)("a %s calendar", (provider) => {
   test("two members who attend one occurrence produce one Event", async ({ calendar, team }) => {

@@ -1,6 +1,6 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
-import type { DateRange } from "@ringnote/domains/reports/period";
+import type { DateRange } from "@ringnote/domains/shared/dateRange";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 
 const WEIGHTS = { call: 3, meeting: 4, email: 1, text: 1 };

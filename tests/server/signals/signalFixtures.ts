@@ -11,7 +11,7 @@ import {
 } from "@ringnote/functions/core/documents";
 import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
 import { getDeviceCollection } from "@ringnote/functions/features/push/pushDocuments";
-import { analyzeInteractionTrigger } from "@ringnote/functions/features/signals/feature";
+import { analyzeInteractionTrigger } from "@ringnote/functions/features/signals/analyzeInteraction";
 import type { TestServer } from "../../support/createTestServer";
 import { test as serverTest } from "../../support/serverFixtures";
 import { storeMessage, type MessageFields } from "../../support/storeMessage";

@@ -1,4 +1,4 @@
-import type { DateRange } from "@ringnote/domains/reports/period";
+import type { DateRange } from "@ringnote/domains/shared/dateRange";
 import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { parseISO } from "date-fns/parseISO";
 import { t } from "../../../i18n";

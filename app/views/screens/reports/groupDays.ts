@@ -1,5 +1,5 @@
-import { isDateInRange, splitRange, type DateRange } from "@ringnote/domains/reports/period";
 import type { Report } from "@ringnote/domains/reports/report";
+import { type DateRange, isDateInRange, splitRange } from "@ringnote/domains/shared/dateRange";
 
 const MAX_DAILY_BAR_COUNT = 30;
 

@@ -1,5 +1,9 @@
-import type { CrmDefaults } from "@ringnote/domains/crm/newRecord";
-import type { RequiredCrmField } from "@ringnote/domains/crmConnection/crmDefaults";
+import {
+  type CrmDefaults,
+  MAX_DEFAULT_VALUE_LENGTH,
+  NUMERIC_FIELD_TYPES,
+  type RequiredCrmField,
+} from "@ringnote/domains/crmConnection/crmDefaults";
 import {
   getRequiredCrmFieldsOperation,
   saveCrmDefaultsOperation,
@@ -29,9 +33,6 @@ import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { SPACING } from "../../theme/metrics";
 import { getDateAfter } from "../summary/summaryInput";
-
-const MAX_VALUE_LENGTH = 255;
-const NUMERIC_FIELD_TYPES = ["int", "double", "currency", "percent"];
 
 type DefaultFieldProps = {
   control: Control<CrmDefaults>;
@@ -98,7 +99,7 @@ const DefaultField = ({ crmField, ...fieldProps }: DefaultFieldProps): ReactElem
       {...fieldProps}
       label={crmField.label}
       inputMode={NUMERIC_FIELD_TYPES.includes(crmField.type) ? "decimal" : "text"}
-      maxLength={MAX_VALUE_LENGTH}
+      maxLength={MAX_DEFAULT_VALUE_LENGTH}
     />
   );
 };

@@ -6,8 +6,10 @@ import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import type { HistoryEntry, RecordDetail } from "@ringnote/domains/crm/recordDetail";
 import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { KnownBlock } from "@slack/types";
 import { capitalize } from "es-toolkit";
+import { formatCount } from "../../../core/formatCount";
 import {
   buildCommandButton,
   buildContext,
@@ -21,7 +23,6 @@ import {
 import { ALERT_TITLES } from "../../push/pushStrings";
 import {
   buildList,
-  formatCount,
   formatCrmLink,
   formatDate,
   formatDay,
@@ -29,8 +30,7 @@ import {
   formatRecord,
   formatRecordDetails,
   formatTime,
-  joinDetails,
-  type Reader,
+  type Recipient,
 } from "./format";
 
 const MAX_LISTED_PERSON_COUNT = 8;
@@ -41,21 +41,21 @@ export const NO_MEETING_MESSAGE = buildTextMessage(
   "You have no customer meetings in the next 24 hours. To look someone up, use `/ringnote brief` with their name.",
 );
 
-const formatOpportunity = (opportunity: OpportunitySnapshot, reader: Reader): string => {
+const formatOpportunity = (opportunity: OpportunitySnapshot, recipient: Recipient): string => {
   const { id, name, amount, currencyCode, stage, closeDate } = opportunity;
   return joinDetails(
-    formatCrmLink(id, name, reader),
+    formatCrmLink(id, name, recipient),
     amount !== null && formatMoney(amount, currencyCode),
     escapeText(stage),
     `closes ${formatDate(closeDate)}`,
   );
 };
 
-const formatHistoryEntry = (entry: HistoryEntry, reader: Reader): string => {
+const formatHistoryEntry = (entry: HistoryEntry, recipient: Recipient): string => {
   const { kind, direction, occurredAt, ownerName, subject, summary } = entry;
   const heading = joinDetails(
     capitalize(direction === "missed" ? "missed call" : kind),
-    formatDay(occurredAt, reader),
+    formatDay(occurredAt, recipient),
     ownerName && escapeText(ownerName),
   );
   const text = escapeText(
@@ -65,39 +65,41 @@ const formatHistoryEntry = (entry: HistoryEntry, reader: Reader): string => {
   return text ? `${heading}\n>${text}` : heading;
 };
 
-const formatAlert = (alert: Alert, reader: Reader): string => {
+const formatAlert = (alert: Alert, recipient: Recipient): string => {
   const subject = alert.risk ? alert.opportunityName : alert.recordName;
   const heading = joinDetails(
     ALERT_TITLES[alert.kind],
     subject && escapeText(subject),
-    formatDay(alert.createdAt, reader),
+    formatDay(alert.createdAt, recipient),
   );
   return alert.excerpt ? `${heading}\n>${escapeText(alert.excerpt, MAX_EXCERPT_LENGTH)}` : heading;
 };
 
-const formatAttendee = ({ name, record, recordId }: BriefAttendee, reader: Reader): string =>
+const formatAttendee = ({ name, record, recordId }: BriefAttendee, recipient: Recipient): string =>
   record
-    ? formatRecord(record, reader)
+    ? formatRecord(record, recipient)
     : joinDetails(escapeText(name), !recordId && "Not in Salesforce");
 
-const formatMeetingTime = (meeting: AgendaMeeting, reader: Reader): string => {
-  const day = formatDay(meeting.startedAt, reader);
+const formatMeetingTime = (meeting: AgendaMeeting, recipient: Recipient): string => {
+  const day = formatDay(meeting.startedAt, recipient);
   return meeting.allDay
     ? `${day}, all day`
-    : `${day}, ${formatTime(meeting.startedAt, reader)} – ${formatTime(getEndedAt(meeting), reader)}`;
+    : `${day}, ${formatTime(meeting.startedAt, recipient)} – ${formatTime(getEndedAt(meeting), recipient)}`;
 };
 
 const buildBackground = (
   { opportunities, history, isHistoryComplete }: Omit<RecordDetail, "record">,
-  reader: Reader,
+  recipient: Recipient,
 ): KnownBlock[] => {
   const entries = history
     .slice(0, MAX_HISTORY_COUNT)
-    .map((entry) => formatHistoryEntry(entry, reader));
+    .map((entry) => formatHistoryEntry(entry, recipient));
   return [
     ...buildList(
       "Open opportunities",
-      opportunities.slice(0, MAX_OPPORTUNITY_COUNT).map((item) => formatOpportunity(item, reader)),
+      opportunities
+        .slice(0, MAX_OPPORTUNITY_COUNT)
+        .map((item) => formatOpportunity(item, recipient)),
     ),
     ...buildList("Last interactions", entries.length > 0 ? entries : ["None yet."]),
     ...(isHistoryComplete
@@ -106,46 +108,46 @@ const buildBackground = (
   ];
 };
 
-export const buildMeetingBrief = (brief: Brief, reader: Reader): SlackMessage => {
+export const buildMeetingBrief = (brief: Brief, recipient: Recipient): SlackMessage => {
   const { meeting, attendees, alerts } = brief;
   const title = escapeText(meeting.subject || "Meeting");
-  const time = formatMeetingTime(meeting, reader);
-  const place = meeting.joinUrl
+  const time = formatMeetingTime(meeting, recipient);
+  const location = meeting.joinUrl
     ? formatLink(meeting.joinUrl, "Join")
     : escapeText(meeting.location ?? "");
   const unlistedCount = attendees.length - MAX_LISTED_PERSON_COUNT;
   return {
     text: `Your meeting brief: ${time}`,
     blocks: [
-      buildSection(`*${title}*`, joinDetails(time, place)),
+      buildSection(`*${title}*`, joinDetails(time, location)),
       DIVIDER,
       ...buildList("Who you’re meeting", [
         ...attendees
           .slice(0, MAX_LISTED_PERSON_COUNT)
-          .map((attendee) => formatAttendee(attendee, reader)),
+          .map((attendee) => formatAttendee(attendee, recipient)),
         ...(unlistedCount > 0 ? [`and ${formatCount(unlistedCount, "other")}`] : []),
       ]),
       ...buildList(
         "Recent alerts",
-        alerts.map((alert) => formatAlert(alert, reader)),
+        alerts.map((alert) => formatAlert(alert, recipient)),
       ),
-      ...buildBackground(brief, reader),
+      ...buildBackground(brief, recipient),
     ],
   };
 };
 
-export const buildRecordBrief = (detail: RecordDetail, reader: Reader): SlackMessage => {
+export const buildRecordBrief = (detail: RecordDetail, recipient: Recipient): SlackMessage => {
   const { record } = detail;
   const contactDetails = [
     ...record.emails.map((email) => escapeText(email)),
-    ...record.phonesE164.map((phone) => formatPhoneNumber(phone, reader.member.region)),
+    ...record.phonesE164.map((phone) => formatPhoneNumber(phone, recipient.member.region)),
   ];
   return {
     text: `Brief on ${escapeText(getRecordName(record))}`,
     blocks: [
-      buildSection(formatRecord(record, reader), joinDetails(...contactDetails)),
+      buildSection(formatRecord(record, recipient), joinDetails(...contactDetails)),
       DIVIDER,
-      ...buildBackground(detail, reader),
+      ...buildBackground(detail, recipient),
     ],
   };
 };

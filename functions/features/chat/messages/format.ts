@@ -1,13 +1,15 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { countDaysBetween, getLocalDate } from "@ringnote/domains/shared/localTime";
 import type { KnownBlock } from "@slack/types";
 import { capitalize } from "es-toolkit";
+import { formatCount } from "../../../core/formatCount";
 import { buildSection, escapeText, formatLink } from "../../../providers/slack/blocks";
 
 /** Who a message is for, and when. */
-export type Reader = { member: Member; crmInstanceUrl: string | null; now: number };
+export type Recipient = { member: Member; crmInstanceUrl: string | null; now: number };
 
 const LOCALE = "en-US";
 
@@ -17,13 +19,7 @@ const DAY_NAMES = new Map([
   [1, "Tomorrow"],
 ]);
 
-export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join("  ·  ");
-
 export const formatNumber = (value: number): string => value.toLocaleString(LOCALE);
-
-export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
-  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 
 export const formatMoney = (amount: string, currency: string): string =>
   Number(amount).toLocaleString(LOCALE, { style: "currency", currency, maximumFractionDigits: 0 });
@@ -33,7 +29,7 @@ export const formatDate = (date: string): string =>
   new Date(date).toLocaleDateString(LOCALE, { month: "short", day: "numeric", timeZone: "UTC" });
 
 /** "Today", "Jan 22", or "Jan 22, 2026" in another year. */
-export const formatDay = (instant: number, { member, now }: Reader): string => {
+export const formatDay = (instant: number, { member, now }: Recipient): string => {
   const today = getLocalDate(now, member.timezone);
   const date = getLocalDate(instant, member.timezone);
   const year = date.slice(0, 4);
@@ -41,7 +37,7 @@ export const formatDay = (instant: number, { member, now }: Reader): string => {
   return DAY_NAMES.get(countDaysBetween(today, date)) ?? dateText;
 };
 
-export const formatTime = (instant: number, { member }: Reader): string =>
+export const formatTime = (instant: number, { member }: Recipient): string =>
   new Date(instant).toLocaleTimeString(LOCALE, { timeStyle: "short", timeZone: member.timezone });
 
 /** The largest unit of `durationMs`: "25 min", "6 h", "3 days". */
@@ -56,16 +52,16 @@ export const formatDuration = (durationMs: number): string => {
 export const formatCrmLink = (
   recordId: string,
   name: string,
-  { crmInstanceUrl }: Reader,
+  { crmInstanceUrl }: Recipient,
 ): string =>
   crmInstanceUrl ? formatLink(`${crmInstanceUrl}/${recordId}`, name) : escapeText(name);
 
 export const formatRecordDetails = ({ type, title, company }: CrmRecord): string =>
   joinDetails(title && escapeText(title), company && escapeText(company), capitalize(type));
 
-export const formatRecord = (record: CrmRecord, reader: Reader): string =>
+export const formatRecord = (record: CrmRecord, recipient: Recipient): string =>
   joinDetails(
-    `*${formatCrmLink(record.id, getRecordName(record), reader)}*`,
+    `*${formatCrmLink(record.id, getRecordName(record), recipient)}*`,
     formatRecordDetails(record),
   );
 

@@ -2,6 +2,7 @@ import type { RecordFormValues } from "@ringnote/domains/chat/personText";
 import { getRecordName, type CrmRecordType } from "@ringnote/domains/crm/crmRecord";
 import { NEW_RECORD_MAX_LENGTHS, newRecordSchema } from "@ringnote/domains/crm/newRecord";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { InputBlock, KnownBlock, ModalView } from "@slack/types";
 import { ValidationError } from "yup";
@@ -13,7 +14,6 @@ import {
   type SlackMessage,
 } from "../../../providers/slack/blocks";
 import type { SubmissionRequest } from "../../../providers/slack/parseRequest";
-import { joinDetails } from "./format";
 
 const FIELD_NAMES = ["firstName", "lastName", "company", "email", "phone"] as const;
 type FieldName = (typeof FIELD_NAMES)[number];

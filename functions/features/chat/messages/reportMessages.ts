@@ -3,9 +3,12 @@ import type {
   CompetitorReport,
   CompetitorSummary,
 } from "@ringnote/domains/competitors/competitorReport";
-import { PERIOD_LENGTHS, type DateRange } from "@ringnote/domains/reports/period";
+import { PERIOD_LENGTHS } from "@ringnote/domains/reports/period";
 import type { Report } from "@ringnote/domains/reports/report";
+import type { DateRange } from "@ringnote/domains/shared/dateRange";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { KnownBlock } from "@slack/types";
+import { formatCount } from "../../../core/formatCount";
 import {
   buildActions,
   buildCommandButton,
@@ -17,20 +20,12 @@ import {
   type SlackMessage,
 } from "../../../providers/slack/blocks";
 import { describeAttention } from "../../reports/describeAttention";
-import {
-  buildList,
-  formatCount,
-  formatDate,
-  formatDuration,
-  formatMoney,
-  formatNumber,
-  joinDetails,
-} from "./format";
+import { buildList, formatDate, formatDuration, formatMoney, formatNumber } from "./format";
 
 const MAX_ROW_COUNT = 10;
 const FULL_BAR_LENGTH = 10;
 
-type ReportOptions = { command: ReportCommand; isTeamReport: boolean; readerId: string };
+type ReportOptions = { command: ReportCommand; isTeamReport: boolean; recipientId: string };
 
 /** "▲ 12%", or "" without a previous value to compare with. */
 const formatChange = (value: number, previousValue: number): string => {
@@ -122,8 +117,8 @@ const formatStageRows = ({ pipeline }: Report): string[] => {
 };
 
 export const buildReportMessage = (report: Report, options: ReportOptions): SlackMessage => {
-  const { isTeamReport, readerId } = options;
-  const attentionRows = describeAttention(report.attention, readerId).map(
+  const { isTeamReport, recipientId } = options;
+  const attentionRows = describeAttention(report.attention, recipientId).map(
     (phrase) => `•  ${phrase}`,
   );
   const accountRows = report.topAccounts.map(({ name, score, previousScore }, index) =>
