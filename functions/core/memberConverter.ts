@@ -7,7 +7,7 @@ const isKnownTimezone = memoize(isValidTimezone);
 
 /**
  * Reads a time zone that this runtime does not know as UTC. The member writes the field, the rules
- * can check only its form, and an invalid date would fail the batches that the whole team shares.
+ * can check only its form, and every local date computed from an unknown zone is invalid.
  */
 export const MEMBER_CONVERTER: FirestoreDataConverter<Member> = {
   toFirestore: (member) => member,
