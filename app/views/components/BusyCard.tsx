@@ -9,7 +9,7 @@ import { Card } from "./Card";
 export const BusyCard = ({ label }: { label: string }): ReactElement => (
   <View style={styles.container}>
     <Card style={styles.card}>
-      <ActivityIndicator size={32} />
+      <ActivityIndicator size={32} aria-label={label} />
       <AppText variant="rowTitle" aria-live="polite" isCentered>
         {label}
       </AppText>

@@ -94,6 +94,6 @@ export const ContactActions = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "center", flexWrap: "wrap" },
-  button: { minWidth: 72, alignItems: "center", gap: SPACING.xs, paddingHorizontal: 2 },
+  row: { flexDirection: "row", justifyContent: "center", flexWrap: "wrap", rowGap: SPACING.sm },
+  button: { minWidth: 66, alignItems: "center", gap: SPACING.xs, paddingHorizontal: 2 },
 });
