@@ -11,11 +11,16 @@ declare module "vitest" {
   }
 }
 
-const TIMEOUT_MS = 15 * MINUTE_MS;
+const TIMEOUT_MS = 20 * MINUTE_MS;
 const options = inject("runOptions");
 
+const printProgress = (roundNumber: number) =>
+  process.stdout.write(
+    `Round ${roundNumber} of ${options.roundCount} ended at ${Math.round(process.uptime())} s\n`,
+  );
+
 test(`fault run with seed ${options.seed}`, { timeout: TIMEOUT_MS }, async ({ server }) => {
-  const result = await runFaults(server, options);
+  const result = await runFaults(server, options, printProgress);
 
   process.stdout.write(`\n${formatResult(result)}\n\n`);
   assertResult(result);

@@ -52,6 +52,11 @@ export const createPhoneActor = async (scenario: Scenario, member: Member, rando
     await phone.launch(member);
   };
 
+  const closeApp = () => {
+    killSignal.abort();
+    return phone.kill();
+  };
+
   /** Makes `write` replace every storage write after a random number of them. */
   const replaceLaterWrites = (maxWriteCount: number, write: () => Promise<void>) => {
     let remainingCount = random.number.int(maxWriteCount);
@@ -103,9 +108,10 @@ export const createPhoneActor = async (scenario: Scenario, member: Member, rando
     runRound: async (items: PhoneItem[], { storage, isOffline, hasWrongClock }: PhoneFaults) => {
       phone.setClockOffset(hasWrongClock ? random.helpers.arrayElement(CLOCK_OFFSETS_MS) : 0);
       if (hasWrongClock) faultCounts.wrongClock += items.length;
+      phone.setOnline(true);
+      if (killSignal.signal.aborted) await launch();
       if (storage === "appKill") replaceLaterWrites(2 * items.length, killApp);
       if (storage === "storageFull") replaceLaterWrites(items.length, refuseWrite);
-      phone.setOnline(true);
 
       // The network ends while uploads are in flight, and returns with the next round.
       const offlineIndex = isOffline ? random.number.int(Math.floor(items.length / 2)) : -1;
@@ -119,14 +125,15 @@ export const createPhoneActor = async (scenario: Scenario, member: Member, rando
       }
 
       if (storage === "storageCorruption") {
-        await phone.kill();
+        await closeApp();
         corruptStorage(isOffline);
         await launch();
       }
       await workload.submitManualEntries();
       await runAction(() => phone.activity.refresh());
       phone.storage.setWriteInterceptor(null);
-      if (killSignal.signal.aborted) await launch();
+      // An offline app stays open, to see the network return. The server works with the others closed.
+      if (!isOffline || killSignal.signal.aborted) await closeApp();
     },
     getEditCount: workload.getEditCount,
     stop: phone.stop,

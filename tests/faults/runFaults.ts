@@ -25,6 +25,8 @@ export type RunOptions = {
   hasUniqueExternalId: boolean;
 };
 
+type RoundListener = (roundNumber: number) => void;
+
 const PHONE_ITEMS: PhoneItem[] = [
   ...(["call", "call", "call", "manual", "text", "text"] as const),
   ...(["personal", "personal"] as const),
@@ -53,7 +55,12 @@ const createActors = async (scenario: Scenario, seed: number) => ({
 type Actors = Awaited<ReturnType<typeof createActors>>;
 
 /** The phones and the server work at the same time, so edits meet syncs that are in flight. */
-const runFaultRounds = async (scenario: Scenario, actors: Actors, options: RunOptions) => {
+const runFaultRounds = async (
+  scenario: Scenario,
+  actors: Actors,
+  options: RunOptions,
+  onRoundEnd?: RoundListener,
+) => {
   const { providers, accounts, phones, functions } = actors;
   const { helpers } = createRandom(options.seed, 0);
   functions.setFaultsEnabled(true);
@@ -93,6 +100,7 @@ const runFaultRounds = async (scenario: Scenario, actors: Actors, options: RunOp
       for (let count = 0; count < TRIGGER_PASS_COUNT; count += 1) await functions.deliverTriggers();
     };
     await Promise.all([...phoneRounds, runServerRound()]);
+    onRoundEnd?.(roundIndex + 1);
   }
 };
 
@@ -118,14 +126,18 @@ const runRecovery = async (scenario: Scenario, actors: Actors) => {
 };
 
 /** Runs the workload of `options.seed` under faults. */
-export const runFaults = async (server: TestServer, options: RunOptions) => {
+export const runFaults = async (
+  server: TestServer,
+  options: RunOptions,
+  onRoundEnd?: RoundListener,
+) => {
   const scenario = await createScenario(server, options.memberCount);
   scenario.org.options.hasUniqueExternalId = options.hasUniqueExternalId;
   const personalUploads = watchPersonalUploads(scenario);
   const appLog = captureConsole();
   const actors = await createActors(scenario, options.seed);
   try {
-    await runFaultRounds(scenario, actors, options);
+    await runFaultRounds(scenario, actors, options, onRoundEnd);
     await runRecovery(scenario, actors);
   } finally {
     actors.functions.stop();

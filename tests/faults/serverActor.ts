@@ -1,13 +1,21 @@
 import type { SimpleFaker } from "@faker-js/faker";
 import { describeError } from "@ringnote/functions/core/describeError";
 import { runJobs } from "@ringnote/functions/core/runJobs";
+import { connectionsFeature } from "@ringnote/functions/features/connections/feature";
+import { crmSyncFeature } from "@ringnote/functions/features/crmSync/feature";
 import { FEATURES } from "@ringnote/functions/features/features";
+import { mailFeature } from "@ringnote/functions/features/mail/feature";
 import { limitAsync } from "es-toolkit";
 import type { CollectionChange } from "../support/createTriggerRunner";
 import { createFunctionKiller } from "./functionKiller";
 import type { Scenario } from "./scenario";
 
 const JOBS = FEATURES.flatMap((feature) => feature.jobs ?? []);
+const SYNC_TRIGGERS = [crmSyncFeature, connectionsFeature, mailFeature].flatMap(
+  (feature) => feature.triggers ?? [],
+);
+/** The other features' triggers write no activity, so they receive only every tenth change. */
+const FULL_DELIVERY_INTERVAL = 10;
 const TRIGGER_CONCURRENCY = 8;
 const DUPLICATION_PROBABILITY = 0.15;
 const DELAY_PROBABILITY = 0.15;
@@ -43,13 +51,19 @@ export const createServerActor = ({ server, faultCounts }: Scenario, random: Sim
     return false;
   };
 
+  const runTriggers = ({ change, sequenceNumber }: Delivery) => {
+    if (sequenceNumber % FULL_DELIVERY_INTERVAL === 0) return server.deliverChange(change);
+    const triggers = SYNC_TRIGGERS.filter(({ collection }) => collection === change.collection);
+    return Promise.all(triggers.map((trigger) => trigger.handle(server.context, change)));
+  };
+
   const deliver = async (delivery: Delivery) => {
     const { change, sequenceNumber } = delivery;
     const path = `${change.collection}/${change.documentId}`;
     const latestSequenceNumber = latestSequenceNumbers.get(path) ?? 0;
     if (sequenceNumber < latestSequenceNumber) faultCounts.reorderedTrigger += 1;
     else latestSequenceNumbers.set(path, sequenceNumber);
-    if (!(await invoke(() => server.deliverChange(change)))) queue.push(delivery);
+    if (!(await invoke(() => runTriggers(delivery)))) queue.push(delivery);
   };
 
   return {

@@ -1,7 +1,8 @@
 import type { ServerContext } from "@ringnote/functions/core/context";
 import type { DocumentChange } from "@ringnote/functions/core/feature";
 import { FEATURES } from "@ringnote/functions/features/features";
-import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { partition } from "es-toolkit";
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 
 export type CollectionChange = DocumentChange<unknown> & { collection: string };
 
@@ -11,8 +12,8 @@ const COLLECTIONS = [...new Set(TRIGGERS.map(({ collection }) => collection))];
 
 const toChange = (
   path: string,
-  before: QueryDocumentSnapshot | undefined,
-  after: QueryDocumentSnapshot | undefined,
+  before: DocumentSnapshot | undefined,
+  after: DocumentSnapshot | undefined,
 ): CollectionChange => {
   const [, workspaceId, collection, documentId] = path.split("/") as [
     string,
@@ -31,21 +32,33 @@ const toChange = (
 
 /** Delivers Firestore triggers in this process, by comparing the database with its last state. */
 export const createTriggerRunner = (context: ServerContext) => {
-  let previous = new Map<string, QueryDocumentSnapshot>();
+  let previous = new Map<string, DocumentSnapshot>();
+
+  /** Reads the content of only those documents that have changed, which a large run needs. */
+  const readDocuments = async (): Promise<Map<string, DocumentSnapshot>> => {
+    const results = await Promise.all(
+      COLLECTIONS.map((name) => context.firestore.collectionGroup(name).select().get()),
+    );
+    const [unchanged, changed] = partition(
+      results.flatMap(({ docs }) => docs),
+      ({ ref, updateTime }) => previous.get(ref.path)?.updateTime?.isEqual(updateTime) ?? false,
+    );
+    const references = changed.map(({ ref }) => ref);
+    const snapshots = [
+      ...unchanged.flatMap(({ ref }) => previous.get(ref.path) ?? []),
+      ...(references.length > 0 ? await context.firestore.getAll(...references) : []),
+    ];
+    return new Map(
+      snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.ref.path, snapshot]),
+    );
+  };
 
   /** Returns the changes since the last call, without delivering them. */
   const takeChanges = async (): Promise<CollectionChange[]> => {
-    const results = await Promise.all(
-      COLLECTIONS.map((name) => context.firestore.collectionGroup(name).get()),
-    );
-    const current = new Map(
-      results.flatMap(({ docs }) => docs).map((snapshot) => [snapshot.ref.path, snapshot]),
-    );
+    const current = await readDocuments();
     const changes = [...new Set([...previous.keys(), ...current.keys()])].flatMap((path) => {
       const [before, after] = [previous.get(path), current.get(path)];
-      return before && after?.updateTime.isEqual(before.updateTime)
-        ? []
-        : [toChange(path, before, after)];
+      return before === after ? [] : [toChange(path, before, after)];
     });
     previous = current;
     return changes;

@@ -1,6 +1,6 @@
 import type { SyncResult } from "@ringnote/domains/crmSync/syncResult";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
-import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { DocumentSnapshot, QueryDocumentSnapshot, WriteBatch } from "firebase-admin/firestore";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import type { CrmIds } from "./writeInteractions";
@@ -12,37 +12,39 @@ export type SnapshotResult = {
 };
 
 /** A newer revision stays due. It receives only the ids of what now exists in the CRM. */
-const storeIfCurrent = (
-  context: ServerContext,
+const addWrite = (
+  batch: WriteBatch,
   { snapshot, result, crmIds }: SnapshotResult,
-): Promise<void> =>
-  context.firestore.runTransaction(async (transaction) => {
-    const current = await transaction.get(snapshot.ref);
-    if (!current.exists) return;
-    const isSameRevision =
-      current.data()?.revision === snapshot.data().revision &&
-      current.createTime?.isEqual(snapshot.createTime);
+  current: DocumentSnapshot | undefined,
+): void => {
+  if (!current?.exists) return;
+  const precondition = { lastUpdateTime: current.updateTime };
+  const isSameRevision =
+    current.get("revision") === snapshot.get("revision") &&
+    current.createTime?.isEqual(snapshot.createTime);
 
-    if (!isSameRevision) {
-      if (Object.keys(crmIds).length > 0) transaction.update(snapshot.ref, crmIds);
-    } else if (result === "delete") {
-      transaction.delete(snapshot.ref);
-    } else {
-      transaction.update(snapshot.ref, { ...crmIds, ...result });
-    }
-  });
+  if (!isSameRevision) {
+    if (Object.keys(crmIds).length > 0) batch.update(snapshot.ref, crmIds, precondition);
+  } else if (result === "delete") {
+    batch.delete(snapshot.ref, precondition);
+  } else {
+    batch.update(snapshot.ref, { ...crmIds, ...result }, precondition);
+  }
+};
 
-/** Stores `results` in one commit, or one by one when a document changed since it was read. */
+/**
+ * Stores `results` in one commit, and reads the documents again when one has changed. Preconditions
+ * hold no lock, so the members' saves never wait for a batch.
+ */
 export const storeResults = async (
   context: ServerContext,
   results: SnapshotResult[],
 ): Promise<void> => {
-  const batch = context.firestore.batch();
-  for (const { snapshot, result, crmIds } of results) {
-    const precondition = { lastUpdateTime: snapshot.updateTime };
-    if (result === "delete") batch.delete(snapshot.ref, precondition);
-    else batch.update(snapshot.ref, { ...crmIds, ...result }, precondition);
+  let documents: DocumentSnapshot[] = results.map(({ snapshot }) => snapshot);
+  while (true) {
+    const batch = context.firestore.batch();
+    results.forEach((result, index) => addWrite(batch, result, documents[index]));
+    if (await tryConditionalWrite(batch.commit())) return;
+    documents = await context.firestore.getAll(...documents.map(({ ref }) => ref));
   }
-  if (await tryConditionalWrite(batch.commit())) return;
-  await Promise.all(results.map((result) => storeIfCurrent(context, result)));
 };

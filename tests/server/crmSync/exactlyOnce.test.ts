@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { getInteractionCollection } from "@ringnote/functions/core/documents";
 import { runWithSyncLease } from "@ringnote/functions/features/crmSync/syncRun";
 import { syncWorkspace } from "@ringnote/functions/features/crmSync/syncWorkspace";
 import { describe, expect } from "vitest";
@@ -39,6 +40,26 @@ describe("exactly once", () => {
     crm.org.injectFault({ type: "intercept", method: "POST", run });
     await syncWorkspace(server.context, team.workspaceId);
     expect(sync.listTasks()).toMatchObject([{ Description: "Newer" }]);
+  });
+
+  test("an edit and a deletion during a batch cost no other result", async ({
+    sync,
+    server,
+    team,
+    crm,
+  }) => {
+    const [editedId, deletedId, otherId] = await Promise.all([
+      sync.store(),
+      sync.store(),
+      sync.store(),
+    ]);
+    const run = async () => {
+      await sync.storeEdit(editedId, { summary: "Newer" });
+      await getInteractionCollection(server.context, team.workspaceId).doc(deletedId).delete();
+    };
+    crm.org.injectFault({ type: "intercept", method: "POST", run });
+    await syncWorkspace(server.context, team.workspaceId);
+    expect(await sync.read(otherId)).toMatchObject({ syncState: "synced" });
   });
 
   test("a save that finds the lease taken does not wait for the schedule", async ({
