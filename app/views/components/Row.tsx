@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
   textBesideValue: { flexBasis: "auto", flexShrink: 0, maxWidth: "60%" },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
   badge: { marginRight: -SPACING.sm },
   trailing: { alignItems: "flex-end", gap: SPACING.xs },
 });

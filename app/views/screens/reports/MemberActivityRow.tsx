@@ -35,7 +35,7 @@ export const MemberActivityRow = ({
   const average = Math.round((member.count / member.dailyCounts.length) * 10) / 10;
   const detail = joinDetails(
     t("reports.members.perDay", { average: formatNumber(average) }),
-    formatChange(member.count, member.previousCount),
+    report.activity.previousCount > 0 && formatChange(member.count, member.previousCount),
   );
 
   return (

@@ -5,6 +5,7 @@ import { t } from "../../../i18n";
 import { ErrorState } from "../../components/ErrorState";
 import { ListScaffold } from "../../components/ListScaffold";
 import { RowGroupItem } from "../../components/RowGroup";
+import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
@@ -31,6 +32,7 @@ export const MemberActivityScreen = ({
       data={members}
       keyExtractor={({ memberId }) => memberId}
       onRefresh={refetch}
+      ListHeaderComponent={report && <SectionTitle isInList title={t("reports.lastDays", { count: periodDays })} />}
       ListEmptyComponent={error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
       renderItem={({ item, index }) =>
         report ? (
