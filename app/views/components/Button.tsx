@@ -53,7 +53,10 @@ export const Button = ({
       }}
       style={[styles.button, isExpanded && styles.expanded, style]}
       contentStyle={styles.content}
-      labelStyle={TEXT_STYLES.rowTitle}
+      labelStyle={[
+        TEXT_STYLES.rowTitle,
+        isExpanded && (icon || isLoading ? styles.expandedIconLabel : styles.expandedLabel),
+      ]}
     >
       {label}
     </PaperButton>
@@ -63,5 +66,8 @@ export const Button = ({
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.card },
   expanded: { flex: 1 },
+  // Paper's label margins of 24 truncate a label in half a row at large text sizes.
+  expandedLabel: { marginHorizontal: SPACING.xs },
+  expandedIconLabel: { marginLeft: SPACING.xl, marginRight: SPACING.sm },
   content: { minHeight: CONTROL_HEIGHT - 2, paddingHorizontal: SPACING.xs / 2 },
 });

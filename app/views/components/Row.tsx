@@ -7,6 +7,8 @@ import { Touchable } from "./Touchable";
 
 type RowProps = {
   title: string;
+  /** The line limit of `title`. Default: 1 beside `leading`, else 2. */
+  titleLineCount?: number;
   subtitle?: string | null;
   /** The line limit of `subtitle`; 0 for none. Default: 1 beside `leading`, else none. */
   subtitleLineCount?: number;
@@ -30,6 +32,7 @@ export const Row = ({
   subtitle,
   icon,
   leading,
+  titleLineCount = leading ? 1 : 2,
   subtitleLineCount = leading ? 1 : 0,
   value,
   badge,
@@ -47,7 +50,7 @@ export const Row = ({
         <AppText
           variant="rowTitle"
           color={isDestructive ? "error" : "onSurface"}
-          numberOfLines={leading ? 1 : 2}
+          numberOfLines={titleLineCount}
         >
           {title}
         </AppText>

@@ -71,7 +71,8 @@ export const BarChart = ({ bars, series }: BarChartProps): ReactElement => {
             const content = isLabelled(index) && (
               <AppText
                 variant="caption"
-                maxFontSizeMultiplier={1.1}
+                aria-hidden
+                maxFontSizeMultiplier={1}
                 isCentered
                 style={styles.barLabel}
               >

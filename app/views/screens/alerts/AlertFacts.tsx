@@ -32,6 +32,7 @@ export const AlertLinks = ({ alert, now }: AlertFactsProps): ReactElement | null
         <Row
           leading={<Avatar icon="message-text-outline" tone="primary" />}
           title={t("alerts.detail.source")}
+          titleLineCount={2}
           subtitle={formatDayAndTime(alert.createdAt, now)}
           onPress={() => navigation.navigate("InteractionDetail", { interactionId })}
         />

@@ -29,7 +29,7 @@ const OpportunityPanel = ({ opportunity, badge }: OpportunityPanelProps): ReactE
   const { name, stage, amount, currencyCode, closeDate } = opportunity;
   return (
     <View style={[styles.panel, { backgroundColor: colors.background }]}>
-      <View style={styles.text}>
+      <View style={styles.panelText}>
         <AppText variant="caption" numberOfLines={1}>
           {joinDetails(name, stage)}
         </AppText>
@@ -98,8 +98,11 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   attendee: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
+  // Below this width the badge moves to its own line.
+  panelText: { flexGrow: 1, flexBasis: 176 },
   panel: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: SPACING.sm,
     minHeight: OPPORTUNITY_PANEL_HEIGHT,

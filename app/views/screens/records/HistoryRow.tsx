@@ -33,7 +33,11 @@ export const HistoryRow = ({ entry }: { entry: HistoryEntry }): ReactElement => 
           </AppText>
           <AppText variant="caption">{formatDay(entry.occurredAt)}</AppText>
         </View>
-        {details ? <AppText variant="secondary">{details}</AppText> : null}
+        {details ? (
+          <AppText variant="secondary" numberOfLines={2}>
+            {details}
+          </AppText>
+        ) : null}
         {entry.summary ? (
           <AppText variant="secondary" color="onSurface" numberOfLines={3} style={styles.summary}>
             {entry.summary}

@@ -2,14 +2,32 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
 import { Avatar } from "../../components/Avatar";
+import type { IconName } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { useMembership } from "../../hooks/useSession";
+import type { Tone } from "../../theme/colors";
 import type { ReportCardProps } from "./reportCard";
 
 const MAX_NAMED_MEMBER_COUNT = 3;
-const ICON_SIZE = 36;
+
+type AttentionRowProps = {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  onPress?: () => void;
+};
+
+const AttentionRow = ({ icon, tone, ...rowProps }: AttentionRowProps): ReactElement => (
+  <Row
+    leading={<Avatar icon={icon} tone={tone} size={36} />}
+    titleLineCount={2}
+    subtitleLineCount={0}
+    {...rowProps}
+  />
+);
 
 type Props = ReportCardProps & { openMembers: () => void };
 
@@ -17,23 +35,24 @@ export const AttentionSection = ({ report, openRows, openMembers }: Props): Reac
   const { member } = useMembership();
   const { waitingCount, newLeadCount, slowMembers } = report.attention;
   const unnamedCount = slowMembers.length - MAX_NAMED_MEMBER_COUNT;
-  const slowIcon = <Avatar icon="trending-down" tone="neutral" size={ICON_SIZE} />;
 
   return (
     <>
       <SectionTitle title={t("reports.attention.title")} />
       <RowGroup>
         {waitingCount > 0 && (
-          <Row
-            leading={<Avatar icon="reply-outline" tone="error" size={ICON_SIZE} />}
+          <AttentionRow
+            icon="reply-outline"
+            tone="error"
             title={t("reports.attention.waiting", { count: waitingCount })}
             subtitle={t("reports.attention.waitingDetail")}
             onPress={() => openRows({ list: "waiting" })}
           />
         )}
         {newLeadCount > 0 && (
-          <Row
-            leading={<Avatar icon="account-clock-outline" tone="warning" size={ICON_SIZE} />}
+          <AttentionRow
+            icon="account-clock-outline"
+            tone="warning"
             title={t("reports.attention.newLeads", { count: newLeadCount })}
             subtitle={t("reports.attention.newLeadsDetail")}
             onPress={() => openRows({ list: "newLeads" })}
@@ -42,9 +61,10 @@ export const AttentionSection = ({ report, openRows, openMembers }: Props): Reac
         {slowMembers
           .slice(0, MAX_NAMED_MEMBER_COUNT)
           .map(({ memberId, displayName, weekCount, weeklyAverage }) => (
-            <Row
+            <AttentionRow
               key={memberId}
-              leading={slowIcon}
+              icon="trending-down"
+              tone="neutral"
               title={
                 memberId === member.id
                   ? t("reports.attention.slowSelf")
@@ -60,18 +80,19 @@ export const AttentionSection = ({ report, openRows, openMembers }: Props): Reac
             />
           ))}
         {unnamedCount > 0 && (
-          <Row
-            leading={slowIcon}
+          <AttentionRow
+            icon="trending-down"
+            tone="neutral"
             title={t("reports.attention.moreSlowMembers", { count: unnamedCount })}
             onPress={openMembers}
           />
         )}
         {waitingCount + newLeadCount + slowMembers.length === 0 && (
-          <Row
-            leading={<Avatar icon="check" tone="success" size={ICON_SIZE} />}
+          <AttentionRow
+            icon="check"
+            tone="success"
             title={t("reports.attention.clear")}
             subtitle={t("reports.attention.clearDetail")}
-            subtitleLineCount={0}
           />
         )}
       </RowGroup>
