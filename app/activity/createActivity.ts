@@ -6,8 +6,8 @@ import { followMember } from "../runtime/followMember";
 import type { SessionStore } from "../runtime/session";
 import type { Activity, ActivityState, MemberActions } from "./activityTypes";
 import { EMPTY_MEMBER_STATE } from "./createStateSelector";
-import { runStep } from "./createSynchronizer";
 import type { MemberActivity } from "./loadMemberActivity";
+import { runStep } from "./runStep";
 import {
   startMemberSession,
   type ActivityDependencies,

@@ -1,4 +1,4 @@
-import { logError } from "../adapters/logger";
+import { delay } from "es-toolkit/promise";
 import type { Matcher } from "../capture/createMatcher";
 import type { Reclaimer } from "../capture/createReclaimer";
 import type { Scan, ScanTrigger } from "../capture/createScanner";
@@ -7,6 +7,7 @@ import { pruneEntries } from "../outbox/pruneEntries";
 import type { DeviceRegistration } from "./deviceRegistration";
 import type { MemberContext } from "./memberContext";
 import type { MemberData } from "./memberData";
+import { runStep } from "./runStep";
 
 /** Android can write a call's row shortly after it reports the end of the call. */
 const RESCAN_DELAY_MS = 2500;
@@ -29,15 +30,6 @@ type SynchronizerParts = {
   reclaimer: Reclaimer;
   outbox: Outbox;
   registration: DeviceRegistration;
-};
-
-/** Each step leaves its work stored when it fails, so the next pass repeats it. */
-export const runStep = async (stepName: string, step: () => Promise<unknown>): Promise<void> => {
-  try {
-    await step();
-  } catch (error) {
-    logError(`${stepName} failed`, error);
-  }
 };
 
 export const createSynchronizer = (
@@ -77,7 +69,7 @@ export const createSynchronizer = (
     captureForSystem: async () => {
       await runStep("Scan", async () => {
         if ((await scan("system")) > 0) return;
-        await new Promise((resolve) => setTimeout(resolve, RESCAN_DELAY_MS));
+        await delay(RESCAN_DELAY_MS);
         await scan("system");
       });
       await upload(false);

@@ -9,7 +9,7 @@ import { createScanner } from "../capture/createScanner";
 import { createOutbox } from "../outbox/createOutbox";
 import type { ActivityState, MemberActions } from "./activityTypes";
 import { createStateSelector } from "./createStateSelector";
-import { createSynchronizer, runStep, type Synchronizer } from "./createSynchronizer";
+import { createSynchronizer, type Synchronizer } from "./createSynchronizer";
 import { createDeviceRegistration } from "./deviceRegistration";
 import { createManualActions, endDialedCall } from "./manualActions";
 import type { MemberContext } from "./memberContext";
@@ -17,6 +17,7 @@ import { clearMemberData, loadMemberData } from "./memberData";
 import { createPromptNotifications } from "./promptNotifications";
 import { readHistoryPage } from "./readHistoryPage";
 import { createRowActions } from "./rowActions";
+import { runStep } from "./runStep";
 import { createSettingActions } from "./settingActions";
 
 /** The activity of one signed-in member. */
@@ -69,8 +70,8 @@ export const loadMemberActivity = async (
     stopExclusionListener ??= data.exclusions.listen();
   };
 
-  const applyVerdicts = async (): Promise<void> => {
-    const reclaimedCount = await reclaimer.applyVerdicts([...feed.documentsById.values()]);
+  const applyServerMatches = async (): Promise<void> => {
+    const reclaimedCount = await reclaimer.applyServerMatches([...feed.documentsById.values()]);
     if (reclaimedCount > 0) await outbox.flush();
   };
 
@@ -97,7 +98,7 @@ export const loadMemberActivity = async (
     synchronizer,
     publish: () => {
       store.setState(selector.select);
-      if (feed.isLive()) void runStep("Match verdict update", applyVerdicts);
+      if (feed.isLive()) void runStep("Match result update", applyServerMatches);
       return runStep("Notification update", () =>
         notifications.update(() => store.getState().rowsAwaitingSummary),
       );

@@ -10,10 +10,10 @@ import type { PushRegistrations } from "../runtime/pushRegistrations";
 import type { SessionStore } from "../runtime/session";
 import { createStoredValue, getMemberKey } from "../storage/storedValue";
 import type { ActivityState } from "./activityTypes";
-import { runStep } from "./createSynchronizer";
 import { loadMemberActivity, type MemberActivity } from "./loadMemberActivity";
 import type { MemberContext } from "./memberContext";
 import { CAPTURE_STATE_NAME } from "./memberData";
+import { runStep } from "./runStep";
 
 /** Sends the retries that have become due, and expires prompts. */
 const TICK_INTERVAL_MS = 20 * SECOND_MS;

@@ -1,7 +1,6 @@
 import type { CallLogRow, SmsRow } from "@ringnote/domains/capture/deviceRows";
 import type { CountryCode } from "libphonenumber-js";
-
-type Unsubscribe = () => void;
+import type { Unsubscribe } from "./adapters";
 
 /** `calls` covers both the call log and the phone state. */
 export type PermissionName = "calls" | "sms" | "notifications";
@@ -89,6 +88,4 @@ export type DeviceAdapters = {
   getDeviceTimezone: () => string;
   /** Returns a cryptographically random UUIDv4. */
   createUuid: () => string;
-  /** Returns the SHA-256 digest of `text` as lower-case hex. */
-  hashSha256: (text: string) => Promise<string>;
 };

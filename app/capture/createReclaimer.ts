@@ -15,27 +15,27 @@ import type { RecordChoices } from "./recordChoices";
 
 /** The server's match is final: an upload that it cannot match returns to the phone. */
 export type Reclaimer = {
-  /** Applies the server's verdicts in `documents`, and counts the uploads that returned. */
-  applyVerdicts: (documents: Interaction[]) => Promise<number>;
-  /** Reads the uploads whose verdict no listener delivered before the server could delete them. */
+  /** Applies the server's match results in `documents`, and counts the uploads that returned. */
+  applyServerMatches: (documents: Interaction[]) => Promise<number>;
+  /** Reads the uploads whose match result no listener delivered before the server could delete them. */
   checkOverdueUploads: () => Promise<void>;
 };
 
-/** A verdict counts once the server has processed the phone's latest write. */
-const hasVerdict = (document: Interaction, entry: Entry | null): boolean =>
+/** A match result counts once the server has processed the phone's latest write. */
+const hasServerMatch = (document: Interaction, entry: Entry | null): boolean =>
   isFromPhone(document) &&
   document.nextAttemptAt !== DUE_IMMEDIATELY &&
   (!entry ||
     (entry.isOnServer && !entry.pendingWrite && document.revision >= entry.interaction.revision));
 
 const isReturned = (document: Interaction, entry: Entry | null): boolean =>
-  document.matchState === "unmatched" && hasVerdict(document, entry);
+  document.matchState === "unmatched" && hasServerMatch(document, entry);
 
 const isAccepted = (document: Interaction, entry: Entry | null): boolean =>
   entry !== null &&
   !entry.isMatchConfirmed &&
   (document.matchState === "matched" || document.syncState === "ignored") &&
-  hasVerdict(document, entry);
+  hasServerMatch(document, entry);
 
 const moveToPhone = (entry: Entry, interaction: Interaction): Entry => ({
   ...entry,
@@ -70,7 +70,7 @@ export const createReclaimer = (
     await cache.addUsedRecords([], [counterpartE164]);
   };
 
-  const applyVerdicts = async (documents: Interaction[]): Promise<number> => {
+  const applyServerMatches = async (documents: Interaction[]): Promise<number> => {
     let returnedCount = 0;
     for (const document of documents) {
       if (isReturned(document, entries.get(document.id))) {
@@ -91,7 +91,7 @@ export const createReclaimer = (
   const checkUpload = async (uploaded: Entry): Promise<void> => {
     const { interaction } = uploaded;
     const snapshot = await getDocFromServer(doc(getInteractionCollection(context), interaction.id));
-    if (snapshot.exists()) return void (await applyVerdicts([snapshot.data() as Interaction]));
+    if (snapshot.exists()) return void (await applyServerMatches([snapshot.data() as Interaction]));
     await entries.update(interaction.id, (entry) =>
       entry === uploaded ? moveToPhone(entry, { ...interaction, ...matchRecords([]) }) : entry,
     );
@@ -99,9 +99,9 @@ export const createReclaimer = (
   };
 
   return {
-    applyVerdicts,
+    applyServerMatches,
     checkOverdueUploads: async () => {
-      // While the CRM is disconnected, the server reaches no verdict.
+      // While the CRM is disconnected, the server matches nothing.
       if (!context.canReachServer() || !context.getMembership().workspace.crmConnected) return;
       const overdueBefore = context.adapters.getTime() - UNMATCHED_RETENTION_MS;
       const isOverdue = (entry: Entry): boolean =>

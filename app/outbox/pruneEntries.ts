@@ -21,7 +21,7 @@ const getTimestamp = ({ deviceRow, interaction }: Entry): number =>
 const isSettled = ({ pendingWrite, isOnServer, interaction }: Entry): boolean =>
   !pendingWrite && (isOnServer || interaction.isDeleted) && !isHeld(interaction);
 
-/** An upload without a verdict can still become the only copy. */
+/** An upload without a match result can still become the only copy. */
 const getRetentionMs = (entry: Entry): number =>
   awaitsMatchConfirmation(entry) ? LOCAL_RETENTION_MS : SCAN_OVERLAP_MS + DAY_MS;
 

@@ -43,11 +43,6 @@ export type FakeDevice = Omit<FakePhoneHistory, "adapter"> & {
   getOutput: () => FakeDeviceOutput;
 };
 
-const hashSha256 = async (text: string): Promise<string> => {
-  const digest = await crypto.subtle.digest("SHA-256", new TextEncoder().encode(text));
-  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, "0")).join("");
-};
-
 export const createFakeDevice = (options: FakeDeviceOptions = {}): FakeDevice => {
   const { platform = "android", getTime = Date.now } = options;
   const historyStatus = platform === "android" ? "granted" : "unavailable";
@@ -105,7 +100,6 @@ export const createFakeDevice = (options: FakeDeviceOptions = {}): FakeDevice =>
     getDeviceRegion: () => options.region ?? "US",
     getDeviceTimezone: () => options.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
     createUuid: () => crypto.randomUUID(),
-    hashSha256,
   };
 
   return {

@@ -38,7 +38,10 @@ const definePerson = (name: string, title: string, line: string, employer: Accou
   const [firstName = "", lastName = ""] = name.split(" ");
   const localPart = `${firstName}.${lastName}`.normalize("NFD").replace(/[^a-z.]/gi, "");
   return {
-    ...{ firstName, lastName, name, title },
+    firstName,
+    lastName,
+    name,
+    title,
     company: employer.name,
     email: `${localPart.toLowerCase()}@${employer.domain}`,
     phone: `(415) 555-01${line}`,

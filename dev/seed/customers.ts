@@ -1,4 +1,5 @@
 import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { mapValues } from "es-toolkit";
 import type { FakeSalesforceOrg } from "../fakes/salesforce/createOrgControls";
 import {
   ACCOUNTS,
@@ -19,14 +20,6 @@ export type SeededCustomers = {
   opportunityIds: Record<OpportunityKey, string>;
 };
 
-const insertEach = <Key extends string, Item>(
-  items: Record<Key, Item>,
-  insertItem: (item: Item) => string,
-): Record<Key, string> =>
-  Object.fromEntries(
-    Object.entries<Item>(items).map(([key, item]) => [key, insertItem(item)]),
-  ) as Record<Key, string>;
-
 /** Inserts the demo's accounts, contacts, leads and opportunities, and no Task or Event. */
 export const seedCustomers = (
   org: FakeSalesforceOrg,
@@ -40,10 +33,10 @@ export const seedCustomers = (
     SystemModstamp: addDays(-1),
   });
 
-  const accountIds = insertEach(ACCOUNTS, ({ name, domain, owner }) =>
+  const accountIds = mapValues(ACCOUNTS, ({ name, domain, owner }) =>
     org.insertRecord("Account", { ...getCommonFields(owner), Name: name, Website: domain }),
   );
-  const recordIds = insertEach(CUSTOMERS, (customer) =>
+  const recordIds = mapValues(CUSTOMERS, (customer) =>
     org.insertRecord(customer.account ? "Contact" : "Lead", {
       ...getCommonFields(customer.owner),
       FirstName: customer.firstName,
@@ -56,7 +49,7 @@ export const seedCustomers = (
         : { Company: customer.company }),
     }),
   );
-  const opportunityIds = insertEach(OPPORTUNITIES, (opportunity) => {
+  const opportunityIds = mapValues(OPPORTUNITIES, (opportunity) => {
     const { account, owner } = CUSTOMERS[opportunity.contact];
     const OpportunityId = org.insertRecord("Opportunity", {
       ...getCommonFields(owner),

@@ -43,7 +43,10 @@ export const seedMeetings = ({ context, fakes }: DevServer, team: Team): void =>
       organizer: toFakePerson(organizer),
       timeZone: timezone,
       conferenceUrl: "https://meet.fernhill.example/sales",
-      ...{ title, time, attendees, ...details },
+      title,
+      time,
+      attendees,
+      ...details,
     });
   };
 

@@ -1,3 +1,4 @@
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { getLocalDate } from "@ringnote/domains/shared/localTime";
@@ -89,7 +90,7 @@ export const seedCrmHistory = async (
       teamVisible: true,
       isImported: true,
       syncState: "synced",
-      syncedAt: interaction.startedAt + interaction.durationSec * 1000,
+      syncedAt: getEndedAt(interaction),
       nextAttemptAt: null,
     };
     return {

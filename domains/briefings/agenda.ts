@@ -1,8 +1,8 @@
-import { lightFormat } from "date-fns/lightFormat";
 import type { Alert } from "../alerts/alert";
 import { getEndedAt } from "../interactions/getEndedAt";
+import type { Interaction } from "../interactions/interaction";
 import { DAY_MS } from "../shared/durations";
-import { addDaysToDate, countDaysBetween } from "../shared/localTime";
+import { addDaysToDate, countDaysBetween, getDeviceDate } from "../shared/localTime";
 import type { AgendaMeeting } from "./brief";
 
 /** An alert describes the customer's position for this long. */
@@ -19,6 +19,9 @@ const BADGE_KINDS = [
 
 const MAX_MARKED_DAY_COUNT = 31;
 
+export const isOnAgenda = ({ meeting, isDeleted }: Interaction): boolean =>
+  meeting?.status === "confirmed" && !isDeleted;
+
 /** Returns the meetings that are running or start within 24 hours, by start. */
 export const selectNextMeetings = (meetings: AgendaMeeting[], now: number): AgendaMeeting[] =>
   meetings.filter((meeting) => getEndedAt(meeting) > now && meeting.startedAt < now + DAY_MS);
@@ -30,8 +33,8 @@ export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | un
 /** Returns each `yyyy-MM-dd` date that `meeting` touches in the device's time zone. */
 export const getMeetingDates = (meeting: AgendaMeeting): string[] => {
   const lastInstant = Math.max(meeting.startedAt, getEndedAt(meeting) - 1);
-  const firstDate = meeting.allDay?.firstDate ?? lightFormat(meeting.startedAt, "yyyy-MM-dd");
-  const lastDate = meeting.allDay?.lastDate ?? lightFormat(lastInstant, "yyyy-MM-dd");
+  const firstDate = meeting.allDay?.firstDate ?? getDeviceDate(meeting.startedAt);
+  const lastDate = meeting.allDay?.lastDate ?? getDeviceDate(lastInstant);
   const dayCount = countDaysBetween(firstDate, lastDate) + 1;
   return Array.from({ length: Math.min(dayCount, MAX_MARKED_DAY_COUNT) }, (_, index) =>
     addDaysToDate(firstDate, index),

@@ -43,3 +43,7 @@ export const newRecordSchema = object({
     .defined(),
 });
 export type NewRecord = InferType<typeof newRecordSchema>;
+
+/** True while a contact's form has account search text but no chosen account. */
+export const needsAccountChoice = ({ type, company, accountId }: Partial<NewRecord>): boolean =>
+  type === "contact" && accountId === null && company?.trim() !== "";

@@ -31,3 +31,11 @@ export type MemberSyncHealth = {
   failedCount: number;
   lastCapturedAt: number | null;
 };
+
+export type CrmState = "connected" | "notConnected" | "revoked" | "setup";
+
+export const getCrmState = ({ crmConnected, crmProblem }: Workspace): CrmState => {
+  if (crmProblem === "authorization_revoked") return "revoked";
+  if (crmProblem) return "setup";
+  return crmConnected ? "connected" : "notConnected";
+};

@@ -1,6 +1,9 @@
 import { TZDate } from "@date-fns/tz";
 import type { Member, NotificationKind } from "../accounts/member";
 
+/** The Android notification channel that the app creates and the server names in each push. */
+export const ALERT_CHANNEL_ID = "alerts";
+
 const QUIET_START_HOUR = 21;
 const QUIET_END_HOUR = 7;
 

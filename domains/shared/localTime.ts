@@ -6,6 +6,9 @@ import { DAY_MS } from "./durations";
 export const getLocalDate = (instant: number, timezone: string): string =>
   lightFormat(new TZDate(instant, timezone), "yyyy-MM-dd");
 
+/** Returns the `yyyy-MM-dd` date of `instant` in the time zone of the device. */
+export const getDeviceDate = (instant: number): string => lightFormat(instant, "yyyy-MM-dd");
+
 /** Returns the `HH:mm` time of `instant` in the IANA zone `timezone`. */
 export const getLocalTime = (instant: number, timezone: string): string =>
   lightFormat(new TZDate(instant, timezone), "HH:mm");

@@ -45,7 +45,8 @@ test("a day with meetings", async ({ server, team, crm: _crm, phone }) => {
 
   const selectDay = (dayOffset: number) => {
     const date = new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString("en-US", {
-      ...{ month: "long", day: "numeric" },
+      month: "long",
+      day: "numeric",
       timeZone: team.rep.timezone,
     });
     return page.getByRole("button", { name: `${date},` }).click();
@@ -127,13 +128,17 @@ test("long names on a narrow phone", async ({ server, team, crm: _crm, phone }) 
   };
   const title = "Quarterly business review and multi-year renewal planning with procurement";
   calendar.createMeeting({
-    ...{ organizer, title, attendees: [guest, CUSTOMERS.siobhan, CUSTOMERS.arjun] },
+    organizer,
+    title,
+    attendees: [guest, CUSTOMERS.siobhan, CUSTOMERS.arjun],
     time: createTimedRange(Date.now() - 5 * MINUTE_MS, 60),
     location: "Floor 14, 1200 Harbor Boulevard, Oakland, California",
     conferenceUrl: "https://meet.google.com/abc-defg-hij",
   });
   calendar.createMeeting({
-    ...{ organizer, title, attendees: [guest] },
+    organizer,
+    title,
+    attendees: [guest],
     time: createTimedRange(Date.now() + 20 * HOUR_MS, 30),
   });
   await connectAccount(server, team.rep, "microsoft", "allow_calendar");

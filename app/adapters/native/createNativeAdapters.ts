@@ -60,5 +60,4 @@ export const createNativeAdapters = (): Omit<Adapters, "firebase"> => ({
   getDeviceRegion,
   getDeviceTimezone: () => getCalendars()[0].timeZone ?? "UTC",
   createUuid: Crypto.randomUUID,
-  hashSha256: (text) => Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text),
 });

@@ -1,3 +1,4 @@
+import { ALERT_CHANNEL_ID } from "@ringnote/domains/push/pushRules";
 import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
@@ -10,8 +11,6 @@ import { getBuildSettings } from "./buildSettings";
 const RESPONSE_TASK_NAME = "RingnoteNotificationResponse";
 const PROMPT_CATEGORY_ID = "prompt";
 const CALL_CHANNEL_ID = "calls";
-/** The channel that the server names in its push messages. */
-const ALERT_CHANNEL_ID = "alerts";
 
 /** Android 13 shows the permission dialog only once a channel exists. */
 const createChannelsAndActions = async (): Promise<void> => {
@@ -43,7 +42,8 @@ const toResponse = ({
   userText,
 }: Notifications.NotificationResponse): NotificationResponse | null => {
   const notificationId = request.identifier;
-  if (actionIdentifier === "reply") return { action: "reply", notificationId, text: userText ?? "" };
+  if (actionIdentifier === "reply")
+    return { action: "reply", notificationId, text: userText ?? "" };
   if (actionIdentifier === "later") return { action: "later", notificationId };
   const path = request.content.data?.path;
   return typeof path === "string" ? { action: "open", path } : null;
@@ -73,9 +73,12 @@ const subscribeToResponses: NotificationsAdapter["subscribeToResponses"] = (list
   };
 
   // In the background, Android delivers an action to this task, which keeps the process alive.
-  TaskManager.defineTask<Notifications.NotificationTaskPayload>(RESPONSE_TASK_NAME, async ({ data }) => {
-    if ("actionIdentifier" in data) await deliverResponse(data);
-  });
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(
+    RESPONSE_TASK_NAME,
+    async ({ data }) => {
+      if ("actionIdentifier" in data) await deliverResponse(data);
+    },
+  );
   if (Platform.OS === "android") {
     Notifications.registerTaskAsync(RESPONSE_TASK_NAME).catch((error) =>
       logError("Notification task registration failed", error),

@@ -13,7 +13,8 @@ import type { Runtime } from "../../runtime/createRuntime";
 import { ConfirmDialogHost } from "../../views/components/ConfirmDialog";
 import { SnackbarHost } from "../../views/components/Snackbar";
 import { RootStack } from "../../views/navigation/RootStack";
-import { activityRoutes, ActivityTabScreen } from "../../views/navigation/routes/activityRoutes";
+import { activityRoutes } from "../../views/navigation/routes/activityRoutes";
+import { ActivityScreen } from "../../views/screens/activity/ActivityScreen";
 import { PromptHost } from "../../views/screens/summary/PromptHost";
 import { RuntimeProvider } from "../../views/store/RuntimeProvider";
 import { ThemeProvider } from "../../views/theme/ThemeProvider";
@@ -123,7 +124,7 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
         <ThemeProvider>
           <NavigationContainer>
             <RootStack.Navigator screenOptions={{ headerShown: false }}>
-              <RootStack.Screen name="Tabs" component={ActivityTabScreen} />
+              <RootStack.Screen name="Tabs" component={ActivityScreen} />
               {activityRoutes}
             </RootStack.Navigator>
             <PromptHost />

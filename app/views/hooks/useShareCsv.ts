@@ -1,5 +1,5 @@
 import { toCsv, type CsvRow } from "@ringnote/domains/shared/csv";
-import { lightFormat } from "date-fns/lightFormat";
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { t } from "../../i18n";
 import { showErrorSnackbar } from "../components/Snackbar";
 import { presentSystemSheet } from "../components/useModalQueue";
@@ -18,7 +18,7 @@ export const useShareCsv = (): ((title: string, rows: CsvRow[]) => void) => {
   return (title, rows) => {
     const name = t("reports.csv.fileName", {
       name: toFileNamePart(title),
-      date: lightFormat(getTime(), "yyyy-MM-dd"),
+      date: getDeviceDate(getTime()),
     });
     const file = { name, mimeType: "text/csv", content: toCsv(rows) };
     presentSystemSheet(() => shareFile(file)).catch(showErrorSnackbar);

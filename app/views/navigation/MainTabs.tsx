@@ -4,14 +4,15 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
 import { Icon, type IconName } from "../components/Icon";
+import { ActivityScreen } from "../screens/activity/ActivityScreen";
+import { AlertsScreen } from "../screens/alerts/AlertsScreen";
+import { useAlertsBadge } from "../screens/alerts/useAlertsBadge";
+import { BriefingScreen } from "../screens/briefing/BriefingScreen";
+import { MoreScreen } from "../screens/more/MoreScreen";
+import { ReportsScreen } from "../screens/reports/ReportsScreen";
+import { useSuggestionsBadge } from "../screens/suggestions/useSuggestions";
 import { useAppTheme } from "../theme/theme";
 import { FONT_FAMILIES } from "../theme/typography";
-import { MoreTabScreen } from "./routes/accountRoutes";
-import { ActivityTabScreen } from "./routes/activityRoutes";
-import { AlertsTabScreen, useAlertsBadge } from "./routes/alertRoutes";
-import { BriefingTabScreen } from "./routes/briefingRoutes";
-import { ReportsTabScreen } from "./routes/reportRoutes";
-import { useSuggestionsBadge } from "./routes/suggestionRoutes";
 import type { TabParamList } from "./types";
 import { useOpenedPath } from "./useOpenedPath";
 
@@ -54,15 +55,11 @@ export const MainTabs = (): ReactElement => {
         tabBarStyle: [styles.bar, { height: barHeight }],
       })}
     >
-      <Tabs.Screen name="Activity" component={ActivityTabScreen} />
-      <Tabs.Screen name="Briefing" component={BriefingTabScreen} />
-      <Tabs.Screen
-        name="Alerts"
-        component={AlertsTabScreen}
-        options={{ tabBarBadge: alertsBadge }}
-      />
-      <Tabs.Screen name="Reports" component={ReportsTabScreen} />
-      <Tabs.Screen name="More" component={MoreTabScreen} options={{ tabBarBadge: moreBadge }} />
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="Briefing" component={BriefingScreen} />
+      <Tabs.Screen name="Alerts" component={AlertsScreen} options={{ tabBarBadge: alertsBadge }} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} options={{ tabBarBadge: moreBadge }} />
     </Tabs.Navigator>
   );
 };

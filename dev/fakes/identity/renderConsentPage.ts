@@ -1,3 +1,4 @@
+import escapeHtml from "escape-html";
 import type { ConsentDecision, FakeAccount } from "./fakeAccount";
 
 const MAX_LISTED_ACCOUNT_COUNT = 8;
@@ -22,9 +23,6 @@ const CONNECTION_BUTTONS: [ConsentDecision, string][] = [
   ["allow_calendar", "Share calendar only"],
   ["require_admin_approval", "Needs administrator approval"],
 ];
-
-const escapeHtml = (text: string): string =>
-  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const renderAccount = ({ email, name }: FakeAccount, index: number): string =>
   `<label><input type="radio" name="account" value="${escapeHtml(email)}"

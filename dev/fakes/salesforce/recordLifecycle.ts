@@ -22,7 +22,13 @@ export const convertLead = (
   const { FirstName, LastName, Title, Email, Phone, MobilePhone, OwnerId } = lead.fields;
   const accountId = insertRecord(writer, "Account", { Name: lead.fields.Company, OwnerId });
   const contactId = insertRecord(writer, "Contact", {
-    ...{ FirstName, LastName, Title, Email, Phone, MobilePhone, OwnerId },
+    FirstName,
+    LastName,
+    Title,
+    Email,
+    Phone,
+    MobilePhone,
+    OwnerId,
     MailingCountry: lead.fields.Country,
     AccountId: accountId,
   });

@@ -19,8 +19,15 @@ const ADDRESS_RULES: AddressRules = {
 
 const classifyAttendees = (...attendees: (Partial<MeetingAttendee> & { email: string })[]) => {
   const meeting: Meeting = {
-    ...{ eventId: "event", occurrenceKey: "uid/", title: null, location: null, joinUrl: null },
-    ...{ response: "accepted", isOrganizer: true, isPrivate: false, isTimeBlock: false },
+    eventId: "event",
+    occurrenceKey: "uid/",
+    title: null,
+    location: null,
+    joinUrl: null,
+    response: "accepted",
+    isOrganizer: true,
+    isPrivate: false,
+    isTimeBlock: false,
     time: { isAllDay: false, startAt: NOW, endAt: NOW + HOUR_MS },
     attendees: attendees.map((fields) => ({
       name: null,
@@ -37,11 +44,22 @@ const ALL_DAY = { firstDate: "2027-02-01", lastDate: "2027-02-03" };
 const createMeeting = (fields: Partial<Interaction> = {}, allDay: typeof ALL_DAY | null = null) =>
   createInteraction(
     {
-      ...{ id: "meeting", memberId: "sam", kind: "meeting", source: "calendar" },
-      ...{ direction: "outbound", startedAt: NOW, durationSec: 3600, matchState: "matched" },
+      id: "meeting",
+      memberId: "sam",
+      kind: "meeting",
+      source: "calendar",
+      direction: "outbound",
+      startedAt: NOW,
+      durationSec: 3600,
+      matchState: "matched",
       meeting: {
-        ...{ status: "confirmed", location: null, joinUrl: null, allDay },
-        ...{ isOrganizer: true, isAccepted: true, origin: { calendarId: "a", eventId: "b" } },
+        status: "confirmed",
+        location: null,
+        joinUrl: null,
+        allDay,
+        isOrganizer: true,
+        isAccepted: true,
+        origin: { calendarId: "a", eventId: "b" },
       },
       ...fields,
     },

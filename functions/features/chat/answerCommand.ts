@@ -1,5 +1,9 @@
 import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
-import { selectLeadMeeting, selectNextMeetings } from "@ringnote/domains/briefings/agenda";
+import {
+  isOnAgenda,
+  selectLeadMeeting,
+  selectNextMeetings,
+} from "@ringnote/domains/briefings/agenda";
 import { toAgendaMeeting } from "@ringnote/domains/briefings/brief";
 import type { QueryCommand, ReportCommand } from "@ringnote/domains/chat/command";
 import { getRecordName } from "@ringnote/domains/crm/crmRecord";
@@ -40,9 +44,7 @@ const answerMeetingBrief = async (
       .where("startedAt", "<", now + DAY_MS)
       .orderBy("startedAt"),
   );
-  const meetings = interactions
-    .filter(({ isDeleted, meeting }) => !isDeleted && meeting?.status === "confirmed")
-    .map(toAgendaMeeting);
+  const meetings = interactions.filter(isOnAgenda).map(toAgendaMeeting);
   const meeting = selectLeadMeeting(selectNextMeetings(meetings, now));
   if (!meeting) return NO_MEETING_MESSAGE;
   return buildMeetingBrief(

@@ -1,8 +1,6 @@
+import { ALERT_CHANNEL_ID } from "@ringnote/domains/push/pushRules";
 import type { Messaging } from "firebase-admin/messaging";
 import type { DeliveryResult, Notification } from "./notification";
-
-/** The Android notification channel that the app creates for server notifications. */
-const CHANNEL_ID = "alerts";
 
 const INVALID_TOKEN_CODES: unknown[] = [
   "messaging/registration-token-not-registered",
@@ -18,7 +16,13 @@ export const sendFcmNotification = async (
   try {
     await messaging.send({
       token,
-      data: { tag: id, title, message: body, channelId: CHANNEL_ID, body: JSON.stringify(data) },
+      data: {
+        tag: id,
+        title,
+        message: body,
+        channelId: ALERT_CHANNEL_ID,
+        body: JSON.stringify(data),
+      },
       android: { priority: "high", ttl: timeToLiveMs },
     });
     return "accepted";

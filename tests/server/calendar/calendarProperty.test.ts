@@ -89,7 +89,10 @@ test("after any calendar changes, faults and polls, the Events equal the expecte
       const getTime = (dayOffset: number) => createTimedRange(runStart + dayOffset * DAY_MS, 30);
       const meetings = PROVIDERS.map((issuer) =>
         calendar.createMeeting({
-          ...{ organizer, issuer, title: issuer, time: getTime(2) },
+          organizer,
+          issuer,
+          title: issuer,
+          time: getTime(2),
           attendees: getAttendees(true),
           weekCount: OCCURRENCE_COUNT,
         }),

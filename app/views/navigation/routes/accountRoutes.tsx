@@ -23,8 +23,6 @@ import { TeamScreen } from "../../screens/team/TeamScreen";
 import { RootStack } from "../RootStack";
 import { competitorAdminRoutes } from "./alertRoutes";
 
-export { MoreScreen as MoreTabScreen } from "../../screens/more/MoreScreen";
-
 export const signedOutRoutes = (
   <>
     <RootStack.Screen name="SignIn" component={SignInScreen} />

@@ -5,8 +5,6 @@ import { RecordScreen } from "../../screens/records/RecordScreen";
 import { RecordSearchScreen } from "../../screens/records/RecordSearchScreen";
 import { RootStack } from "../RootStack";
 
-export { ActivityScreen as ActivityTabScreen } from "../../screens/activity/ActivityScreen";
-
 export const activityRoutes = (
   <>
     <RootStack.Screen name="InteractionDetail" component={InteractionDetailScreen} />

@@ -2,8 +2,6 @@ import { MemberActivityScreen } from "../../screens/reports/MemberActivityScreen
 import { ReportRowsScreen } from "../../screens/reports/ReportRowsScreen";
 import { RootStack } from "../RootStack";
 
-export { ReportsScreen as ReportsTabScreen } from "../../screens/reports/ReportsScreen";
-
 export const reportRoutes = (
   <>
     <RootStack.Screen name="ReportRows" component={ReportRowsScreen} />

@@ -2,8 +2,6 @@ import { EditSuggestionScreen } from "../../screens/suggestions/EditSuggestionSc
 import { SuggestionsScreen } from "../../screens/suggestions/SuggestionsScreen";
 import { RootStack } from "../RootStack";
 
-export { useSuggestionsBadge } from "../../screens/suggestions/useSuggestions";
-
 export const suggestionRoutes = (
   <>
     <RootStack.Screen name="Suggestions" component={SuggestionsScreen} />

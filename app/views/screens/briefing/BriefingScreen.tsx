@@ -4,7 +4,7 @@ import { getBriefOperation } from "@ringnote/domains/briefings/operations";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
 import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
-import { lightFormat } from "date-fns/lightFormat";
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { useMemo, useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Chip } from "../../components/Chip";
@@ -36,7 +36,7 @@ export const BriefingScreen = (): ReactElement => {
   const { captureRule } = useMembership();
   const isOffline = useIsOffline();
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
-  const today = lightFormat(now, "yyyy-MM-dd");
+  const today = getDeviceDate(now);
   const [otherDate, setOtherDate] = useState<string | null>(null);
   const selectedDate = otherDate ?? today;
 

@@ -1,3 +1,4 @@
+import { isOnAgenda } from "@ringnote/domains/briefings/agenda";
 import { toAgendaMeeting, type AgendaMeeting } from "@ringnote/domains/briefings/brief";
 import { getBriefOperation } from "@ringnote/domains/briefings/operations";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
@@ -39,10 +40,7 @@ export const useAgenda = (now: number): AgendaMeeting[] | undefined => {
   );
   const interactions = useLiveQuery<Interaction>(meetingQuery);
   const liveMeetings = useMemo(
-    () =>
-      interactions
-        ?.filter(({ meeting, isDeleted }) => meeting?.status === "confirmed" && !isDeleted)
-        .map(toAgendaMeeting),
+    () => interactions?.filter(isOnAgenda).map(toAgendaMeeting),
     [interactions],
   );
 

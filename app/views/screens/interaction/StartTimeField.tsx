@@ -1,3 +1,4 @@
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +10,6 @@ import { SelectField } from "../../components/SelectField";
 import { TimePicker } from "../../components/TimePicker";
 import { useRuntime } from "../../hooks/useRuntime";
 import { SPACING } from "../../theme/metrics";
-import { getDateAfter } from "../summary/summaryInput";
 
 type StartTimeFieldProps = {
   value: number;
@@ -58,8 +58,8 @@ export const StartTimeField = ({ value, error, onChange }: StartTimeFieldProps):
       )}
       <BottomSheet isVisible={openPicker === "day"} onDismiss={closePicker}>
         <DayPicker
-          date={getDateAfter(value, 0)}
-          maxDate={getDateAfter(getTime(), 0)}
+          date={getDeviceDate(value)}
+          maxDate={getDeviceDate(getTime())}
           onChange={selectDay}
         />
       </BottomSheet>

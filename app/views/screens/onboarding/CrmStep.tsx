@@ -1,3 +1,4 @@
+import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Row } from "../../components/Row";
@@ -6,7 +7,7 @@ import { useMembership } from "../../hooks/useSession";
 import { CrmConnectForm } from "../team/CrmConnectForm";
 import { CrmReadAccessBanner } from "../team/CrmReadAccessBanner";
 import { CrmSetupCard } from "../team/CrmSetupCard";
-import { CrmStatusRow, getCrmState } from "../team/CrmStatusRow";
+import { CrmStatusRow } from "../team/CrmStatusRow";
 import { NextStepButton } from "./NextStepButton";
 import { StepScaffold } from "./StepScaffold";
 

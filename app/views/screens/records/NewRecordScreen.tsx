@@ -1,7 +1,11 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useNavigation } from "@react-navigation/native";
 import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
-import { newRecordSchema, type NewRecord } from "@ringnote/domains/crm/newRecord";
+import {
+  needsAccountChoice,
+  type NewRecord,
+  newRecordSchema,
+} from "@ringnote/domains/crm/newRecord";
 import { crmCreateRecordOperation, crmSearchOperation } from "@ringnote/domains/crm/operations";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
 import type { CountryCode } from "libphonenumber-js";
@@ -55,8 +59,7 @@ const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
     defaultValues: getInitialValues(row, region),
   });
   const { isValid, isDirty, isSubmitting } = form.formState;
-  const { type, company, accountId } = useWatch({ control: form.control });
-  const isAccountUnresolved = type === "contact" && accountId === null && company?.trim() !== "";
+  const values = useWatch({ control: form.control });
   const interactionId = row?.id ?? null;
 
   useEffect(() => {
@@ -86,7 +89,7 @@ const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
 
   return (
     <FormScaffold
-      header={<StackHeader title={t(`records.create.titles.${type ?? "lead"}`)} />}
+      header={<StackHeader title={t(`records.create.titles.${values.type ?? "lead"}`)} />}
       hasUnsavedChanges={isDirty && savedRecordId === null}
       footer={
         <>
@@ -101,7 +104,7 @@ const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
           <Button
             label={t("records.create.save")}
             isLoading={isSubmitting}
-            isDisabled={!isValid || isAccountUnresolved}
+            isDisabled={!isValid || needsAccountChoice(values)}
             onPress={() => submitForm(false)}
           />
         </>

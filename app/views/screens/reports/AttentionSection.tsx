@@ -29,9 +29,13 @@ const AttentionRow = ({ icon, tone, ...rowProps }: AttentionRowProps): ReactElem
   />
 );
 
-type Props = ReportCardProps & { openMembers: () => void };
+type AttentionSectionProps = ReportCardProps & { openMembers: () => void };
 
-export const AttentionSection = ({ report, openRows, openMembers }: Props): ReactElement => {
+export const AttentionSection = ({
+  report,
+  openRows,
+  openMembers,
+}: AttentionSectionProps): ReactElement => {
   const { member } = useMembership();
   const { waitingCount, newLeadCount, slowMembers } = report.attention;
   const unnamedCount = slowMembers.length - MAX_NAMED_MEMBER_COUNT;

@@ -12,25 +12,30 @@ import { MIN_TOUCH_TARGET, SPACING } from "../../theme/metrics";
 import { formatChange } from "./formatComparison";
 import { groupDays } from "./groupDays";
 
-type MemberActivity = ActivityFigures["members"][number];
+type MemberFigures = ActivityFigures["members"][number];
 
 const PLOT_HEIGHT = 30;
 
-const getBarValues = (report: Report, { dailyCounts }: MemberActivity): number[] =>
+const getBarValues = (report: Report, { dailyCounts }: MemberFigures): number[] =>
   groupDays(report, dailyCounts).map(({ values }) => sum(values));
 
 /** Returns the tallest bar of any member, so that all rows share one scale. */
 export const getMaxBarValue = (report: Report): number =>
   Math.max(1, ...report.activity.members.flatMap((member) => getBarValues(report, member)));
 
-type Props = { report: Report; member: MemberActivity; maxBarValue: number; onPress: () => void };
+type MemberActivityRowProps = {
+  report: Report;
+  member: MemberFigures;
+  maxBarValue: number;
+  onPress: () => void;
+};
 
 export const MemberActivityRow = ({
   report,
   member,
   maxBarValue,
   onPress,
-}: Props): ReactElement => {
+}: MemberActivityRowProps): ReactElement => {
   const { colors } = useAppTheme();
   const average = Math.round((member.count / member.dailyCounts.length) * 10) / 10;
   const detail = joinDetails(

@@ -5,9 +5,9 @@ import { Chip } from "../../components/Chip";
 import { OptionSheet } from "../../components/OptionSheet";
 import { useTeamMembers } from "../team/useTeamMembers";
 
-type Props = { memberId: string | null; onChange: (memberId: string | null) => void };
+type MemberFilterProps = { memberId: string | null; onChange: (memberId: string | null) => void };
 
-export const MemberFilter = ({ memberId, onChange }: Props): ReactElement => {
+export const MemberFilter = ({ memberId, onChange }: MemberFilterProps): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   const wholeTeam = { value: null, label: t("reports.wholeTeam") };
   const members = useTeamMembers() ?? [];

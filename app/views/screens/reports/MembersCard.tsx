@@ -4,9 +4,9 @@ import { FigureCard } from "./FigureCard";
 import { getMaxBarValue, MemberActivityRow } from "./MemberActivityRow";
 import { MAX_RANKED_COUNT, type ReportCardProps } from "./reportCard";
 
-type Props = ReportCardProps & { openMembers: () => void };
+type MembersCardProps = ReportCardProps & { openMembers: () => void };
 
-export const MembersCard = ({ report, openRows, openMembers }: Props): ReactElement => {
+export const MembersCard = ({ report, openRows, openMembers }: MembersCardProps): ReactElement => {
   const maxBarValue = getMaxBarValue(report);
   return (
     <FigureCard

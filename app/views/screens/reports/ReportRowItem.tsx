@@ -45,9 +45,9 @@ const getFigures = (row: ReportRow): { value: string; detail: string | null } =>
   }
 };
 
-type Props = { row: ReportRow; scope: ReportScope };
+type ReportRowItemProps = { row: ReportRow; scope: ReportScope };
 
-export const ReportRowItem = ({ row, scope }: Props): ReactElement => {
+export const ReportRowItem = ({ row, scope }: ReportRowItemProps): ReactElement => {
   const navigation = useNavigation();
   const openInCrm = useOpenInCrm();
   const { value, detail } = getFigures(row);

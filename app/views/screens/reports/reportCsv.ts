@@ -2,6 +2,7 @@ import { INTERACTION_KINDS } from "@ringnote/domains/interactions/interaction";
 import type { Report, ReportRow } from "@ringnote/domains/reports/report";
 import type { CsvRow } from "@ringnote/domains/shared/csv";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { lightFormat } from "date-fns/lightFormat";
 import { t } from "../../../i18n";
 
@@ -103,7 +104,7 @@ const getCells = (row: ReportRow): Record<string, CsvRow[number]> => {
   if (row.type === "lead") {
     return {
       ...party,
-      [COLUMNS.created]: lightFormat(row.createdAt, "yyyy-MM-dd"),
+      [COLUMNS.created]: getDeviceDate(row.createdAt),
       [COLUMNS.lastActivity]: row.lastActivityDate,
     };
   }

@@ -1,6 +1,10 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useNavigation } from "@react-navigation/native";
-import { newRecordSchema, type NewRecord } from "@ringnote/domains/crm/newRecord";
+import {
+  needsAccountChoice,
+  type NewRecord,
+  newRecordSchema,
+} from "@ringnote/domains/crm/newRecord";
 import type { Suggestion } from "@ringnote/domains/suggestions/suggestion";
 import { useEffect, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -31,8 +35,7 @@ const SuggestionForm = ({ suggestion }: { suggestion: Suggestion }): ReactElemen
     defaultValues: suggestion.fields,
   });
   const { isValid, isDirty, isSubmitting } = form.formState;
-  const { type, company, accountId } = useWatch({ control: form.control });
-  const isAccountUnresolved = type === "contact" && accountId === null && company?.trim() !== "";
+  const values = useWatch({ control: form.control });
 
   useEffect(() => {
     if (isSettled) navigation.goBack();
@@ -59,7 +62,7 @@ const SuggestionForm = ({ suggestion }: { suggestion: Suggestion }): ReactElemen
           <Button
             label={t("suggestions.editor.save")}
             isLoading={isSubmitting}
-            isDisabled={!isValid || isAccountUnresolved}
+            isDisabled={!isValid || needsAccountChoice(values)}
             onPress={submitForm}
           />
         </>

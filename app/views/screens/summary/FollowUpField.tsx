@@ -1,3 +1,4 @@
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { t } from "../../../i18n";
@@ -39,9 +40,7 @@ export const FollowUpField = ({ date, onChange }: FollowUpFieldProps): ReactElem
         value={isPreset ? date : CUSTOM_DATE}
         onChange={selectOption}
       />
-      {isPicking && (
-        <DayPicker date={date} minDate={getDateAfter(now, 0)} onChange={selectOption} />
-      )}
+      {isPicking && <DayPicker date={date} minDate={getDeviceDate(now)} onChange={selectOption} />}
     </Field>
   );
 };

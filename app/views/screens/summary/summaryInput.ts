@@ -6,8 +6,7 @@ import {
   type InteractionKind,
   type Outcome,
 } from "@ringnote/domains/interactions/interaction";
-import { addDays } from "date-fns/addDays";
-import { lightFormat } from "date-fns/lightFormat";
+import { addDaysToDate, getDeviceDate } from "@ringnote/domains/shared/localTime";
 
 export const CONNECTED_CALL_INPUT: SummaryInput = {
   summary: "",
@@ -30,7 +29,7 @@ export const listOutcomes = (kind: InteractionKind): readonly Outcome[] =>
 
 /** Returns the phone's `yyyy-MM-dd` date `dayCount` days after `instant`. */
 export const getDateAfter = (instant: number, dayCount: number): string =>
-  lightFormat(addDays(instant, dayCount), "yyyy-MM-dd");
+  addDaysToDate(getDeviceDate(instant), dayCount);
 
 /** Returns the change that selects `outcome`. A follow-up is due tomorrow by default. */
 export const selectOutcome = (outcome: Outcome | null, now: number): Partial<SummaryInput> => ({

@@ -9,6 +9,7 @@ import {
   saveCrmDefaultsOperation,
 } from "@ringnote/domains/crmConnection/operations";
 import { CRM_RECORD_TYPES } from "@ringnote/domains/crm/crmRecord";
+import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { useState, type ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -32,7 +33,6 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { SPACING } from "../../theme/metrics";
-import { getDateAfter } from "../summary/summaryInput";
 
 type DefaultFieldProps = {
   control: Control<CrmDefaults>;
@@ -66,7 +66,7 @@ const PicklistField = ({ control, name, crmField }: DefaultFieldProps): ReactEle
 const DateField = ({ control, name, crmField }: DefaultFieldProps): ReactElement => {
   const { field } = useController({ control, name });
   const [isChoosing, setIsChoosing] = useState(false);
-  const today = getDateAfter(useCurrentTime(), 0);
+  const today = getDeviceDate(useCurrentTime());
   const selectDate = (date: string): void => {
     field.onChange(date);
     setIsChoosing(false);

@@ -1,4 +1,4 @@
-import type { Workspace } from "@ringnote/domains/accounts/workspace";
+import { type CrmState, getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
@@ -7,19 +7,11 @@ import { Row } from "../../components/Row";
 import { useMembership } from "../../hooks/useSession";
 import type { Tone } from "../../theme/colors";
 
-type CrmState = "connected" | "notConnected" | "revoked" | "setup";
-
 const STATE_TONES: Record<CrmState, Tone> = {
   connected: "success",
   notConnected: "neutral",
   revoked: "error",
   setup: "warning",
-};
-
-export const getCrmState = ({ crmConnected, crmProblem }: Workspace): CrmState => {
-  if (crmProblem === "authorization_revoked") return "revoked";
-  if (crmProblem) return "setup";
-  return crmConnected ? "connected" : "notConnected";
 };
 
 export const CrmStatusRow = ({ onPress }: { onPress?: () => void }): ReactElement => {

@@ -1,3 +1,4 @@
+import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import {
   disconnectCrmOperation,
   getCrmStatusOperation,
@@ -21,7 +22,7 @@ import { ApiUsageCard } from "./ApiUsageCard";
 import { CrmConnectForm } from "./CrmConnectForm";
 import { CrmReadAccessBanner } from "./CrmReadAccessBanner";
 import { CrmSetupCard } from "./CrmSetupCard";
-import { CrmStatusRow, getCrmState } from "./CrmStatusRow";
+import { CrmStatusRow } from "./CrmStatusRow";
 
 export const SalesforceScreen = ({ navigation }: RootScreenProps<"Salesforce">): ReactElement => {
   const state = getCrmState(useMembership().workspace);
