@@ -92,7 +92,7 @@ test("Sign out warns about an item that has not synced", async ({
   await expect(page.getByRole("alertdialog")).toContainText("1 item hasn’t synced yet");
 });
 
-test("Delete my data empties Activity for good and leaves Salesforce untouched", async ({
+test("Delete my data empties Activity permanently and leaves Salesforce untouched", async ({
   phone,
   page,
   team,

@@ -3,7 +3,12 @@ import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { expect, vi } from "vitest";
 import { createSummary, endCall, PRIYA, test, UNKNOWN_NUMBER } from "./phoneFixtures";
 
-test("a matched call logs with zero taps after 30 minutes", async ({ server, phone, crm, syncTasks }) => {
+test("a matched call logs with zero taps after 30 minutes", async ({
+  server,
+  phone,
+  crm,
+  syncTasks,
+}) => {
   await endCall(phone);
   expect(await syncTasks()).toEqual([]);
 
@@ -23,14 +28,27 @@ test("personal and ignored calls stay on the phone", async ({ phone, listUploads
   ];
   await phone.activity.refresh();
 
-  expect(rows.map((row) => row.ignoreReason ?? row.matchState)).toEqual(["unmatched", "unmatched", "too_short", "excluded"]);
+  expect(rows.map((row) => row.ignoreReason ?? row.matchState)).toEqual([
+    "unmatched",
+    "unmatched",
+    "too_short",
+    "excluded",
+  ]);
   expect(phone.getState().prompt).toBeNull();
   expect(await listUploads()).toEqual([]);
 });
 
-test("a text is uploaded only from a matched number", async ({ server, team, phone, listUploads }) => {
+test("a text is uploaded only from a matched number", async ({
+  server,
+  team,
+  phone,
+  listUploads,
+}) => {
   await getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts: true });
-  await vi.waitUntil(() => phone.runtime.session.getState().membership?.captureRule.logTexts, 30_000);
+  await vi.waitUntil(
+    () => phone.runtime.session.getState().membership?.captureRule.logTexts,
+    30_000,
+  );
 
   for (const phoneNumber of ["43105", "BANK", PRIYA.phoneE164]) {
     await phone.device.addText({ phoneNumber, body: `From ${phoneNumber}` });
@@ -58,7 +76,10 @@ test("a 50-minute call that spans a scan is captured once", async ({ server, pho
   expect(phone.getState().rows).toHaveLength(1);
 });
 
-test("two call-end broadcasts before the row exists give one prompt", async ({ phone, listUploads }) => {
+test("two call-end broadcasts before the row exists give one prompt", async ({
+  phone,
+  listUploads,
+}) => {
   await phone.device.setForeground(false);
   const readCalls = vi.spyOn(phone.device.adapters.phoneHistory, "readCalls");
   const scans = [phone.device.requestScan(), phone.device.requestScan()];
@@ -71,12 +92,25 @@ test("two call-end broadcasts before the row exists give one prompt", async ({ p
   expect(phone.device.getNotifications()).toHaveLength(1);
 });
 
-test("a call logged by hand absorbs its call-log row", async ({ phone, syncTasks }) => {
+test("a call logged by hand is merged with its call-log row", async ({ phone, syncTasks }) => {
   const startedAt = phone.getTime() - MINUTE_MS;
-  await phone.device.addCall({ phoneNumber: PRIYA.phone, startedAt, durationSec: 70, isSilent: true });
+  await phone.device.addCall({
+    phoneNumber: PRIYA.phone,
+    startedAt,
+    durationSec: 70,
+    isSilent: true,
+  });
 
   await phone.activity.logManually(
-    { ...createSummary("By hand"), id: crypto.randomUUID(), kind: "call", direction: "outbound", counterpartE164: PRIYA.phoneE164, startedAt, durationSec: 60 },
+    {
+      ...createSummary("By hand"),
+      id: crypto.randomUUID(),
+      kind: "call",
+      direction: "outbound",
+      counterpartE164: PRIYA.phoneE164,
+      startedAt,
+      durationSec: 60,
+    },
     null,
   );
 
@@ -94,7 +128,11 @@ test("a call on the other SIM is ignored", async ({ phone }) => {
 });
 
 test("a call that only the open app finds marks capture as stalled", async ({ server, phone }) => {
-  await phone.device.addCall({ phoneNumber: PRIYA.phone, startedAt: phone.getTime(), isSilent: true });
+  await phone.device.addCall({
+    phoneNumber: PRIYA.phone,
+    startedAt: phone.getTime(),
+    isSilent: true,
+  });
   server.advanceTime(HOUR_MS);
 
   await phone.activity.refresh();
@@ -102,7 +140,11 @@ test("a call that only the open app finds marks capture as stalled", async ({ se
   expect(phone.getState().isCaptureStalled).toBe(true);
 });
 
-test("a deleted call is removed from the server and never captured again", async ({ team, phone, listUploads }) => {
+test("a deleted call is removed from the server and never captured again", async ({
+  team,
+  phone,
+  listUploads,
+}) => {
   const { id } = await endCall(phone);
 
   await phone.activity.deleteLocally(id);

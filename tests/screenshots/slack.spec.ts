@@ -13,8 +13,7 @@ import { getButton } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
 import { answerSlackConsent, openChatPage, sendCommand } from "../support/slackScreens";
 import { storeMessage } from "../support/storeMessage";
-
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre";
+import { LONG_NAME } from "./longNames";
 
 const MESSAGES = [
   {

@@ -7,7 +7,7 @@ import { useModalQueue } from "./useModalQueue";
 
 /**
  * Blocks the screen behind a consent page. It is not a native modal: on iOS, closing a modal that
- * still presents the browser closes only the browser, and the modal stays for good.
+ * still presents the browser closes only the browser, and the modal never closes.
  */
 export const ConsentOverlay = ({ label }: { label: string }): ReactElement => {
   const { colors } = useAppTheme();

@@ -72,7 +72,7 @@ describe("classifyMeeting", () => {
     { reason: "the member's own other address", email: "Sam.Rivera@gmail.com" },
     { reason: "a colleague at the member's own domain", email: "ingrid@fernhill-emea.example" },
     { reason: "an excluded address", email: "coach@gym.example" },
-    { reason: "a booking robot", email: "no-reply@booking.example" },
+    { reason: "an automated sender", email: "no-reply@booking.example" },
     { reason: "an X.500 name", email: "/O=EXCHANGELABS/CN=RECIPIENTS/CN=KOFI" },
     { reason: "a guest who declined", email: "tomas@norvale.example", hasDeclined: true },
   ])("a meeting with only $reason is internal", (attendee) => {

@@ -12,7 +12,7 @@ import { difference } from "es-toolkit";
 import type { CollectionReference } from "firebase-admin/firestore";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
-import { CONTENT_MARKER, runNextMinute, test } from "./memberActivity";
+import { CONTENT_MARKER, runNextMinute, test } from "./activityFixtures";
 
 /** Collections that name a member without describing an interaction of theirs. */
 const MEMBERSHIP_COLLECTIONS = [

@@ -16,9 +16,9 @@ const listNonEmptyCollections = async ({ context }: TestServer) => {
   return COLLECTIONS.filter((_, index) => !results[index]?.empty);
 };
 
-/** `bookkeeping` stores a document in each of `COLLECTIONS`. */
-const test = serverTest.extend<{ bookkeeping: null }>({
-  bookkeeping: async ({ server, team, crm: _crm }, use) => {
+/** `documents` stores a document in each of `COLLECTIONS`. */
+const test = serverTest.extend<{ documents: null }>({
+  documents: async ({ server, team, crm: _crm }, use) => {
     await server.call(startSingleSignOnOperation, null, { provider: "google" });
     await server.call(crmSearchOperation, team.manager, { text: CUSTOMERS.priya.name });
     await server.call(crmCreateRecordOperation, team.rep, {
@@ -42,16 +42,16 @@ const test = serverTest.extend<{ bookkeeping: null }>({
   },
 });
 
-test("the schedule keeps bookkeeping that has not expired", async ({
+test("the schedule keeps documents that have not expired", async ({
   server,
-  bookkeeping: _bookkeeping,
+  documents: _documents,
 }) => {
   await server.runJobs("deleteExpiredDocuments");
 
   expect(await listNonEmptyCollections(server)).toEqual(COLLECTIONS);
 });
 
-test("the schedule deletes expired bookkeeping", async ({ server, bookkeeping: _bookkeeping }) => {
+test("the schedule deletes expired documents", async ({ server, documents: _documents }) => {
   server.advanceTime(31 * DAY_MS);
 
   await server.runJobs("deleteExpiredDocuments");

@@ -24,7 +24,7 @@ import {
 } from "@ringnote/domains/suggestions/operations";
 import { expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
-import { test } from "./memberActivity";
+import { test } from "./activityFixtures";
 
 const OWNER_AND_MANAGERS = ["manager", "admin", "owner"];
 

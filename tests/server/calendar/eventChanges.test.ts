@@ -5,7 +5,7 @@ import { describe, expect } from "vitest";
 import { NOW, test, TOMORROW } from "./calendarFixtures";
 
 const LATER = createTimedRange(TOMORROW + 3 * HOUR_MS, 30);
-const STRANGER = { email: "pat@unknown.example", name: "Pat Unknown" };
+const UNKNOWN_PERSON = { email: "pat@unknown.example", name: "Pat Unknown" };
 const { tomas, leila, mei } = CUSTOMERS;
 
 describe("the Event of a meeting", () => {
@@ -14,7 +14,7 @@ describe("the Event of a meeting", () => {
     crm,
     team,
   }) => {
-    calendar.createMeeting({ attendees: [STRANGER, tomas, leila] });
+    calendar.createMeeting({ attendees: [UNKNOWN_PERSON, tomas, leila] });
 
     await calendar.connect();
 
@@ -103,7 +103,7 @@ describe("the Event of a meeting", () => {
   });
 
   test("keeps the record that the member chose through a reschedule", async ({ calendar, crm }) => {
-    const meeting = calendar.createMeeting({ attendees: [STRANGER] });
+    const meeting = calendar.createMeeting({ attendees: [UNKNOWN_PERSON] });
     await calendar.connect();
     await calendar.editMeeting({ chosenRecordId: crm.recordIds.mei });
 
@@ -133,13 +133,13 @@ describe("the Event of a meeting", () => {
     server,
     team,
   }) => {
-    calendar.createMeeting({ attendees: [STRANGER] });
+    calendar.createMeeting({ attendees: [UNKNOWN_PERSON] });
     await calendar.connect();
 
     const WhoId = crm.org.insertRecord("Lead", {
       LastName: "Unknown",
       Company: "Unknown",
-      Email: STRANGER.email,
+      Email: UNKNOWN_PERSON.email,
       OwnerId: team.rep.crmUserId,
     });
     server.advanceTime(HOUR_MS);
@@ -211,7 +211,7 @@ describe("removal", () => {
   });
 
   test("the Event goes when no matched attendee remains", async ({ calendar }) => {
-    const meeting = calendar.createMeeting({ attendees: [tomas, STRANGER] });
+    const meeting = calendar.createMeeting({ attendees: [tomas, UNKNOWN_PERSON] });
     await calendar.connect();
 
     calendar.setResponse(meeting, tomas.email, "declined");

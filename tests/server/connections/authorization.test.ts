@@ -13,11 +13,11 @@ import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
 import { test } from "../../support/serverFixtures";
-import { readConnection } from "./helpers";
+import { readConnection } from "./readConnection";
 
 const EXPIRED = { reason: "authorization_expired" };
 
-const giveConsent = async (
+const grantConsent = async (
   server: TestServer,
   member: Member,
   provider: AccountProvider = "google",
@@ -62,7 +62,7 @@ test("Microsoft's approval link ends on a confirmation page", async ({ server, t
 });
 
 test("the callback forwards only the OAuth parameters to the app", async ({ server, team }) => {
-  const { callbackUrl } = await giveConsent(server, team.rep);
+  const { callbackUrl } = await grantConsent(server, team.rep);
 
   const response = await fetch(`${callbackUrl}&next=elsewhere`, { redirect: "manual" });
 
@@ -72,7 +72,7 @@ test("the callback forwards only the OAuth parameters to the app", async ({ serv
 });
 
 test("a state is single-use", async ({ server, team: { rep } }) => {
-  const input = await giveConsent(server, rep);
+  const input = await grantConsent(server, rep);
   await server.call(completeAuthorizationOperation, rep, input);
 
   const replay = server.call(completeAuthorizationOperation, rep, input);
@@ -81,7 +81,7 @@ test("a state is single-use", async ({ server, team: { rep } }) => {
 });
 
 test("a state expires after 15 minutes", async ({ server, team: { rep } }) => {
-  const input = await giveConsent(server, rep);
+  const input = await grantConsent(server, rep);
   server.advanceTime(16 * MINUTE_MS);
 
   const completion = server.call(completeAuthorizationOperation, rep, input);
@@ -90,7 +90,7 @@ test("a state expires after 15 minutes", async ({ server, team: { rep } }) => {
 });
 
 test("only the member who started a flow completes it", async ({ server, team }) => {
-  const input = await giveConsent(server, team.rep);
+  const input = await grantConsent(server, team.rep);
 
   const completion = server.call(completeAuthorizationOperation, team.admin, input);
 

@@ -9,7 +9,7 @@ import { test } from "../../support/serverFixtures";
 
 const EMAIL = "noor@fernhill.example";
 
-const giveConsent = async (server: TestServer, provider: AccountProvider) => {
+const grantConsent = async (server: TestServer, provider: AccountProvider) => {
   const page = await server.call(startSingleSignOnOperation, null, { provider });
   const callbackUrl = server.fakes[provider].identity.consent(page.authorizationUrl, EMAIL);
   return { callbackUrl, appSecret: page.appSecret };
@@ -17,7 +17,7 @@ const giveConsent = async (server: TestServer, provider: AccountProvider) => {
 
 /** Returns the user id in the custom token. */
 const signIn = async (server: TestServer, provider: AccountProvider): Promise<string> => {
-  const input = await giveConsent(server, provider);
+  const input = await grantConsent(server, provider);
   const result = await server.call(completeSingleSignOnOperation, null, input);
   if (result.status !== "authenticated") throw new Error(`Unexpected status "${result.status}"`);
   return JSON.parse(Buffer.from(result.customToken.split(".")[1] ?? "", "base64url").toString())
@@ -86,8 +86,8 @@ test("a reassigned address does not reach its previous owner's account", async (
 test("the redirect is useless without the secret of the app that started it", async ({
   server,
 }) => {
-  const { callbackUrl } = await giveConsent(server, "google");
-  const { appSecret } = await giveConsent(server, "google");
+  const { callbackUrl } = await grantConsent(server, "google");
+  const { appSecret } = await grantConsent(server, "google");
 
   const completion = server.call(completeSingleSignOnOperation, null, { callbackUrl, appSecret });
 
@@ -95,7 +95,7 @@ test("the redirect is useless without the secret of the app that started it", as
 });
 
 test("the redirect signs in once", async ({ server }) => {
-  const input = await giveConsent(server, "google");
+  const input = await grantConsent(server, "google");
   await server.call(completeSingleSignOnOperation, null, input);
 
   const replay = server.call(completeSingleSignOnOperation, null, input);

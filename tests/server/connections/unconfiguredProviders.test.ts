@@ -11,7 +11,7 @@ import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { getAlertCollection, readDocuments } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
-import { test } from "../accounts/memberActivity";
+import { test } from "../accounts/activityFixtures";
 
 const NO_OPTIONAL_PROVIDERS = {
   google: null,

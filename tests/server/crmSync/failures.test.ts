@@ -153,7 +153,7 @@ describe("pending reasons", () => {
     expect(sync.listTasks()).toHaveLength(1);
   });
 
-  test("a reconnect during the batch does not strand its calls", async ({
+  test("a reconnect during the batch leaves none of its calls pending", async ({
     sync,
     server,
     team,

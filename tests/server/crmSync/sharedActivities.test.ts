@@ -153,7 +153,11 @@ describe("meeting removal", () => {
     expect(sync.listEvents()).toEqual([]);
   });
 
-  test("declining hands the Event to the member who still attends", async ({ sync, team, crm }) => {
+  test("declining reassigns the Event to the member who still attends", async ({
+    sync,
+    team,
+    crm,
+  }) => {
     const id = await sync.logMeeting();
     await sync.logMeeting({ memberId: team.secondRep.id });
     await sync.edit(id, CANCELLED);

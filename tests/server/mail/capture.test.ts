@@ -9,10 +9,10 @@ import {
   readDocuments,
 } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
+import { READY_TO_SIGN } from "../signals/signalFixtures";
 import { createMailboxDriver, createMailTest } from "./mailFixtures";
 
-const STRANGER = "robin@elsewhere.example";
-const READY_TO_SIGN = "We're ready to move forward and sign.";
+const UNKNOWN_PERSON = "robin@elsewhere.example";
 
 describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
   const test = createMailTest(provider);
@@ -33,7 +33,11 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
   });
 
   test("a sent email is outbound, to its matched recipient", async ({ mailbox }) => {
-    mailbox.deliver({ from: mailbox.member.email, to: [STRANGER], cc: [CUSTOMERS.priya.email] });
+    mailbox.deliver({
+      from: mailbox.member.email,
+      to: [UNKNOWN_PERSON],
+      cc: [CUSTOMERS.priya.email],
+    });
 
     await mailbox.poll();
 
@@ -78,7 +82,7 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
   });
 
   test("an unmatched email has no text and is hidden from the team", async ({ mailbox }) => {
-    mailbox.deliver({ from: STRANGER, text: "Dinner on Saturday?" });
+    mailbox.deliver({ from: UNKNOWN_PERSON, text: "Dinner on Saturday?" });
 
     await mailbox.poll();
 
@@ -88,7 +92,7 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
   });
 
   test("a later match fetches the text for the Task", async ({ server, crm, mailbox }) => {
-    mailbox.deliver({ from: STRANGER, text: "Writing from my other address." });
+    mailbox.deliver({ from: UNKNOWN_PERSON, text: "Writing from my other address." });
     await mailbox.poll();
     const { docs } = await mailbox.interactions.get();
 
@@ -108,7 +112,7 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     crm,
     mailbox,
   }) => {
-    mailbox.deliver({ from: STRANGER, text: "Writing from my other address." });
+    mailbox.deliver({ from: UNKNOWN_PERSON, text: "Writing from my other address." });
     await mailbox.poll();
     mailbox.identity.revokeGrants(mailbox.member.email);
     const { docs } = await mailbox.interactions.get();

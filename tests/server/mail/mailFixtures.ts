@@ -7,7 +7,7 @@ import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection, readDocuments } from "@ringnote/functions/core/documents";
 import type { TestServer } from "../../support/createTestServer";
 import { test } from "../../support/serverFixtures";
-import { readConnection } from "../connections/helpers";
+import { readConnection } from "../connections/readConnection";
 
 export const createMailboxDriver = (
   server: TestServer,

@@ -50,7 +50,7 @@ describe("crmSearch", () => {
     expect(await records.searchLastNames("quillon")).toEqual(["Mehta"]);
   });
 
-  test("finds the member's own record behind many namesakes", async ({ records, crm }) => {
+  test("finds the member's own record among many with the same name", async ({ records, crm }) => {
     for (let index = 0; index < 60; index += 1) records.addLead({ OwnerId: crm.userIds.admin });
     records.addLead({ LastName: "Vancetown" });
     await records.refresh();

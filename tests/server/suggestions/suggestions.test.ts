@@ -208,7 +208,7 @@ describe("without review", () => {
     expect(suggestion.state).toBe("proposed");
   });
 
-  test("a validation rule hands the suggestion to the member", async ({ suggestions, crm }) => {
+  test("a validation rule leaves the suggestion for review", async ({ suggestions, crm }) => {
     const message = "Enter a phone number";
     crm.org.addValidationRule({ objectType: "Lead", message, isViolated: ({ Phone }) => !Phone });
     await suggestions.disableReview();
@@ -238,7 +238,7 @@ describe("without review", () => {
     expect(await suggestions.list()).toMatchObject([{ state: "created" }]);
   });
 
-  test("the schedule retries a creation that met an outage", async ({
+  test("the schedule retries a creation that failed in an outage", async ({
     suggestions,
     listNewLeads,
     crm,

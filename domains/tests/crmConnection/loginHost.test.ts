@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseLoginHost } from "../crmConnection/loginHost";
+import { parseLoginHost } from "../../crmConnection/loginHost";
 
 test.each([
   ["https://test.salesforce.com/", "test.salesforce.com"],

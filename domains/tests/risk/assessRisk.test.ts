@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import type { OpportunitySnapshot } from "../crm/opportunity";
-import { assessRisk, getRiskSeverity, getTopQuartileAmount } from "../risk/assessRisk";
-import { DAY_MS } from "../shared/durations";
+import type { OpportunitySnapshot } from "../../crm/opportunity";
+import { assessRisk, getRiskSeverity, getTopQuartileAmount } from "../../risk/assessRisk";
+import { DAY_MS } from "../../shared/durations";
 
 const NOW = Date.parse("2027-01-11T12:00:00Z");
 

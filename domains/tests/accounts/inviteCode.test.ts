@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { formatInviteCode, getInviteLink, normalizeInviteCode } from "../accounts/inviteCode";
+import { formatInviteCode, getInviteLink, normalizeInviteCode } from "../../accounts/inviteCode";
 
 describe("normalizeInviteCode", () => {
   it.each([

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { toCsv } from "../shared/csv";
+import { toCsv } from "../../shared/csv";
 
 test.for(["=SUM(A1)", "+1", "-1", "@name", "=1\n+2"])(
   "the cell %j stays text in a spreadsheet",

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
-import { captureRuleFormSchema, toCaptureRule } from "../accounts/captureRuleForm";
-import { parseExcludedParty } from "../accounts/exclusionForm";
-import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
+import { captureRuleFormSchema, toCaptureRule } from "../../accounts/captureRuleForm";
+import { parseExcludedParty } from "../../accounts/exclusionForm";
+import { DEFAULT_CAPTURE_RULE } from "../../capture/captureRule";
 
 describe("parseExcludedParty", () => {
   it.each([

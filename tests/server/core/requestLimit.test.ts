@@ -3,9 +3,9 @@ import { listProvidersOperation } from "@ringnote/domains/connections/operations
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { MAX_REQUESTS_PER_MINUTE } from "@ringnote/functions/core/requestLimit";
 import { expect } from "vitest";
-import { countFirestoreOperations } from "../support/countFirestoreOperations";
-import { createInProcessCaller } from "../support/callInProcess";
-import { test as serverTest } from "../support/serverFixtures";
+import { countFirestoreOperations } from "../../support/countFirestoreOperations";
+import { createInProcessCaller } from "../../support/callInProcess";
+import { test as serverTest } from "../../support/serverFixtures";
 
 /** The rep has used up the requests of the current minute, on a stopped clock. */
 const test = serverTest.extend("sendRequest", async ({ server, team }) => {

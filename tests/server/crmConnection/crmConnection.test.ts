@@ -21,8 +21,8 @@ import { readMember, readWorkspace } from "@ringnote/functions/core/documents";
 import { getCrmOrgReference } from "@ringnote/functions/features/crmConnection/crmOrg";
 import { getSalesforceClient } from "@ringnote/functions/features/crmConnection/salesforceClient";
 import { describe, expect } from "vitest";
-import type { TestServer } from "../support/createTestServer";
-import { test } from "../support/serverFixtures";
+import type { TestServer } from "../../support/createTestServer";
+import { test } from "../../support/serverFixtures";
 
 const readCrmUserId = async (server: TestServer, member: { id: string }) =>
   (await readMember(server.context, member.id))?.crmUserId;

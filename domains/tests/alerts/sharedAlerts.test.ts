@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import type { Alert } from "../alerts/alert";
-import { removeSharedAlerts } from "../alerts/sharedAlerts";
+import type { Alert } from "../../alerts/alert";
+import { removeSharedAlerts } from "../../alerts/sharedAlerts";
 
 const buildAlert = (memberId: string, createdAt: number, activityKey: string | null = "email") =>
   ({ id: memberId, memberId, kind: "ready_to_sign", activityKey, createdAt }) as Alert;

@@ -8,7 +8,7 @@ import {
 } from "@ringnote/functions/features/push/pushDocuments";
 import { sendPush } from "@ringnote/functions/features/push/sendPush";
 import { describe, expect } from "vitest";
-import { test } from "../support/serverFixtures";
+import { test } from "../../support/serverFixtures";
 
 const MESSAGE: PushMessage = {
   kind: "ready_to_sign",

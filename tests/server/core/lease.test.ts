@@ -1,6 +1,6 @@
 import { runWithLease } from "@ringnote/functions/core/lease";
 import { expect } from "vitest";
-import { test } from "../support/serverFixtures";
+import { test } from "../../support/serverFixtures";
 
 const LEASE = { workspaceId: "workspace", name: "sync", durationMs: 60_000 };
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import type { MailMessage } from "../email/mailMessage";
-import { screenMessage, type ScreeningRules } from "../email/screenMessage";
+import type { MailMessage } from "../../email/mailMessage";
+import { screenMessage, type ScreeningRules } from "../../email/screenMessage";
 
 const toAddress = (email: string) => ({ email, name: null });
 const MEMBER = toAddress("sam@fernhill.example");

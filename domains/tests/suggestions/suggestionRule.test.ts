@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { createInteraction, type Interaction } from "../interactions/interaction";
-import { derivePersonName } from "../suggestions/personName";
-import { buildSuggestedRecord, findEvidence } from "../suggestions/suggestionRule";
+import { createInteraction, type Interaction } from "../../interactions/interaction";
+import { derivePersonName } from "../../suggestions/personName";
+import { buildSuggestedRecord, findEvidence } from "../../suggestions/suggestionRule";
 
 const ADDRESS = "john.doe@acme.example";
 const SETTINGS = { internalDomains: ["fernhill.example"], exclusions: [] };

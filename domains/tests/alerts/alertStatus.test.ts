@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import type { Alert, AlertView } from "../alerts/alert";
-import { getAlertStatus } from "../alerts/alertStatus";
+import type { Alert, AlertView } from "../../alerts/alert";
+import { getAlertStatus } from "../../alerts/alertStatus";
 
 const buildAlert = (fields: Partial<Alert>) =>
   ({ memberId: "rep", state: "new", snoozeUntil: null, ...fields }) as Alert;

@@ -5,7 +5,7 @@ import {
   isInternalAddress,
   isRoleAddress,
   normalizeEmailAddress,
-} from "../email/address";
+} from "../../email/address";
 
 test("an address is trimmed and lower-cased", () => {
   expect(normalizeEmailAddress(" JOHN.DOE@Acme.example ")).toBe("john.doe@acme.example");

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { getPushTime } from "../push/pushRules";
+import { getPushTime } from "../../push/pushRules";
 
 const MEMBER = { mutedNotifications: [], quietHoursEnabled: true, timezone: "Europe/London" };
 const NIGHT = Date.parse("2027-01-12T23:00Z");
