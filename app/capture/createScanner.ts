@@ -26,7 +26,7 @@ import type { Matcher } from "./createMatcher";
 /** Two periodic background scans should have run within this time. */
 const STALL_THRESHOLD_MS = 30 * MINUTE_MS;
 
-/** `system`: Android woke the app. `member`: the member opened or refreshed it. */
+/** `system`: Android started the scan. `member`: the member opened or refreshed it. */
 export type ScanTrigger = "system" | "member";
 
 /** Captures the new rows of the call log and the SMS store, and returns their count. */

@@ -10,7 +10,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 const MAX_CANDIDATE_COUNT = 10;
 
 /** The part of a match that the phone can compute. */
-export type MatchFields = Pick<
+export type ProvisionalMatchFields = Pick<
   Interaction,
   | "matchState"
   | "matchedRecordId"
@@ -20,7 +20,7 @@ export type MatchFields = Pick<
   | "candidates"
 >;
 
-export const pickMatchFields = (interaction: Interaction): MatchFields => ({
+export const pickMatchFields = (interaction: Interaction): ProvisionalMatchFields => ({
   matchState: interaction.matchState,
   matchedRecordId: interaction.matchedRecordId,
   matchedRecordType: interaction.matchedRecordType,
@@ -29,7 +29,7 @@ export const pickMatchFields = (interaction: Interaction): MatchFields => ({
   candidates: interaction.candidates,
 });
 
-export const createMatchedFields = (record: RecordReference): MatchFields => ({
+export const createMatchedFields = (record: RecordReference): ProvisionalMatchFields => ({
   matchState: "matched",
   matchedRecordId: record.id,
   matchedRecordType: record.type,
@@ -39,7 +39,7 @@ export const createMatchedFields = (record: RecordReference): MatchFields => ({
 });
 
 /** Applies the match order to all the `records` that have one number. */
-export const matchRecords = (records: CrmRecord[]): MatchFields => {
+export const matchRecords = (records: CrmRecord[]): ProvisionalMatchFields => {
   const match = selectMatch(records);
   if (match.state === "matched") return createMatchedFields(toRecordReference(match.record));
   return {

@@ -26,8 +26,8 @@ export const isOnAgenda = ({ meeting, isDeleted }: Interaction): boolean =>
 export const selectNextMeetings = (meetings: AgendaMeeting[], now: number): AgendaMeeting[] =>
   meetings.filter((meeting) => getEndedAt(meeting) > now && meeting.startedAt < now + DAY_MS);
 
-/** An all-day meeting leads only when no meeting has a time, since it would lead all day. */
-export const selectLeadMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | undefined =>
+/** Prefers a meeting with a time, since an all-day meeting would be featured all day. */
+export const selectFeaturedMeeting = (meetings: AgendaMeeting[]): AgendaMeeting | undefined =>
   meetings.find(({ allDay }) => !allDay) ?? meetings[0];
 
 /** Returns each `yyyy-MM-dd` date that `meeting` touches in the device's time zone. */

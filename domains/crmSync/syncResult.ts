@@ -10,7 +10,7 @@ export type SyncResult = Partial<Interaction> | "delete";
 
 const MAX_DEFERRAL_MS = 30 * MINUTE_MS;
 
-/** The phone takes an unmatched call or text back. One that it leaves is deleted after this. */
+/** The phone reclaims an unmatched call or text. One that it does not reclaim is deleted after this. */
 export const UNMATCHED_RETENTION_MS = DAY_MS;
 
 const WAITING = {

@@ -39,7 +39,7 @@ export const hasBecomeDue = (
 export const getReleaseTime = ({ isImported }: Interaction, now: number): number =>
   isImported ? now : DUE_IMMEDIATELY;
 
-/** A stored match stands until the member chooses another record or opportunity. */
+/** A stored match is kept until the member chooses another record or opportunity. */
 export const needsMatch = (interaction: Interaction): boolean => {
   const { matchState, chosenRecordId, chosenOpportunityId } = interaction;
   if (interaction.syncState === "ignored" || isDiscarded(interaction)) return false;

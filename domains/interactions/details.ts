@@ -18,7 +18,7 @@ export type EmailDetails = {
 
 export type MeetingDetails = {
   /**
-   * `cancelled` (also declined): the CRM Event goes, unless a member attends or wrote a summary.
+   * `cancelled` (also declined): the CRM Event is deleted, unless a member attends or wrote a summary.
    * `withdrawn` (made private): the CRM Event loses all that this member contributed.
    * The CRM sync then deletes the interaction, except a cancelled one with a summary.
    */

@@ -11,7 +11,7 @@ export type ApproveSuggestionInput = {
   allowDuplicate: boolean;
 };
 
-/** `existing`: Salesforce already has the address, and the suggestion is gone. */
+/** `existing`: Salesforce already has the address, and the suggestion is deleted. */
 export type ApproveSuggestionResult = CreateRecordResult | { status: "existing" };
 
 export const approveSuggestionOperation: Operation<

@@ -104,8 +104,11 @@ export const readCaptureRule = (
 export const readMember = (context: ServerContext, memberId: string): Promise<Member | null> =>
   readDocument(getMemberCollection(context).doc(memberId));
 
+export const getMemberQuery = (context: ServerContext, workspaceId: string): Query<Member> =>
+  getMemberCollection(context).where("workspaceId", "==", workspaceId);
+
 export const readMembers = (context: ServerContext, workspaceId: string): Promise<Member[]> =>
-  readDocuments(getMemberCollection(context).where("workspaceId", "==", workspaceId));
+  readDocuments(getMemberQuery(context, workspaceId));
 
 const getExclusionCollection = defineMemberCollection<Exclusion>("exclusions");
 

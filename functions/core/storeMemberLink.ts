@@ -1,6 +1,6 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { ServerContext } from "./context";
-import { getMemberCollection } from "./documents";
+import { getMemberCollection, getMemberQuery } from "./documents";
 
 /**
  * Links `member` to the user `userId` of another service. Returns false when another member has
@@ -14,7 +14,7 @@ export const storeMemberLink = (
 ): Promise<boolean> =>
   context.firestore.runTransaction(async (transaction) => {
     const members = getMemberCollection(context);
-    const { docs } = await transaction.get(members.where("workspaceId", "==", workspaceId));
+    const { docs } = await transaction.get(getMemberQuery(context, workspaceId));
     const isTaken = docs.some(
       (other) => userId !== null && other.id !== id && other.data()[field] === userId,
     );

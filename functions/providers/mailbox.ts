@@ -1,7 +1,6 @@
 import { normalizeEmailAddress } from "@ringnote/domains/email/address";
 import type { MailAddress, MailMessage } from "@ringnote/domains/email/mailMessage";
-
-export type TimeRange = { start: number; end: number };
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 
 /** A mailbox with more new messages than this is read by time range. */
 export const MAX_CHANGE_COUNT = 100;

@@ -24,7 +24,7 @@ const MAX_WRITE_COUNT_BEFORE_KILL = 2;
 
 type Delivery = { change: CollectionChange; sequenceNumber: number };
 
-/** Stands for Cloud Functions: runs the schedule, and delivers each trigger at least once. */
+/** Simulates Cloud Functions: runs the schedule, and delivers each trigger at least once. */
 export const createServerActor = ({ server, faultCounts }: Scenario, random: SimpleFaker) => {
   const queue: Delivery[] = [];
   const latestSequenceNumbers = new Map<string, number>();

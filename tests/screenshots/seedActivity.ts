@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
 import type { BrowserServer } from "../support/browserFixtures";
 
-/** Stores one interaction of each kind for the rep, in a state that the CRM sync leaves alone. */
+/** Stores one interaction of each kind for the rep, in a state that is not due for the CRM sync. */
 export const seedActivity = async ({ context }: BrowserServer, team: Team, crm: Crm) => {
   const now = context.getTime();
 

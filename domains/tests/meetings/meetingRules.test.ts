@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { getMeetingDates, selectLeadMeeting, selectNextMeetings } from "../../briefings/agenda";
+import { getMeetingDates, selectFeaturedMeeting, selectNextMeetings } from "../../briefings/agenda";
 import { toAgendaMeeting } from "../../briefings/brief";
 import { getReminderTimes, isReminderNeeded } from "../../briefings/reminders";
 import type { AddressRules } from "../../email/addressRules";
@@ -110,9 +110,9 @@ describe("the agenda", () => {
     expect(selectNextMeetings(meetings, NOW)).toEqual(meetings.slice(1, 3));
   });
 
-  test("a timed meeting leads ahead of an all-day one", () => {
+  test("a timed meeting is featured ahead of an all-day one", () => {
     const meetings = [createMeeting({}, ALL_DAY), createMeeting()].map(toAgendaMeeting);
-    expect(selectLeadMeeting(meetings)).toBe(meetings[1]);
+    expect(selectFeaturedMeeting(meetings)).toBe(meetings[1]);
   });
 
   test("an all-day meeting has its own dates", () => {

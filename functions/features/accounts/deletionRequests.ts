@@ -17,7 +17,7 @@ export type DeletionRequest = {
   resumeAt: number;
 };
 
-/** Leaves the operation that made the request time to complete it. */
+/** Gives the operation that made the request time to complete it before the job does. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
 export const getDeletionRequestCollection =

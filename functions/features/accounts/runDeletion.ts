@@ -5,7 +5,7 @@ import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
 import { disconnectChat } from "../chat/disconnectChat";
-import { deleteCrmConnection } from "../crmConnection/salesforceConnector";
+import { deleteCrmConnection } from "../crmConnection/disconnectCrm";
 import { deleteInteractions } from "./deleteInteractions";
 import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
 import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
@@ -17,7 +17,7 @@ const deleteMemberDocuments = async (
   requestedAt: Timestamp,
 ): Promise<void> => {
   const endsMembership = scopes.includes("membership");
-  // Connections go before interactions, so that no poll stores new ones afterwards.
+  // Connections are deleted before interactions, so that no poll stores new ones afterwards.
   if (endsMembership) {
     for (const deleteData of MEMBERSHIP_DELETERS) await deleteData(context, member);
     await context.firestore.recursiveDelete(getMemberCollection(context).doc(member.id));

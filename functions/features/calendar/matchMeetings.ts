@@ -12,7 +12,7 @@ const joinEmails = (people: { email: string }[]): string =>
     .sort()
     .join();
 
-/** A match stands while the guests do, so that a closed opportunity keeps its past meetings. */
+/** A match is kept while `guests` are unchanged, so a closed opportunity keeps its past meetings. */
 const needsMatch = (stored: Interaction | undefined, guests: Guest[]): boolean =>
   stored?.meeting?.status !== "confirmed" || joinEmails(stored.participants) !== joinEmails(guests);
 

@@ -11,7 +11,7 @@ const MAX_OCCURRENCE_COUNT = 2500;
 /** Outlook allows four concurrent requests a mailbox, and the mail poll shares them. */
 const MAX_CONCURRENT_REQUEST_COUNT = 2;
 
-/** The calendar's current state of one interaction. `meeting` is null when the event is gone. */
+/** The calendar's current state of one interaction. `meeting` is null when the event is deleted. */
 export type Occurrence = { interactionId: string; meeting: Meeting | null; hash: string };
 
 type OccurrenceScope = { memberId: string; window: TimeRange; entries: CalendarCursor["entries"] };

@@ -1,7 +1,7 @@
 import { canViewTeam, type Member } from "@ringnote/domains/accounts/member";
 import {
   isOnAgenda,
-  selectLeadMeeting,
+  selectFeaturedMeeting,
   selectNextMeetings,
 } from "@ringnote/domains/briefings/agenda";
 import { toAgendaMeeting } from "@ringnote/domains/briefings/brief";
@@ -45,7 +45,7 @@ const answerMeetingBrief = async (
       .orderBy("startedAt"),
   );
   const meetings = interactions.filter(isOnAgenda).map(toAgendaMeeting);
-  const meeting = selectLeadMeeting(selectNextMeetings(meetings, now));
+  const meeting = selectFeaturedMeeting(selectNextMeetings(meetings, now));
   if (!meeting) return NO_MEETING_MESSAGE;
   return buildMeetingBrief(
     await readBrief(context, member, meeting.id),

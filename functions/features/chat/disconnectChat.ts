@@ -1,5 +1,5 @@
 import type { ServerContext } from "../../core/context";
-import { getMemberCollection, getWorkspaceCollection } from "../../core/documents";
+import { getMemberQuery, getWorkspaceCollection } from "../../core/documents";
 import { deleteCredential, type CredentialKey } from "../credentials/credentialStore";
 import { getChatTeamCollection } from "./chatDocuments";
 
@@ -17,7 +17,7 @@ export const disconnectChat = async (
     const [workspace, teams, members] = await Promise.all([
       transaction.get(getWorkspaceCollection(context).doc(workspaceId)),
       transaction.get(getChatTeamCollection(context).where("workspaceId", "==", workspaceId)),
-      transaction.get(getMemberCollection(context).where("workspaceId", "==", workspaceId)),
+      transaction.get(getMemberQuery(context, workspaceId)),
     ]);
     if (workspace.exists) transaction.update(workspace.ref, { chatConnected: false });
     teams.forEach(({ ref }) => transaction.delete(ref));

@@ -3,7 +3,7 @@ import type { ChatUser, ChatUserLink, LinkableChatUser } from "@ringnote/domains
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { FieldValue } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { getMemberCollection, readDocuments, readMember, readMembers } from "../../core/documents";
+import { getMemberQuery, readDocuments, readMember, readMembers } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
 import { storeMemberLink } from "../../core/storeMemberLink";
 import { callSlack, catchRefusal } from "./callSlack";
@@ -48,9 +48,7 @@ export const findChatMember = async (
 ): Promise<Member | null> => {
   const { workspaceId } = team;
   const [member] = await readDocuments(
-    getMemberCollection(context)
-      .where("workspaceId", "==", workspaceId)
-      .where("chatUserId", "==", chatUserId),
+    getMemberQuery(context, workspaceId).where("chatUserId", "==", chatUserId),
   );
   if (member) return member;
   const user = await callSlack(

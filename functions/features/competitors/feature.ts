@@ -20,10 +20,11 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { readDocument } from "../../core/documents";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
+import { listUntrackedNames } from "./listUntrackedNames";
 import { markMention } from "./markMention";
 import { getMentionCollection } from "./mentionStore";
 import { listQuotes, readCompetitorDetail } from "./readCompetitorDetail";
-import { listUntrackedNames, readCompetitorReport } from "./readCompetitorReport";
+import { readCompetitorReport } from "./readCompetitorReport";
 import { changeCompetitors, resumeRecounts } from "./recount";
 
 export const competitorsFeature: Feature = {

@@ -1,7 +1,7 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { MentionEntry } from "@ringnote/domains/competitors/mention";
 import { getPeriod, type ReportScope } from "@ringnote/domains/reports/period";
-import { resolveReportMemberId } from "@ringnote/domains/reports/visibleMember";
+import { resolveReportMemberId } from "@ringnote/domains/reports/resolveReportMemberId";
 import { type DateRange, toTimeRange } from "@ringnote/domains/shared/dateRange";
 import { getStartOfDate } from "@ringnote/domains/shared/localTime";
 import type { ServerContext } from "../../core/context";

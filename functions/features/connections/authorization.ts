@@ -7,9 +7,9 @@ import type {
 } from "@ringnote/domains/connections/operations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
-import { getOAuthProvider } from "../../providers/oauth/oauthProviders";
+import { getOAuthProvider } from "../../providers/oauth/providerRegistry";
 import type { Connector } from "./connector";
-import { CONNECTORS } from "./connectors";
+import { CONNECTORS } from "./connectorRegistry";
 import { completeConsentFlow, startConsentFlow } from "./consentFlow";
 
 const getInitiator = (member: Member): string => `member:${member.workspaceId}:${member.id}`;

@@ -14,7 +14,7 @@ import {
   type CodeFlow,
 } from "../../providers/oauth/oauthClient";
 import type { GrantMetadata } from "../../providers/oauth/oauthProvider";
-import { getOAuthProvider } from "../../providers/oauth/oauthProviders";
+import { getOAuthProvider } from "../../providers/oauth/providerRegistry";
 import { getProviderSettings } from "../../providers/providerSettings";
 import type { Consent } from "./connector";
 

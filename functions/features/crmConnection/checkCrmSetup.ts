@@ -17,7 +17,7 @@ import { getSalesforceClient } from "./salesforceClient";
 const HEALTHY_CHECK_INTERVAL_MS = HOUR_MS;
 const MAX_CHECKS_PER_RUN = 50;
 
-/** Leaves a workspace alone that was disconnected while the org was being described. */
+/** Skips a workspace that was disconnected while the org was being described. */
 const storeProblem = (
   context: ServerContext,
   workspaceId: string,

@@ -7,7 +7,8 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection, readDocument } from "../../core/documents";
 import { describeRequiredFields } from "../../providers/salesforce/orgSchema";
-import { getSalesforceClient, throwCrmOperationError } from "./salesforceClient";
+import { getSalesforceClient } from "./salesforceClient";
+import { throwCrmOperationError } from "./throwCrmOperationError";
 
 const DOCUMENT_ID = "crmDefaults";
 

@@ -12,9 +12,9 @@ import { implementOperation } from "../../core/operations";
 import { checkCrmSetup, checkDueOrgs } from "./checkCrmSetup";
 import { readCrmDefaults, readRequiredFields, saveCrmDefaults } from "./crmDefaults";
 import { readCrmStatus } from "./crmStatus";
+import { disconnectCrm } from "./disconnectCrm";
 import { listCrmUsers, setCrmUserLink } from "./linkCrmUsers";
-import { throwCrmOperationError } from "./salesforceClient";
-import { disconnectCrm } from "./salesforceConnector";
+import { throwCrmOperationError } from "./throwCrmOperationError";
 
 export const crmConnectionFeature: Feature = {
   jobs: [{ name: "checkCrmSetups", run: checkDueOrgs }],

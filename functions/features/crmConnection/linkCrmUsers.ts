@@ -11,7 +11,8 @@ import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { storeMemberLink } from "../../core/storeMemberLink";
 import { getCrmOrgReference } from "./crmOrg";
-import { getSalesforceClient, throwCrmOperationError } from "./salesforceClient";
+import { getSalesforceClient } from "./salesforceClient";
+import { throwCrmOperationError } from "./throwCrmOperationError";
 
 /**
  * Links each unlinked one of `members` whose verified email belongs to exactly one active user.

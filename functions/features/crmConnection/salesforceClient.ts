@@ -1,16 +1,8 @@
-import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import { getWorkspaceCollection, readWorkspace } from "../../core/documents";
-import {
-  CredentialRevokedError,
-  ProviderThrottledError,
-  ProviderUnavailableError,
-} from "../../providers/errors";
+import { CredentialRevokedError } from "../../providers/errors";
 import { createSalesforceClient, type SalesforceClient } from "../../providers/salesforce/client";
-import {
-  SalesforceApiDisabledError,
-  SalesforceRefusalError,
-} from "../../providers/salesforce/errors";
+import { SalesforceApiDisabledError } from "../../providers/salesforce/errors";
 import { toSalesforceSession } from "../../providers/salesforce/salesforceOAuthProvider";
 import { createCredentialCaller } from "../credentials/callWithCredential";
 import { readCredential, type CredentialKey } from "../credentials/credentialStore";
@@ -67,16 +59,4 @@ export const getSalesforceClient = (
       throw error;
     }
   });
-};
-
-/** Rethrows a Salesforce failure as the `OperationError` that the app explains to the member. */
-export const throwCrmOperationError = (error: unknown): never => {
-  if (error instanceof CredentialRevokedError) throw new OperationError("crm_disconnected");
-  if (error instanceof ProviderThrottledError) throw new OperationError("crm_limit_reached");
-  if (error instanceof ProviderUnavailableError) throw new OperationError("crm_unavailable");
-  if (error instanceof SalesforceApiDisabledError) throw new OperationError("crm_api_disabled");
-  if (error instanceof SalesforceRefusalError) {
-    throw new OperationError("crm_refused", { message: error.message });
-  }
-  throw error;
 };

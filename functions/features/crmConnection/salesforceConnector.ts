@@ -11,13 +11,14 @@ import {
 } from "../../providers/salesforce/salesforceOAuthProvider";
 import { readIdentity } from "../../providers/salesforce/users";
 import type { Connector } from "../connections/connector";
-import { deleteCredential, storeCredential } from "../credentials/credentialStore";
-import { deleteCrmData, refreshCrmData } from "../crmRecords/refreshCrmData";
+import { storeCredential } from "../credentials/credentialStore";
+import { refreshCrmData } from "../crmRecords/refreshCrmData";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { getSchemaProblem } from "./checkCrmSetup";
 import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "./crmOrg";
 import { linkCrmUsersByEmail } from "./linkCrmUsers";
-import { getCrmCredentialKey, throwCrmOperationError } from "./salesforceClient";
+import { getCrmCredentialKey } from "./salesforceClient";
+import { throwCrmOperationError } from "./throwCrmOperationError";
 
 /** Reads the org of `tokens`. Refuses one that the workspace cannot use, before anything is stored. */
 const inspectOrg = async (
@@ -65,22 +66,4 @@ export const salesforceConnector: Connector = {
     await releasePendingInteractions(context, workspaceId);
     return { status: "connected" };
   },
-};
-
-/** Revokes the grant. Links and the record index stay for a reconnection to the same org. */
-export const disconnectCrm = async (context: ServerContext, workspaceId: string): Promise<void> => {
-  await getWorkspaceCollection(context)
-    .doc(workspaceId)
-    .update({ crmConnected: false, crmProblem: null });
-  await deleteCredential(context, getCrmCredentialKey(workspaceId));
-};
-
-/** Revokes the grant and deletes what is stored about the org, before the workspace is deleted. */
-export const deleteCrmConnection = async (
-  context: ServerContext,
-  workspaceId: string,
-): Promise<void> => {
-  await getCrmOrgReference(context, workspaceId).delete();
-  await deleteCredential(context, getCrmCredentialKey(workspaceId));
-  await deleteCrmData(context, workspaceId);
 };

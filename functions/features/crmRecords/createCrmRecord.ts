@@ -18,7 +18,8 @@ import {
 } from "../../providers/salesforce/recordQueries";
 import type { SalesforcePerson } from "../../providers/salesforce/recordRows";
 import { readCrmDefaults } from "../crmConnection/crmDefaults";
-import { getSalesforceClient, throwCrmOperationError } from "../crmConnection/salesforceClient";
+import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { throwCrmOperationError } from "../crmConnection/throwCrmOperationError";
 import { getAccountCollection, toCrmRecord } from "./indexDocuments";
 import { getCrmUserId } from "./preconditions";
 import { filterReadable } from "./recordAccess";

@@ -78,7 +78,7 @@ export const pullIndex = async (
 
 /**
  * Looks for records that are newer than the index, at a limited rate. `pulled`: look up again.
- * `recent`: the miss stands. `failed`: nothing is known about the miss.
+ * `recent`: the miss is final. `failed`: nothing is known about the miss.
  */
 export const pullIndexOnMiss = async (
   context: ServerContext,

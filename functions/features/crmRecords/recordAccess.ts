@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { defineMemberCollection, readDocumentsById } from "../../core/documents";
-import { queryReadableIds } from "../../providers/salesforce/recordAccess";
+import { queryReadableIds } from "../../providers/salesforce/queryReadableIds";
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
 import { tryCrmRequest } from "./tryCrmRequest";
 

@@ -55,7 +55,7 @@ const toInteractionEntry = (interaction: Interaction, members: Member[]): Histor
   interactionId: interaction.id,
 });
 
-/** A Task has a date and no time. Its completion time stands in when it is on that date. */
+/** A Task has a date and no time. Its completion time is used when it is on that date. */
 const getOccurredAt = ({ date, instant }: SalesforceActivity, timezone: string): number =>
   date && date < getLocalDate(instant, timezone) ? getStartOfDate(date, timezone) : instant;
 

@@ -1,21 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import pLimit from "p-limit";
-import { deleteDocuments } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
-import { getOpportunityCollection, readWorkspace } from "../../core/documents";
+import { readWorkspace } from "../../core/documents";
 import { waitForLease } from "../../core/lease";
 import { refreshOpportunities } from "../opportunities/refreshOpportunities";
-import { getSnapshotHashCollection } from "../opportunities/storeSnapshots";
-import {
-  getAccountCollection,
-  getAliasCollection,
-  getIndexStateCollection,
-  getRecordCollection,
-  updateIndexState,
-} from "./indexDocuments";
+import { getIndexStateCollection, updateIndexState } from "./indexDocuments";
 import { INDEX_LEASE_NAME, pullIndex } from "./pullIndex";
-import { getRecordKeyCollection } from "./recordKeys";
 import { trackReadAccess } from "./trackReadAccess";
 import { tryCrmRequest } from "./tryCrmRequest";
 
@@ -79,17 +70,4 @@ export const refreshDueWorkspaces = async (context: ServerContext): Promise<void
       ),
     ),
   );
-};
-
-/** Deletes the workspace's copy of Salesforce data and ends its refreshes. */
-export const deleteCrmData = async (context: ServerContext, workspaceId: string): Promise<void> => {
-  await getIndexStateCollection(context).doc(workspaceId).delete();
-  await Promise.all([
-    deleteDocuments(context, getRecordCollection(context, workspaceId)),
-    deleteDocuments(context, getRecordKeyCollection(context, workspaceId)),
-    deleteDocuments(context, getSnapshotHashCollection(context, workspaceId)),
-    deleteDocuments(context, getAliasCollection(context, workspaceId)),
-    deleteDocuments(context, getAccountCollection(context, workspaceId)),
-    deleteDocuments(context, getOpportunityCollection(context, workspaceId)),
-  ]);
 };

@@ -62,7 +62,7 @@ const toIndexedRecord = (
   });
 };
 
-/** Every logged activity changes `lastActivityDate`, which no phone needs to hear of. */
+/** Ignores `lastActivityDate`, which every logged activity changes and no phone reads. */
 const affectsPhones = (record: SearchableRecord, stored: SearchableRecord | undefined): boolean =>
   !stored ||
   !isDeepStrictEqual(stored, {

@@ -25,7 +25,7 @@ const getMatchFields = (
 
 const toCandidate = (stored: Interaction, match: CounterpartMatch | undefined): Candidate => {
   const isResolved = match !== undefined && match.fields.matchState !== "unresolved";
-  // While a lookup cannot run, an earlier match stands. An earlier miss does not.
+  // While a lookup cannot run, an earlier match is kept and an earlier miss becomes `unresolved`.
   const matchState = stored.matchState === "matched" ? "matched" : "unresolved";
   const matchFields: Partial<Interaction> = isResolved
     ? getMatchFields(stored, match)

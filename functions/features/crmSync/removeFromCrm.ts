@@ -7,7 +7,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocument } from "../../core/documents";
 import type { Lease } from "../../core/lease";
-import { throwCrmOperationError } from "../crmConnection/salesforceClient";
+import { throwCrmOperationError } from "../crmConnection/throwCrmOperationError";
 import { readConnectionState, readParticipation, runWithSyncLease } from "./syncRun";
 import { syncWorkspace } from "./syncWorkspace";
 import { writeInteractions } from "./writeInteractions";

@@ -26,7 +26,7 @@ export const syncWorkspace = async (context: ServerContext, workspaceId: string)
   }
 };
 
-/** Serves retries, ended deferrals, and whatever a killed lease holder left. */
+/** Syncs retries, ended deferrals, and the interactions of a killed lease holder. */
 export const syncDueWorkspaces = async (context: ServerContext): Promise<void> => {
   const { docs } = await context.firestore
     .collectionGroup("interactions")

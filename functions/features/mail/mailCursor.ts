@@ -1,6 +1,7 @@
 import type { Connection } from "@ringnote/domains/connections/connection";
+import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
-import type { Mailbox, TimeRange } from "../../providers/mailbox";
+import type { Mailbox } from "../../providers/mailbox";
 
 const HISTORY_IMPORT_MS = 30 * DAY_MS;
 const CATCH_UP_OVERLAP_MS = HOUR_MS;
@@ -42,7 +43,7 @@ export const createMailCursor = async (
     earliestAt,
     changeToken,
     pendingMessages: [],
-    backfills: [{ start: earliestAt, end: getTime(), pageToken: null }],
+    backfills: [{ startAt: earliestAt, endAt: getTime(), pageToken: null }],
   };
 };
 
@@ -60,7 +61,7 @@ export const queueChanges = async (
     return { ...cursor, changeToken: changes.changeToken, pendingMessages };
   }
   const changeToken = await mailbox.getChangeToken();
-  const start = (connection.lastSyncedAt ?? connection.connectedAt) - CATCH_UP_OVERLAP_MS;
-  const gap = { start, end: getTime(), pageToken: null };
+  const startAt = (connection.lastSyncedAt ?? connection.connectedAt) - CATCH_UP_OVERLAP_MS;
+  const gap = { startAt, endAt: getTime(), pageToken: null };
   return { ...cursor, changeToken, backfills: [gap, ...cursor.backfills] };
 };

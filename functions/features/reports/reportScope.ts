@@ -3,7 +3,7 @@ import { ATTENTION_HISTORY_MS } from "@ringnote/domains/reports/attention";
 import { getPeriod, type Period, type ReportScope } from "@ringnote/domains/reports/period";
 import type { ReportInput } from "@ringnote/domains/reports/reportInput";
 import { MAX_WAIT_MS } from "@ringnote/domains/reports/responses";
-import { resolveReportMemberId } from "@ringnote/domains/reports/visibleMember";
+import { resolveReportMemberId } from "@ringnote/domains/reports/resolveReportMemberId";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { readMembers } from "../../core/documents";

@@ -29,7 +29,7 @@ const INITIAL_STATE: RiskState = { revision: 0, checkedMemberIds: [], openAlerts
 
 const getStateCollection = defineWorkspaceCollection<RiskState>("reportState");
 
-/** The alert is gone if its owner has deleted their data. */
+/** Does nothing when the alert no longer exists, as after its owner deleted their data. */
 const updateAlert = (
   context: ServerContext,
   workspaceId: string,

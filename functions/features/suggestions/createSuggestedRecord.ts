@@ -68,7 +68,7 @@ const requestReview = (
     updatedAt: context.getTime(),
   });
 
-/** An outage leaves `suggestion` for the schedule. Any other obstacle hands it to the member. */
+/** After an outage the schedule retries `suggestion`. After any other failure the member reviews it. */
 export const createAutomatically = async (
   context: ServerContext,
   member: Member,

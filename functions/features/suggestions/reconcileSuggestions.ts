@@ -61,7 +61,7 @@ const buildSuggestion = async (
     findDomainAccounts(context, member, address),
   ]);
   const fields = buildSuggestedRecord(address, displayName, accounts[0] ?? null);
-  // A missing last name, or a choice among accounts, is the member's to settle.
+  // A missing last name, or several `accounts`, needs the member's review.
   const isAutomatic = !reviewBeforeCreate && fields.lastName !== "" && accounts.length <= 1;
   const now = context.getTime();
   return {

@@ -3,7 +3,7 @@ import type { Member, Role } from "@ringnote/domains/accounts/member";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { getMemberCollection } from "../../core/documents";
+import { getMemberCollection, getMemberQuery } from "../../core/documents";
 import { addDeletionRequest } from "../accounts/deletionRequests";
 import { runDeletion } from "../accounts/runDeletion";
 import { replaceInviteCode } from "./inviteCodes";
@@ -14,7 +14,7 @@ export const readMembersInTransaction = async (
   transaction: Transaction,
   workspaceId: string,
 ): Promise<Member[]> => {
-  const query = getMemberCollection(context).where("workspaceId", "==", workspaceId);
+  const query = getMemberQuery(context, workspaceId);
   return (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
 };
 

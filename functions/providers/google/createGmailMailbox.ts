@@ -67,10 +67,10 @@ export const createGmailMailbox = (context: ServerContext, callWithToken: TokenC
       return ids.length > MAX_CHANGE_COUNT ? null : { ids, changeToken: String(page.historyId) };
     },
 
-    listRange: ({ start, end }, pageToken) => {
+    listRange: ({ startAt, endAt }, pageToken) => {
       // Both bounds are exclusive and in whole seconds.
-      const after = Math.floor(start / SECOND_MS) - 1;
-      const before = Math.floor(end / SECOND_MS) + 1;
+      const after = Math.floor(startAt / SECOND_MS) - 1;
+      const before = Math.floor(endAt / SECOND_MS) + 1;
       const q = `after:${after} before:${before} ${RANGE_FILTER}`;
       return listMessages(q, RANGE_PAGE_SIZE, pageToken ?? undefined);
     },

@@ -28,14 +28,14 @@ const formatInstant = (instant: number): string =>
 /** Graph requires the `$orderby` property to lead `$filter`. */
 const buildListRequest = (
   property: "receivedDateTime" | "lastModifiedDateTime",
-  { start, end }: { start: number; end: number | null },
+  { startAt, endAt }: { startAt: number; endAt: number | null },
   pageSize: number,
 ): GraphRequest => ({
   path: "/me/messages",
   query: {
     $filter: [
-      `${property} ge ${formatInstant(start)}`,
-      ...(end === null ? [] : [`${property} le ${formatInstant(end)}`]),
+      `${property} ge ${formatInstant(startAt)}`,
+      ...(endAt === null ? [] : [`${property} le ${formatInstant(endAt)}`]),
       "isDraft eq false",
     ].join(" and "),
     $orderby: `${property} desc`,
@@ -84,7 +84,7 @@ export const createGraphMailbox = (context: ServerContext, callWithToken: TokenC
     listChanges: async (changeToken) => {
       const { since, knownKeys } = JSON.parse(changeToken) as ChangeState;
       const page = await request<GraphPage<ChangedMessage>>(
-        buildListRequest("lastModifiedDateTime", { start: since, end: null }, MAX_CHANGE_COUNT),
+        buildListRequest("lastModifiedDateTime", { startAt: since, endAt: null }, MAX_CHANGE_COUNT),
       );
       if (page["@odata.nextLink"]) return null;
       return {

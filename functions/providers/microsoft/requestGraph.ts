@@ -35,7 +35,7 @@ const toProviderError = async (response: Response): Promise<Error> => {
     return new ProviderThrottledError(message, getRetryAfterMs(response.headers));
   }
   if (code === "ErrorAccessDenied") return new CredentialRevokedError(message);
-  // A 404 with another code concerns the whole mailbox and does not prove that an item is gone.
+  // A 404 with another code concerns the whole mailbox and does not prove that an item is deleted.
   if (code === "ErrorItemNotFound" || code === "ErrorFolderNotFound") {
     return new ResourceNotFoundError(message);
   }

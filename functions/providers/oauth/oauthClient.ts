@@ -11,7 +11,7 @@ import type {
   OAuthTokens,
   TokenResponse,
 } from "./oauthProvider";
-import { getOAuthProvider } from "./oauthProviders";
+import { getOAuthProvider } from "./providerRegistry";
 import { getCallbackUrl } from "../providerSettings";
 
 export const TOKEN_REQUEST_TIMEOUT_MS = 15 * SECOND_MS;

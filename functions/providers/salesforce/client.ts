@@ -45,7 +45,7 @@ export type SalesforceClient = {
   query: <Row>(soql: string, options?: QueryOptions) => Promise<Row[]>;
   describeFields: (type: string) => Promise<FieldDescription[]>;
   /**
-   * Returns the new id. Assignment rules do not run, so `OwnerId` stands. `allowDuplicate` overrides
+   * Returns the new id. Assignment rules do not run, so `OwnerId` is kept. `allowDuplicate` overrides
    * the duplicate rules that alert, and not those that block.
    */
   createRecord: (type: string, fields: FieldValues, allowDuplicate: boolean) => Promise<string>;

@@ -15,7 +15,7 @@ export type ActivitySchema = {
   closedTaskStatus: string;
 };
 
-/** Stands for an org that has not been described: nothing is writable. */
+/** The schema of an org that has not been described: nothing is writable. */
 export const UNDESCRIBED_SCHEMA: ActivitySchema = {
   fields: { Task: {}, Event: {} },
   openTaskStatus: "Not Started",

@@ -8,7 +8,7 @@ import { ALERT_APPEARANCES } from "../alerts/AlertKindBadge";
 
 type MeetingBadgeProps = { meeting: AgendaMeeting; alerts: Alert[] };
 
-/** The one thing to know before a meeting: its most urgent alert, else what its guest is. */
+/** Shows the most urgent of a meeting's `alerts`, else whether its guest is unmatched or a lead. */
 export const MeetingBadge = ({ meeting, alerts }: MeetingBadgeProps): ReactElement | null => {
   const kind = selectBadgeKind(selectMeetingAlerts(meeting, alerts));
   if (kind)

@@ -1,4 +1,4 @@
-import { selectLeadMeeting, selectNextMeetings } from "@ringnote/domains/briefings/agenda";
+import { selectFeaturedMeeting, selectNextMeetings } from "@ringnote/domains/briefings/agenda";
 import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
 import type { ReactElement } from "react";
@@ -17,13 +17,13 @@ type NextMeetingsProps = { meetings: AgendaMeeting[]; now: number };
 export const NextMeetings = ({ meetings, now }: NextMeetingsProps): ReactElement => {
   const syncNow = useOperationMutation(syncNowOperation);
   const nextMeetings = selectNextMeetings(meetings, now);
-  const leadMeeting = selectLeadMeeting(nextMeetings);
+  const featuredMeeting = selectFeaturedMeeting(nextMeetings);
 
-  if (leadMeeting) {
-    const laterMeetings = nextMeetings.filter((meeting) => meeting !== leadMeeting);
+  if (featuredMeeting) {
+    const laterMeetings = nextMeetings.filter((meeting) => meeting !== featuredMeeting);
     return (
       <>
-        <LeadCard meeting={leadMeeting} now={now} />
+        <LeadCard meeting={featuredMeeting} now={now} />
         <MeetingRows title={t("briefing.later")} meetings={laterMeetings} listedAt={now} />
       </>
     );

@@ -56,7 +56,7 @@ export const useSuggestionActions = (suggestion: Suggestion): SuggestionActions 
     return true;
   };
 
-  // The card is gone when Undo is pressed, so the call does not go through its mutation.
+  // The card is unmounted when Undo is pressed, so the call does not go through its mutation.
   const undoDismissal = (): void =>
     void callOperation(dismissSuggestionOperation, { suggestionId, isDismissed: false }).catch(
       showErrorSnackbar,
