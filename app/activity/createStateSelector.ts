@@ -2,7 +2,7 @@ import { isHeld, isPromptDue } from "@ringnote/domains/capture/summaryPrompt";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Entry } from "../outbox/entry";
 import type { ActivityRow, ActivityState, Prompt } from "./activityTypes";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { MemberData } from "./memberData";
 import { PAGE_SIZE } from "./feedQueries";
 import { createRowMerger } from "./mergeRows";

@@ -5,7 +5,7 @@ import type { Scan, ScanTrigger } from "../capture/createScanner";
 import type { Outbox } from "../outbox/createOutbox";
 import { pruneEntries } from "../outbox/pruneEntries";
 import type { DeviceRegistration } from "./deviceRegistration";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { MemberData } from "./memberData";
 import { runStep } from "./runStep";
 

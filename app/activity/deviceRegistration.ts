@@ -4,7 +4,7 @@ import { doc } from "firebase/firestore";
 import { string } from "yup";
 import { commitTransaction } from "../outbox/commitTransaction";
 import { createStoredValue } from "../storage/storedValue";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 
 const DEVICE_ID_FORMAT = { version: 1, schema: string().required() };
 

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Query, type QueryConstraint } from "firebase/firestore";
 import type { ActivityFilter } from "./activityTypes";
-import { getInteractionCollection, type MemberContext } from "./memberContext";
+import { getInteractionCollection, type MemberContext } from "../runtime/memberContext";
 
 /** With one page and the exclusions, these stay within 100 reads at a cold start. */
 export const PAGE_SIZE = 40;

@@ -12,7 +12,7 @@ import { createStateSelector } from "./createStateSelector";
 import { createSynchronizer, type Synchronizer } from "./createSynchronizer";
 import { createDeviceRegistration } from "./deviceRegistration";
 import { createManualActions, endDialedCall } from "./manualActions";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { clearMemberData, loadMemberData } from "./memberData";
 import { createPromptNotifications } from "./promptNotifications";
 import { readHistoryPage } from "./readHistoryPage";

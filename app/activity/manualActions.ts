@@ -7,7 +7,7 @@ import type { Matcher } from "../capture/createMatcher";
 import { createMatchedFields } from "../capture/matchFields";
 import { ENTRY_DEFAULTS, queueWrite, type Entry } from "../outbox/entry";
 import type { MemberActions } from "./activityTypes";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { MemberData } from "./memberData";
 import { toSummaryChanges, type RowActions } from "./rowActions";
 

@@ -24,7 +24,7 @@ import {
 import { loadStoredState, type StoredState } from "../storage/storedState";
 import type { StoredFormat } from "../storage/storedValue";
 import type { DialedCall } from "./activityTypes";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { loadServerFeed, type ServerFeed } from "./serverFeed";
 
 /** A draft is stored as typed: untrimmed, and possibly too long to save. */

@@ -6,7 +6,7 @@ import { t } from "../i18n";
 import { formatDuration, joinDetails } from "../i18n/formatters";
 import type { EntryStore } from "../outbox/entry";
 import type { ActivityRow } from "./activityTypes";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 
 const REMINDER_ID = "summary-reminder";
 
@@ -28,7 +28,9 @@ export const createPromptNotifications = (
   const createPrompt = (row: ActivityRow): LocalNotification => {
     const { region } = context.getMembership().member;
     const name =
-      row.matchedRecordName ?? row.deviceLabel ?? formatPhoneNumber(row.counterpartE164 ?? "", region);
+      row.matchedRecordName ??
+      row.deviceLabel ??
+      formatPhoneNumber(row.counterpartE164 ?? "", region);
     const details = joinDetails(row.matchedCompany, formatDuration(row.durationSec));
     return {
       id: row.id,
@@ -88,7 +90,9 @@ export const createPromptNotifications = (
     cancelAll: async () => {
       const notifiedIds = entries
         .getAll()
-        .flatMap(({ promptState, interaction }) => (promptState === "notified" ? interaction.id : []));
+        .flatMap(({ promptState, interaction }) =>
+          promptState === "notified" ? interaction.id : [],
+        );
       scheduledReminder = undefined;
       await Promise.all([REMINDER_ID, ...notifiedIds].map((id) => notifications.cancel(id)));
     },

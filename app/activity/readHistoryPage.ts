@@ -2,7 +2,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { getDocsFromServer } from "firebase/firestore";
 import type { HistoryPage } from "./activityTypes";
 import { createPageQuery } from "./feedQueries";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { createRowMerger } from "./mergeRows";
 import { selectPastRows } from "./selectRows";
 

@@ -12,7 +12,7 @@ import {
   type InteractionChanges,
 } from "../outbox/entry";
 import type { MemberActions } from "./activityTypes";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { MemberData } from "./memberData";
 import { mergeInteraction } from "./mergeRows";
 
@@ -91,7 +91,8 @@ export const createRowActions = (context: MemberContext, data: MemberData): RowA
     postponeSummary: (id) =>
       answerPrompt(id, (entry) => {
         // A meeting, or a call whose prompt has timed out, is in the CRM already.
-        const canHold = entry.interaction.kind === "call" && entry.interaction.syncState === "pending";
+        const canHold =
+          entry.interaction.kind === "call" && entry.interaction.syncState === "pending";
         return canHold ? edit({ isHeldForSummary: true, syncDeferredUntil: null })(entry) : entry;
       }),
     dismissPrompt: (id) => answerPrompt(id, (entry) => entry),

@@ -15,7 +15,7 @@ import { createStoredValue } from "../storage/storedValue";
 import type { ActivityFilter } from "./activityTypes";
 import { createDocumentSources, listenToConfirmedResults } from "./documentSources";
 import { createHeldQuery, createPageQuery, createReturnedQuery, PAGE_SIZE } from "./feedQueries";
-import { getInteractionCollection, type MemberContext } from "./memberContext";
+import { getInteractionCollection, type MemberContext } from "../runtime/memberContext";
 
 const HORIZON_MS = 6 * HOUR_MS;
 

@@ -11,7 +11,7 @@ import type { SessionStore } from "../runtime/session";
 import { createStoredValue, getMemberKey } from "../storage/storedValue";
 import type { ActivityState } from "./activityTypes";
 import { loadMemberActivity, type MemberActivity } from "./loadMemberActivity";
-import type { MemberContext } from "./memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { CAPTURE_STATE_NAME } from "./memberData";
 import { runStep } from "./runStep";
 

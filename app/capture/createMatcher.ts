@@ -7,7 +7,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { Mutex } from "async-mutex";
 import { chunk, uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { isOnlyOnPhone, queueWrite, type Entry, type EntryStore } from "../outbox/entry";
 import { createMatchedFields, matchRecords, pickMatchFields } from "./matchFields";
 import type { RecordCache } from "./recordCache";

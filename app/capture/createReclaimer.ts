@@ -2,7 +2,7 @@ import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interaction
 import { UNMATCHED_RETENTION_MS } from "@ringnote/domains/crmSync/syncResult";
 import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import { doc, getDocFromServer } from "firebase/firestore";
-import { getInteractionCollection, type MemberContext } from "../activity/memberContext";
+import { getInteractionCollection, type MemberContext } from "../runtime/memberContext";
 import {
   awaitsMatchConfirmation,
   ENTRY_DEFAULTS,

@@ -15,7 +15,7 @@ import {
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
 import type { Sim } from "../activity/activityTypes";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { EntryStore } from "../outbox/entry";
 import type { Exclusions } from "../outbox/exclusions";
 import type { StoredState } from "../storage/storedState";

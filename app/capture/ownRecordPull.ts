@@ -3,7 +3,7 @@ import { listOwnRecordsOperation, type OwnRecordPage } from "@ringnote/domains/c
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
 import { number, object, string } from "yup";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { loadStoredState } from "../storage/storedState";
 import { MAX_CACHED_RECORD_COUNT, type RecordCache } from "./recordCache";
 

@@ -2,7 +2,7 @@ import { createRecordIndex, type RecordIndex } from "@ringnote/domains/capture/r
 import type { CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { createShapeListSchema } from "../storage/shapeSchema";
 import { loadStoredCollection, toCollectionFormat } from "../storage/storedCollection";
 

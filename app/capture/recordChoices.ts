@@ -1,5 +1,5 @@
 import type { RecordReference } from "@ringnote/domains/crm/crmRecord";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { createShapeListSchema } from "../storage/shapeSchema";
 import { loadStoredState } from "../storage/storedState";
 

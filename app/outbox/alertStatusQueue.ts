@@ -6,7 +6,7 @@ import {
 } from "@ringnote/domains/shared/paths";
 import { doc, setDoc, updateDoc } from "firebase/firestore";
 import { boolean, object, string } from "yup";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { logError } from "../adapters/logger";
 import { loadStoredCollection, toCollectionFormat } from "../storage/storedCollection";
 

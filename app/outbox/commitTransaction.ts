@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { runTransaction, type Transaction } from "firebase/firestore";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 

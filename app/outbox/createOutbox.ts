@@ -5,7 +5,7 @@ import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
 import { chunk } from "es-toolkit/array";
 import { doc, type FirestoreError } from "firebase/firestore";
-import { getInteractionCollection, type MemberContext } from "../activity/memberContext";
+import { getInteractionCollection, type MemberContext } from "../runtime/memberContext";
 import { logError } from "../adapters/logger";
 import { commitTransaction } from "./commitTransaction";
 import type { Entry, EntryStore } from "./entry";

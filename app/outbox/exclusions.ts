@@ -3,7 +3,7 @@ import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
 import { Mutex } from "async-mutex";
 import { collection, doc } from "firebase/firestore";
 import { array, boolean, object, type InferType } from "yup";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import type { Unsubscribe } from "../adapters/adapters";
 import { logError } from "../adapters/logger";
 import { listenToQuery } from "../runtime/listeners";

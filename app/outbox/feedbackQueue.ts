@@ -4,7 +4,7 @@ import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import { Mutex } from "async-mutex";
 import { doc } from "firebase/firestore";
 import { object, type InferType } from "yup";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import { loadStoredCollection, toCollectionFormat } from "../storage/storedCollection";
 import { commitTransaction } from "./commitTransaction";
 

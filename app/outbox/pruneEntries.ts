@@ -1,7 +1,7 @@
 import { SCAN_OVERLAP_MS } from "@ringnote/domains/capture/scanWindow";
 import { isHeld } from "@ringnote/domains/capture/summaryPrompt";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import type { MemberContext } from "../activity/memberContext";
+import type { MemberContext } from "../runtime/memberContext";
 import {
   awaitsMatchConfirmation,
   isOnlyOnPhone,

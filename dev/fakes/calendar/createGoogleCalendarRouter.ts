@@ -1,6 +1,7 @@
 import express, { type Router } from "express";
+import { getQuery } from "../getQuery";
 import { sendGoogleError } from "../google/googleErrors";
-import { getQuery, getRequestAccount } from "../identity/createFakeIdentity";
+import { getRequestAccount } from "../identity/createFakeIdentity";
 import type { FakeCalendar } from "./createFakeCalendar";
 import { CALENDAR_TIME_ZONE, getGoogleEventId, toGoogleEvent } from "./toGoogleEvent";
 

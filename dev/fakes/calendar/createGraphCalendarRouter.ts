@@ -1,6 +1,7 @@
 import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import express, { type Router } from "express";
-import { getQuery, getRequestAccount } from "../identity/createFakeIdentity";
+import { getQuery } from "../getQuery";
+import { getRequestAccount } from "../identity/createFakeIdentity";
 import { sendGraphError } from "../microsoft/graphErrors";
 import type { FakeCalendar } from "./createFakeCalendar";
 import type { FakeEvent } from "./fakeEvent";

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import express, { type RequestHandler, type Response, type Router } from "express";
-import { getQuery, getRequestAccount } from "../identity/createFakeIdentity";
+import { getQuery } from "../getQuery";
+import { getRequestAccount } from "../identity/createFakeIdentity";
 import type { FakeMailbox, FakeMailboxes, HistoryRecord } from "../mail/createFakeMailboxes";
 import type { StoredEmail } from "../mail/fakeEmail";
 import { sendGoogleError, sendGoogleFailure } from "./googleErrors";

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import express, { type Request, type RequestHandler, type Response, type Router } from "express";
+import express, { type RequestHandler, type Response, type Router } from "express";
+import { getQuery } from "../getQuery";
 import { authorize, findInvalidParameter, requestsServices } from "./authorize";
 import { createGrantStore } from "./createGrantStore";
 import { createTokenRouter } from "./createTokenRouter";
@@ -46,9 +47,6 @@ export type FakeIdentity = {
 
 /** Returns the account that `requireAccess` authenticated. */
 export const getRequestAccount = (response: Response): FakeAccount => response.locals.account;
-
-export const getQuery = (request: Request): URLSearchParams =>
-  new URLSearchParams(request.originalUrl.split("?")[1]);
 
 const createAccountState = (email: string): AccountState => ({
   account: {

@@ -1,5 +1,6 @@
 import express, { type Request, type Response, type Router } from "express";
-import { getQuery, getRequestAccount } from "../identity/createFakeIdentity";
+import { getQuery } from "../getQuery";
+import { getRequestAccount } from "../identity/createFakeIdentity";
 import type { FakeMailboxes } from "../mail/createFakeMailboxes";
 import type { StoredEmail } from "../mail/fakeEmail";
 import { sendGraphError } from "./graphErrors";

@@ -1,7 +1,7 @@
+import { formatDateTime } from "./formatDateTime";
 import { EXTERNAL_ID_FIELD } from "./objectSchema";
 import { findRecord, type OrgState, type RecordFields, type StoredRecord } from "./orgState";
 import { SalesforceApiError } from "./SalesforceApiError";
-import { formatDateTime } from "./salesforceId";
 
 const MAX_RELATED_CONTACT_COUNT = 50;
 

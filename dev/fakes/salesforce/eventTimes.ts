@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { formatDateTime } from "./formatDateTime";
 import type { OrgState, RecordFields } from "./orgState";
 import { SalesforceApiError } from "./SalesforceApiError";
-import { formatDateTime } from "./salesforceId";
 
 const MAX_MULTIDAY_DURATION_MS = 14 * DAY_MS;
 

@@ -1,8 +1,9 @@
 import type { FieldValue } from "./fieldDefinitions";
+import { formatDateTime } from "./formatDateTime";
 import { getFields, type NamedField } from "./objectSchema";
 import { findRecord, type OrgState, type RecordFields } from "./orgState";
 import { SalesforceApiError } from "./SalesforceApiError";
-import { formatDateTime, isSalesforceId } from "./salesforceId";
+import { isSalesforceId } from "./salesforceId";
 import type { ObjectType } from "./standardObjects";
 
 /** `system` is a control of the fake, which may also set read-only fields. */

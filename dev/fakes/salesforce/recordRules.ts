@@ -1,5 +1,6 @@
 import { assertUniqueExternalId, deriveRelations } from "./activities";
 import { deriveEventTimes } from "./eventTimes";
+import { formatDateTime } from "./formatDateTime";
 import { getFields } from "./objectSchema";
 import {
   listAllRecords,
@@ -9,7 +10,6 @@ import {
   type StoredRecord,
 } from "./orgState";
 import { SalesforceApiError } from "./SalesforceApiError";
-import { formatDateTime } from "./salesforceId";
 import type { ObjectType } from "./standardObjects";
 
 const findByApiName = (org: OrgState, type: ObjectType, apiName: unknown): RecordFields =>

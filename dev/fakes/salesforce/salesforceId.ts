@@ -18,7 +18,3 @@ export const isSalesforceId = (value: string): boolean =>
 
 export const createSalesforceId = (keyPrefix: string, orgNumber: number, serial: number): string =>
   toLongId(`${keyPrefix}${String(orgNumber).padStart(4, "0")}${String(serial).padStart(8, "0")}`);
-
-/** Salesforce stores whole seconds and writes the UTC offset as `+0000`. */
-export const formatDateTime = (instant: number): string =>
-  `${new Date(instant).toISOString().slice(0, 19)}.000+0000`;

@@ -1,10 +1,11 @@
 import { addActivityToIndexes, removeActivityFromIndexes } from "./activities";
+import { formatDateTime } from "./formatDateTime";
 import { getFields, isActivityType } from "./objectSchema";
 import type { OrgState, RecordFields, SalesforceRecord, StoredRecord } from "./orgState";
 import { parseFields } from "./parseFields";
 import { assertNoDuplicate, assertRecordIsValid, deriveFields } from "./recordRules";
 import { SalesforceApiError } from "./SalesforceApiError";
-import { createSalesforceId, formatDateTime } from "./salesforceId";
+import { createSalesforceId } from "./salesforceId";
 import { STANDARD_OBJECTS, type ObjectType } from "./standardObjects";
 
 /** Who writes, and with which request headers. */

@@ -1,6 +1,7 @@
 import { createHmac } from "node:crypto";
 import express, { Router, type ErrorRequestHandler, type Request } from "express";
 import { SALESFORCE_CLIENT } from "../../clientCredentials";
+import { getQuery } from "../../getQuery";
 import { respondWithFaults } from "../faults";
 import { getStoredRecord, listLiveRecords } from "../orgState";
 import { renderConsentPage } from "../pages";
@@ -86,8 +87,6 @@ const handleOAuthError: ErrorRequestHandler = (error, _request, response, next) 
 
 export const createOAuthRouter = (origin: string, tenants: Tenants): Router => {
   const router = Router().use("/services/oauth2", express.urlencoded());
-  const getQuery = (request: Request): URLSearchParams =>
-    new URL(request.originalUrl, origin).searchParams;
 
   router.get(AUTHORIZE_PATH, (request, response) => {
     const query = getQuery(request);

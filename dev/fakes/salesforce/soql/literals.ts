@@ -1,7 +1,9 @@
+import { escapeRegExp } from "es-toolkit";
 import type { FieldValue } from "../fieldDefinitions";
+import { formatDateTime } from "../formatDateTime";
 import type { NamedField } from "../objectSchema";
 import { SalesforceApiError } from "../SalesforceApiError";
-import { formatDateTime, isSalesforceId, toLongId } from "../salesforceId";
+import { isSalesforceId, toLongId } from "../salesforceId";
 
 const MAX_STRING_LITERAL_LENGTH = 4000;
 const ESCAPED_CHARACTERS: Record<string, string> = {
@@ -74,7 +76,7 @@ export const parseLikePattern = (literal: string): RegExp => {
     if (token === "_") return ".";
     const last = token.slice(-1);
     const character = token.length === 1 || "%_".includes(last) ? last : unescapeCharacter(last);
-    return character.replace(/[.*+?^${}()|[\]\\]/, "\\$&");
+    return escapeRegExp(character);
   });
   return new RegExp(`^${source}$`, "is");
 };

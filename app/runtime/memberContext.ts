@@ -1,10 +1,10 @@
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import { collection, type CollectionReference } from "firebase/firestore";
 import type { Adapters, KeyValueStorage } from "../adapters/adapters";
-import type { CallOperation } from "../runtime/callOperation";
-import type { ConnectivityStore } from "../runtime/connectivity";
-import type { Membership } from "../runtime/membership";
-import type { PushRegistrations } from "../runtime/pushRegistrations";
+import type { CallOperation } from "./callOperation";
+import type { ConnectivityStore } from "./connectivity";
+import type { Membership } from "./membership";
+import type { PushRegistrations } from "./pushRegistrations";
 
 /** What the parts of one member's session share. */
 export type MemberContext = {
