@@ -139,5 +139,3 @@ export const createPhoneActor = async (scenario: Scenario, member: Member, rando
     stop: phone.stop,
   };
 };
-
-export type PhoneActor = Awaited<ReturnType<typeof createPhoneActor>>;

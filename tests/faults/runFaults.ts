@@ -22,7 +22,7 @@ export type RunOptions = {
   /** Adds one CRM commit that is never answered, which takes 25 seconds. */
   includesClientTimeout: boolean;
   /** False makes the org accept an external id twice, which must produce duplicates. */
-  hasUniqueExternalId: boolean;
+  enforcesUniqueExternalId: boolean;
 };
 
 type RoundListener = (roundNumber: number) => void;
@@ -132,7 +132,7 @@ export const runFaults = async (
   onRoundEnd?: RoundListener,
 ) => {
   const scenario = await createScenario(server, options.memberCount);
-  scenario.org.options.hasUniqueExternalId = options.hasUniqueExternalId;
+  scenario.org.options.enforcesUniqueExternalId = options.enforcesUniqueExternalId;
   const personalUploads = watchPersonalUploads(scenario);
   const appLog = captureConsole();
   const actors = await createActors(scenario, options.seed);

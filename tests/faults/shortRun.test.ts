@@ -8,7 +8,7 @@ test("a short run under every fault loses, duplicates and leaks nothing", async 
     memberCount: 2,
     roundCount: 3,
     includesClientTimeout: false,
-    hasUniqueExternalId: true,
+    enforcesUniqueExternalId: true,
   });
 
   assertResult(result);

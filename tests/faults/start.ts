@@ -20,7 +20,7 @@ const runOptions: RunOptions = {
   memberCount: 10,
   roundCount: parseInteger("rounds"),
   includesClientTimeout: true,
-  hasUniqueExternalId: !values["without-unique-id"],
+  enforcesUniqueExternalId: !values["without-unique-id"],
 };
 
 await startVitest("test", [], {

@@ -50,7 +50,7 @@ const getExternalId = ({ fields }: StoredRecord): string | undefined =>
 
 export const assertUniqueExternalId = (org: OrgState, activity: StoredRecord): void => {
   const existingId = org.activitiesByExternalId.get(getExternalId(activity) ?? "")?.fields.Id;
-  if (org.options.hasUniqueExternalId && existingId && existingId !== activity.fields.Id) {
+  if (org.options.enforcesUniqueExternalId && existingId && existingId !== activity.fields.Id) {
     throw new SalesforceApiError(
       "DUPLICATE_VALUE",
       `duplicate value found: ${EXTERNAL_ID_FIELD} duplicates value on record with id: ${existingId}`,

@@ -14,8 +14,10 @@ export type OrgOptions = {
   name: string;
   /** Whether `Activity.Interaction_Id__c` is installed. */
   hasExternalIdField: boolean;
-  /** False: the field was created without Unique, so two activities can have one value. */
+  /** Whether describe reports that field as Unique. */
   hasUniqueExternalId: boolean;
+  /** False lets two activities have one value, whatever describe reports. */
+  enforcesUniqueExternalId: boolean;
   /** Fields, such as `Contact.Title`, that field-level security hides from queries. */
   hiddenFields: string[];
   hasSharedActivities: boolean;
@@ -35,6 +37,7 @@ export const DEFAULT_ORG_OPTIONS: OrgOptions = {
   name: "Fernhill",
   hasExternalIdField: true,
   hasUniqueExternalId: true,
+  enforcesUniqueExternalId: true,
   hiddenFields: [],
   hasSharedActivities: true,
   allowsMultidayEvents: true,
