@@ -1,6 +1,7 @@
 import { foldSearchText } from "@ringnote/domains/crm/searchText";
 import { useState, type ReactElement } from "react";
 import { t } from "../../i18n";
+import { joinDetails } from "../../i18n/formatters";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
 import { ListScaffold } from "./ListScaffold";
@@ -60,6 +61,11 @@ export const OptionList = <Value extends string | null>({
             title={item.label}
             subtitle={item.description}
             subtitleLineCount={2}
+            accessibilityLabel={joinDetails(
+              item.label,
+              item.description,
+              item.value === value && t("common.selected"),
+            )}
             trailing={item.value === value && <Icon name="check" color="primary" />}
             onPress={() => onChange(item.value)}
           />
