@@ -1,9 +1,10 @@
 import { getNextEndOfDay, isHeld, isPromptDue } from "@ringnote/domains/capture/summaryPrompt";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { Mutex } from "async-mutex";
 import type { LocalNotification } from "../adapters/deviceAdapters";
 import { t } from "../i18n";
-import { formatDuration, joinDetails } from "../i18n/formatters";
+import { formatDuration } from "../i18n/formatters";
 import type { EntryStore } from "../outbox/entry";
 import type { ActivityRow } from "./activityTypes";
 import type { MemberContext } from "../runtime/memberContext";

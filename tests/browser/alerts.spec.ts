@@ -6,9 +6,9 @@ import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
 import { writeInBatches } from "@ringnote/functions/core/batches";
 import { raiseAlert } from "@ringnote/functions/features/alerts/raiseAlert";
 import { getDeviceCollection } from "@ringnote/functions/features/push/pushDocuments";
-import { getButton } from "../support/activityScreens";
 import { getAlertCard } from "../support/alertScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton } from "../support/locators";
 import { storeMessage } from "../support/storeMessage";
 
 const { tomas } = CUSTOMERS;

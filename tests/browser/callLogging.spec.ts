@@ -6,13 +6,12 @@ import {
   dialRecord,
   fillManualCall,
   getActivityRow,
-  getButton,
-  getTextField,
   openEmptyActivity,
   openRecord,
   saveSummary,
 } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 
 const { priya } = CUSTOMERS;
 const SUMMARY = "Wants 25 seats from March.";

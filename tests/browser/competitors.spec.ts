@@ -1,14 +1,23 @@
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
 import type { Member } from "@ringnote/domains/accounts/member";
 import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
-import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 import { storeMessage, type MessageFields } from "../support/storeMessage";
 
 /** Stores a message with one mention, and waits until the trigger has counted it. */
-const receiveMention = async (server: BrowserServer, member: Member, text: string, fields?: MessageFields) => {
+const receiveMention = async (
+  server: BrowserServer,
+  member: Member,
+  text: string,
+  fields?: MessageFields,
+) => {
   const { id } = await storeMessage(server.context, member, text, fields);
-  const mentions = getMentionCollection(server.context, member.workspaceId).where("interactionId", "==", id);
+  const mentions = getMentionCollection(server.context, member.workspaceId).where(
+    "interactionId",
+    "==",
+    id,
+  );
   await expect.poll(async () => (await mentions.get()).size).toBe(1);
 };
 
@@ -27,7 +36,12 @@ test("marking a quote wrong corrects the ranking", async ({ server, team, phone,
   await expect(page.getByRole("button", { name: /^Brightpath · 1/ })).toBeVisible();
 });
 
-test("the shared CSV keeps a name that looks like a formula as text", async ({ server, team, phone, page }) => {
+test("the shared CSV keeps a name that looks like a formula as text", async ({
+  server,
+  team,
+  phone,
+  page,
+}) => {
   await seedCompetitors(server, team);
   await receiveMention(server, team.rep, "Corvane is cheaper.", { matchedRecordName: "=SUM(A1)" });
   await phone.signIn(team.rep, { path: "competitors/corvane" });
@@ -36,10 +50,17 @@ test("the shared CSV keeps a name that looks like a formula as text", async ({ s
 
   await expect
     .poll(async () => (await phone.device.getOutput()).sharedFiles[0]?.content)
-    .toContain(`Corvane,Customer,Email,Larkfield Logistics,"'=SUM(A1)",,Sam Rivera,Corvane is cheaper.`);
+    .toContain(
+      `Corvane,Customer,Email,Larkfield Logistics,"'=SUM(A1)",,Sam Rivera,Corvane is cheaper.`,
+    );
 });
 
-test("an admin adds a competitor with aliases and merges it", async ({ server, team, phone, page }) => {
+test("an admin adds a competitor with aliases and merges it", async ({
+  server,
+  team,
+  phone,
+  page,
+}) => {
   await seedCompetitors(server, team);
   await phone.signIn(team.admin, { path: "team/competitors" });
   await getButton(page, "Add competitor").click();

@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
-import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 
 test("a notification tapped before the tabs exist opens its screen above Activity", async ({
   phone,

@@ -4,15 +4,14 @@ import { seedCustomers } from "@ringnote/dev/seed/customers";
 import {
   answerConsent,
   FRESH_INSTALL,
-  getVisibleText,
   openVerificationLink,
-  pressRow,
   submitNewAccount,
   submitSignIn,
 } from "../support/accountScreens";
-import { getActivityRow, getButton, getTextField, saveSummary } from "../support/activityScreens";
+import { getActivityRow, saveSummary } from "../support/activityScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
 import type { Phone } from "../support/createPhone";
+import { getButton, getTextField, getVisibleText, pressRow } from "../support/locators";
 
 const SUMMARY = "Wants 25 seats from March.";
 

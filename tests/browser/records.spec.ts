@@ -3,13 +3,12 @@ import type { Crm } from "@ringnote/dev/seed/connectSalesforce";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import {
   getActivityRow,
-  getButton,
-  getTextField,
   openEmptyActivity,
   openNewRecordForm,
   UNKNOWN_NUMBER,
 } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 
 const fillLead = async (page: Page) => {
   await getTextField(page, "Last name").fill("Varga");

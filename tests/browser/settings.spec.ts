@@ -4,18 +4,12 @@ import {
   addExclusion,
   answerConsent,
   confirmDialog,
-  getVisibleText,
-  pressRow,
   submitSignIn,
 } from "../support/accountScreens";
-import {
-  getActivityRow,
-  getButton,
-  openEmptyActivity,
-  UNKNOWN_NUMBER,
-} from "../support/activityScreens";
+import { getActivityRow, openEmptyActivity, UNKNOWN_NUMBER } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
 import type { Phone } from "../support/createPhone";
+import { getButton, getVisibleText, pressRow } from "../support/locators";
 
 const { priya, mei } = CUSTOMERS;
 

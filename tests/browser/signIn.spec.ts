@@ -1,6 +1,6 @@
 import { answerConsent, listEmailsTo, submitSignIn } from "../support/accountScreens";
-import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 
 test("a wrong password shows an inline error, and the right one signs in", async ({
   phone,

@@ -1,8 +1,8 @@
 import { connectSlack, createSlackTeam } from "@ringnote/dev/seed/connectSlack";
 import { readMember } from "@ringnote/functions/core/documents";
-import { confirmDialog, getVisibleText, pressRow } from "../support/accountScreens";
-import { getButton } from "../support/activityScreens";
+import { confirmDialog } from "../support/accountScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getVisibleText, pressRow } from "../support/locators";
 import { answerSlackConsent, openChatPage, sendCommand } from "../support/slackScreens";
 
 test("an admin adds Slack from Team, and the bot answers a rep", async ({

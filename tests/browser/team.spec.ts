@@ -11,10 +11,11 @@ import {
 } from "@ringnote/functions/core/documents";
 import { readCrmDefaults } from "@ringnote/functions/features/crmConnection/crmDefaults";
 import { readInviteCode } from "@ringnote/functions/features/workspaces/inviteCodes";
-import { confirmDialog, getVisibleText, pressRow } from "../support/accountScreens";
-import { getButton, getTextField, openEmptyActivity } from "../support/activityScreens";
+import { confirmDialog } from "../support/accountScreens";
+import { openEmptyActivity } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
 import { buildLoggedInteraction } from "../support/buildLoggedInteraction";
+import { getButton, getTextField, getVisibleText, pressRow } from "../support/locators";
 
 test("an admin makes a rep a manager", async ({ server, phone, page, team }) => {
   await phone.signIn(team.admin, { path: "team" });

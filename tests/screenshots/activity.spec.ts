@@ -12,8 +12,6 @@ import {
   dialRecord,
   fillManualCall,
   getActivityRow,
-  getButton,
-  getTextField,
   openEmptyActivity,
   openNewRecordForm,
   openRecord,
@@ -21,6 +19,7 @@ import {
   UNKNOWN_NUMBER,
 } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField } from "../support/locators";
 import { seedActivity } from "./seedActivity";
 
 const { priya, tomas, amara, jonas, mei, owen } = CUSTOMERS;

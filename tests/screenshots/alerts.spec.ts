@@ -1,7 +1,7 @@
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
-import { getButton } from "../support/activityScreens";
-import { getAlertCard, getChoice } from "../support/alertScreens";
+import { getAlertCard } from "../support/alertScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getChoice } from "../support/locators";
 import { storeMessage } from "../support/storeMessage";
 import { LONG_NAME } from "./longNames";
 

@@ -1,8 +1,7 @@
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
 import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
-import { getButton, getTextField } from "../support/activityScreens";
-import { getChoice } from "../support/alertScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getChoice, getTextField } from "../support/locators";
 import { seedMentions } from "./seedMentions";
 
 test("competitors", async ({ server, team, crm, phone, page }) => {

@@ -6,9 +6,10 @@ import { seedMeetings } from "@ringnote/dev/seed/meetings";
 import { seedCrmHistory, storeInteractions } from "@ringnote/dev/seed/seedHistory";
 import { seedMailboxes } from "@ringnote/dev/seed/seedMailboxes";
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { captureWithText, getVisibleText } from "../support/accountScreens";
-import { getActivityRow, getButton, getTextField } from "../support/activityScreens";
+import { captureWithText } from "../support/accountScreens";
+import { getActivityRow } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField, getVisibleText } from "../support/locators";
 import { seedMentions } from "./seedMentions";
 import { storeLedgers } from "./storeLedgers";
 

@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
-import { captureWithText, getVisibleText, pressRow } from "../support/accountScreens";
-import { getButton, openEmptyActivity } from "../support/activityScreens";
+import { captureWithText } from "../support/accountScreens";
+import { openEmptyActivity } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getVisibleText, pressRow } from "../support/locators";
 
 const FIRESTORE_URL_PATTERN = "**/google.firestore.v1.Firestore/**";
 const FUNCTION_URL_PATTERN = "**/us-central1/*";

@@ -4,13 +4,12 @@ import {
   answerConsent,
   captureWithText,
   FRESH_INSTALL,
-  getVisibleText,
   openVerificationLink,
   submitNewAccount,
   submitSignIn,
 } from "../support/accountScreens";
-import { getButton, getTextField } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField, getVisibleText } from "../support/locators";
 
 test("sign-in", async ({ phone, page }) => {
   await phone.launch();

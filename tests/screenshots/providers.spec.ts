@@ -1,7 +1,8 @@
 import { getConnectionId, type Connection } from "@ringnote/domains/connections/connection";
 import { getConnectionCollection } from "@ringnote/functions/core/documents";
-import { captureWithText, pressRow } from "../support/accountScreens";
+import { captureWithText } from "../support/accountScreens";
 import { test } from "../support/browserFixtures";
+import { pressRow } from "../support/locators";
 
 test("a server without providers", async ({ phone, page, team }) => {
   await page.route("**/us-central1/api", async (route) => {

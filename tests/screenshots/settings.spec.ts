@@ -1,14 +1,8 @@
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
-import {
-  addExclusion,
-  captureWithText,
-  confirmDialog,
-  getVisibleText,
-  pressRow,
-} from "../support/accountScreens";
-import { getButton, getTextField } from "../support/activityScreens";
+import { addExclusion, captureWithText, confirmDialog } from "../support/accountScreens";
 import { expect, test } from "../support/browserFixtures";
+import { getButton, getTextField, getVisibleText, pressRow } from "../support/locators";
 
 test("settings", async ({ phone, page, team, crm: _crm }) => {
   await phone.signIn(team.rep, { path: "settings", permissions: { notifications: "blocked" } });

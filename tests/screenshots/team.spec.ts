@@ -3,15 +3,9 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import { createInteraction, type SyncState } from "@ringnote/domains/interactions/interaction";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
-import {
-  answerConsent,
-  captureWithText,
-  confirmDialog,
-  getVisibleText,
-  pressRow,
-} from "../support/accountScreens";
-import { getButton, getTextField } from "../support/activityScreens";
+import { answerConsent, captureWithText, confirmDialog } from "../support/accountScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
+import { getButton, getTextField, getVisibleText, pressRow } from "../support/locators";
 import { LONG_NAME } from "./longNames";
 
 const storeCall = ({ context }: BrowserServer, member: Member, syncState: SyncState) => {

@@ -2,8 +2,8 @@ import { expect, type Page } from "@playwright/test";
 import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
 import { listAuthEmails } from "@ringnote/dev/stack/authEmails";
 import type { DevServer } from "@ringnote/dev/stack/devServer";
-import { getButton, getTextField } from "./activityScreens";
 import type { Phone } from "./createPhone";
+import { getButton, getTextField, getVisibleText } from "./locators";
 
 /** The permissions of an app that has just been installed on Android. */
 export const FRESH_INSTALL = {
@@ -18,17 +18,6 @@ export const openVerificationLink = async (server: DevServer, email: string) => 
   const [sentEmail] = await listEmailsTo(server, email);
   await fetch(sentEmail!.oobLink);
 };
-
-/** Screens below the top of the stack stay in the page, hidden. */
-export const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
-/** Presses the row whose title is `title`. Its accessible name also holds its subtitle and value. */
-export const pressRow = (page: Page, title: string) =>
-  page
-    .getByRole("button")
-    .filter({ has: page.getByText(title, { exact: true }) })
-    .click();
 
 export const submitSignIn = async (page: Page, email: string, password = TEST_PASSWORD) => {
   await getTextField(page, "Work email").fill(email);

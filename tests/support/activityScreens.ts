@@ -1,15 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import type { PreviewOptions } from "@ringnote/dev/previewApi";
 import type { Phone } from "./createPhone";
+import { getButton, getTextField } from "./locators";
 
 /** No Salesforce record has this number. */
 export const UNKNOWN_NUMBER = { e164: "+14155550142", formatted: "(415) 555-0142" };
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-
-export const getTextField = (page: Page, name: string) =>
-  page.getByRole("textbox", { name, exact: true });
 
 export const getActivityRow = (page: Page, title: string) =>
   page.getByTestId("interaction-row").filter({ hasText: title, visible: true });

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { openConsentPage } from "./accountScreens";
-import { getButton } from "./activityScreens";
+import { getButton } from "./locators";
 
 /** Answers the consent page for the newest Slack team. */
 export const answerSlackConsent = async (page: Page, decision: "Allow" | "Cancel") => {

@@ -1,6 +1,6 @@
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { joinDetails } from "../../../i18n/formatters";
 import type { ColorName } from "../../theme/colors";
 import { MIN_TOUCH_TARGET, SPACING } from "../../theme/metrics";
 import { AppText } from "../AppText";

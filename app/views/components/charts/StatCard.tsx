@@ -1,6 +1,6 @@
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { joinDetails } from "../../../i18n/formatters";
 import type { ColorName } from "../../theme/colors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../AppText";

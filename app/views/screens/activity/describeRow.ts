@@ -1,9 +1,10 @@
 import type { Direction, InteractionKind } from "@ringnote/domains/interactions/interaction";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { CountryCode } from "libphonenumber-js";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { formatDuration, formatTime, joinDetails } from "../../../i18n/formatters";
+import { formatDuration, formatTime } from "../../../i18n/formatters";
 import type { IconName } from "../../components/Icon";
 
 export type RowStatus = ActivityRow["syncState"] | "unmatched";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { TextButton } from "../../components/TextButton";

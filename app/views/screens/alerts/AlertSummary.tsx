@@ -1,8 +1,9 @@
 import type { Alert } from "@ringnote/domains/alerts/alert";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatRoundedDuration, joinDetails } from "../../../i18n/formatters";
+import { formatRoundedDuration } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Excerpt } from "../../components/Excerpt";
 import { SPACING } from "../../theme/metrics";
@@ -12,7 +13,11 @@ import { describeRisk, getAlertTitle } from "./alertText";
 type AlertSummaryProps = { alert: Alert; now: number; isExpanded?: boolean };
 
 /** The kind, the customer and the evidence of an alert. */
-export const AlertSummary = ({ alert, now, isExpanded = false }: AlertSummaryProps): ReactElement => (
+export const AlertSummary = ({
+  alert,
+  now,
+  isExpanded = false,
+}: AlertSummaryProps): ReactElement => (
   <View style={styles.container}>
     <View style={styles.heading}>
       <AlertKindBadge kind={alert.kind} />

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Brief, BriefAttendee } from "@ringnote/domains/briefings/brief";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement, ReactNode } from "react";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Card } from "../../components/Card";

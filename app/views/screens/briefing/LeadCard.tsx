@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatDate, formatMoney, joinDetails } from "../../../i18n/formatters";
+import { formatDate, formatMoney } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
-import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";

@@ -1,5 +1,6 @@
 import type { AgendaMeeting, BriefAttendee } from "@ringnote/domains/briefings/brief";
 import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
@@ -10,7 +11,6 @@ import {
   formatRelativeTime,
   formatTime,
   formatWeekday,
-  joinDetails,
 } from "../../../i18n/formatters";
 
 const longDateFormat = new Intl.DateTimeFormat(undefined, {

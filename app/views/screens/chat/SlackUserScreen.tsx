@@ -3,9 +3,9 @@ import {
   listChatUsersOperation,
   type LinkableChatUser,
 } from "@ringnote/domains/chat/operations";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { ErrorState } from "../../components/ErrorState";
 import type { Option } from "../../components/option";
 import { OptionList } from "../../components/OptionList";

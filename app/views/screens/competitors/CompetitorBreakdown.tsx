@@ -1,8 +1,9 @@
 import type { CompetitorDetail, RankedItem } from "@ringnote/domains/competitors/competitorReport";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatMoney, formatNumber, joinDetails } from "../../../i18n/formatters";
+import { formatMoney, formatNumber } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { RankedBar } from "../../components/charts/RankedBar";

@@ -1,8 +1,9 @@
 import type { Quote } from "@ringnote/domains/competitors/competitorReport";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatDay, joinDetails } from "../../../i18n/formatters";
+import { formatDay } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Excerpt } from "../../components/Excerpt";
@@ -51,7 +52,12 @@ export const QuoteRow = ({ quote, onPress, onShowActions }: QuoteRowProps): Reac
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  row: {
+    flexDirection: "row",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
   text: { flex: 1, gap: 2 },
   title: { marginRight: SPACING.xxl },
   caption: { marginTop: 2 },

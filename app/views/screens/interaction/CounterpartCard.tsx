@@ -1,7 +1,8 @@
 import { toRecordReference, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
-import { formatDay, formatDayAndTime, joinDetails } from "../../../i18n/formatters";
+import { formatDay, formatDayAndTime } from "../../../i18n/formatters";
 import { useMembership } from "../../hooks/useSession";
 import {
   getCounterpartAddress,

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { OptionSheet } from "../../components/OptionSheet";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Participant } from "@ringnote/domains/interactions/details";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";

@@ -1,6 +1,7 @@
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { formatDate, formatTime, joinDetails } from "../../../i18n/formatters";
+import { formatDate, formatTime } from "../../../i18n/formatters";
 import type { IconName } from "../../components/Icon";
 import type { ColorName } from "../../theme/colors";
 import { getRetryLabel, getRowStatus } from "../activity/describeRow";

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { HistoryEntry } from "@ringnote/domains/crm/recordDetail";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatDay, formatDuration, joinDetails } from "../../../i18n/formatters";
+import { formatDay, formatDuration } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Touchable } from "../../components/Touchable";

@@ -1,7 +1,7 @@
 import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Row } from "../../components/Row";

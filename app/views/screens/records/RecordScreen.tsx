@@ -1,10 +1,10 @@
 import { getRecordName, toRecordReference } from "@ringnote/domains/crm/crmRecord";
 import type { RecordDetail } from "@ringnote/domains/crm/recordDetail";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useEffect, type ReactElement } from "react";
 import { logError } from "../../../adapters/logger";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { Banner } from "../../components/Banner";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { ErrorState } from "../../components/ErrorState";

@@ -1,6 +1,7 @@
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { t } from "../../../i18n";
-import { formatDate, formatMoney, joinDetails } from "../../../i18n/formatters";
+import { formatDate, formatMoney } from "../../../i18n/formatters";
 
 /** "Negotiation · $72,000 · closes Jan 22" */
 export const describeOpportunity = (opportunity: OpportunitySnapshot): string =>

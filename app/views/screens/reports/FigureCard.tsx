@@ -1,7 +1,7 @@
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { TextButton } from "../../components/TextButton";

@@ -1,9 +1,10 @@
 import type { ActivityFigures, Report } from "@ringnote/domains/reports/report";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { sum } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatNumber, joinDetails } from "../../../i18n/formatters";
+import { formatNumber } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { BarPlot } from "../../components/charts/BarPlot";
 import { Touchable } from "../../components/Touchable";

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReportScope } from "@ringnote/domains/reports/period";
 import type { ReportRow } from "@ringnote/domains/reports/report";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import {
@@ -9,7 +10,6 @@ import {
   formatMoney,
   formatNumber,
   formatTime,
-  joinDetails,
 } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";

@@ -1,7 +1,8 @@
 import { listReportRowsOperation } from "@ringnote/domains/reports/operations";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatNumber, joinDetails } from "../../../i18n/formatters";
+import { formatNumber } from "../../../i18n/formatters";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { IconButton } from "../../components/IconButton";

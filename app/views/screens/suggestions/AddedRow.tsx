@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { Suggestion } from "@ringnote/domains/suggestions/suggestion";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { formatDay, joinDetails } from "../../../i18n/formatters";
+import { formatDay } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";

@@ -1,11 +1,12 @@
 import type { ManualEntry } from "@ringnote/domains/capture/memberInput";
 import { parseDurationMinutes } from "@ringnote/domains/capture/parseDurationMinutes";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import type { DialedCall } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { formatTime, joinDetails } from "../../../i18n/formatters";
+import { formatTime } from "../../../i18n/formatters";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import { DurationField } from "./DurationField";

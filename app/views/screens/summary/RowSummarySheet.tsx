@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Outcome } from "@ringnote/domains/interactions/interaction";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { formatMoney, joinDetails } from "../../../i18n/formatters";
+import { formatMoney } from "../../../i18n/formatters";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import {

@@ -3,9 +3,9 @@ import {
   linkCrmUserOperation,
   listCrmUsersOperation,
 } from "@ringnote/domains/crmConnection/operations";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { joinDetails } from "../../../i18n/formatters";
 import { ErrorState } from "../../components/ErrorState";
 import type { Option } from "../../components/option";
 import { OptionList } from "../../components/OptionList";
