@@ -1,7 +1,7 @@
 import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useState, type ReactElement } from "react";
 import { t } from "../../i18n";
-import { joinDetails } from "../../i18n/formatters";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
 import { ListScaffold } from "./ListScaffold";
