@@ -49,8 +49,8 @@ test("the README's gallery", async ({ server, domain, phone, page, createPhone }
   });
   await phone.device.addCall({
     phoneNumber: priya.phone,
-    durationSec: 12 * 60,
-    startedAt: Date.now() - 12 * MINUTE_MS,
+    durationSec: 7 * 60,
+    startedAt: Date.now() - 7 * MINUTE_MS,
   });
   await getTextField(page, "Summary").fill(SUMMARY);
   await captureWithText(phone, "$48,000", "gallery/summary");
@@ -59,9 +59,9 @@ test("the README's gallery", async ({ server, domain, phone, page, createPhone }
 
   await getButton(page, "Add").click();
   await getButton(page, "Save & log").click();
-  await expect(getActivityRow(page, "12 min").first()).toContainText("Synced");
+  await expect(getActivityRow(page, "7 min").first()).toContainText("Synced");
   await expect(page.getByText("Saved.")).toBeHidden();
-  await getActivityRow(page, "12 min").first().click();
+  await getActivityRow(page, "7 min").first().click();
   await captureWithText(phone, "Captured on this phone", "gallery/call");
 
   await phone.launch({ path: "briefing" });

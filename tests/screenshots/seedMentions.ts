@@ -7,7 +7,7 @@ import { expect, type BrowserServer } from "../support/browserFixtures";
 import { storeMessage, type MessageFields } from "../support/storeMessage";
 
 const MESSAGES: [ageInDays: number, CustomerKey, string, MessageFields?][] = [
-  [0, "priya", "How does your routing compare with Brightpath?"],
+  [0, "tomas", "Brightpath includes onboarding in its price. Do you?"],
   [2, "mei", "Finance asked us to trial Brightpath before we renew."],
   [3, "amara", "They left Brightpath over support.", { kind: "call" }],
   [5, "siobhan", "Brightpath quoted 15% less for the same seats."],
