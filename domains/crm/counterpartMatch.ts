@@ -1,4 +1,4 @@
-import type { Interaction } from "../interactions/interaction";
+import { type MatchFields, UNRESOLVED_MATCH_FIELDS } from "../interactions/matchFields";
 import { getRecordName, toRecordReference, type CrmRecord } from "./crmRecord";
 import { selectMatch, selectOpportunity } from "./matching";
 import type { OpportunitySnapshot } from "./opportunity";
@@ -13,21 +13,6 @@ export type MatchRequest = {
   chosenOpportunityId?: string | null;
 };
 
-export type MatchFields = Pick<
-  Interaction,
-  | "matchState"
-  | "matchedRecordId"
-  | "matchedRecordType"
-  | "matchedRecordName"
-  | "matchedCompany"
-  | "recordIds"
-  | "candidates"
-  | "unmatchedEmails"
-  | "accountId"
-  | "opportunityId"
-  | "opportunityName"
->;
-
 export type CounterpartMatch = { fields: MatchFields; recordIdByEmail: Record<string, string> };
 
 /** What the member may read of the CRM, as far as one request needs it. */
@@ -38,19 +23,7 @@ export type MatchSources = {
 };
 
 export const UNRESOLVED_MATCH: CounterpartMatch = {
-  fields: {
-    matchState: "unresolved",
-    matchedRecordId: null,
-    matchedRecordType: null,
-    matchedRecordName: null,
-    matchedCompany: null,
-    recordIds: [],
-    candidates: [],
-    unmatchedEmails: [],
-    accountId: null,
-    opportunityId: null,
-    opportunityName: null,
-  },
+  fields: UNRESOLVED_MATCH_FIELDS,
   recordIdByEmail: {},
 };
 

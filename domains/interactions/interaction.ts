@@ -1,5 +1,5 @@
-import type { CrmRecordType, RecordReference } from "../crm/crmRecord";
 import type { EmailDetails, MeetingDetails, Participant } from "./details";
+import { type MatchFields, UNRESOLVED_MATCH_FIELDS } from "./matchFields";
 
 export const INTERACTION_KINDS = ["call", "text", "email", "meeting"] as const;
 export const DIRECTIONS = ["inbound", "outbound", "missed"] as const;
@@ -58,7 +58,7 @@ type OwnerFields = {
 };
 
 /** The fields that only the server changes. The phone creates them as `SERVER_FIELD_DEFAULTS`. */
-type ServerFields = {
+type ServerFields = MatchFields & {
   counterpartEmail: string | null;
   counterpartName: string | null;
   subject: string | null;
@@ -69,20 +69,6 @@ type ServerFields = {
   /** True for history that a first connection imported. */
   isImported: boolean;
 
-  /** `unresolved`: the lookup has not run yet. */
-  matchState: "unresolved" | "matched" | "unmatched";
-  matchedRecordId: string | null;
-  matchedRecordType: CrmRecordType | null;
-  matchedRecordName: string | null;
-  matchedCompany: string | null;
-  /** Every matched record, `matchedRecordId` first. */
-  recordIds: string[];
-  candidates: RecordReference[];
-  /** The addresses among `participants` without a match. A new record rematches by this field. */
-  unmatchedEmails: string[];
-  accountId: string | null;
-  opportunityId: string | null;
-  opportunityName: string | null;
   /** True while matched and not ignored: managers may read it, and reports count it. */
   teamVisible: boolean;
 
@@ -106,17 +92,7 @@ export const SERVER_FIELD_DEFAULTS: ServerFields = {
   email: null,
   meeting: null,
   isImported: false,
-  matchState: "unresolved",
-  matchedRecordId: null,
-  matchedRecordType: null,
-  matchedRecordName: null,
-  matchedCompany: null,
-  recordIds: [],
-  candidates: [],
-  unmatchedEmails: [],
-  accountId: null,
-  opportunityId: null,
-  opportunityName: null,
+  ...UNRESOLVED_MATCH_FIELDS,
   teamVisible: false,
   sharedKey: null,
   crmActivityId: null,

@@ -1,5 +1,5 @@
-import type { MatchFields } from "../crm/counterpartMatch";
 import { type Interaction, MAX_SUBJECT_LENGTH } from "../interactions/interaction";
+import type { MatchFields } from "../interactions/matchFields";
 import { assignRecordIds, getParticipantFields } from "../interactions/participants";
 import { SECOND_MS } from "../shared/durations";
 import { truncateText } from "../shared/truncateText";
