@@ -36,6 +36,8 @@ export type Entry = {
   isMatchConfirmed: boolean;
   /** Each edit replaces this object, so its identity tells which edit an upload carried. */
   pendingWrite: PendingWrite | null;
+  /** Edits made while the entry stays on the phone. A recaptured row's document needs them. */
+  localChanges: InteractionChanges;
   /** The call-log or SMS row that the entry accounts for. */
   deviceRow: { id: string; timestamp: number } | null;
   deviceLabel: string | null;
@@ -51,6 +53,7 @@ export const ENTRY_DEFAULTS: Omit<Entry, "interaction"> = {
   isOnServer: false,
   isMatchConfirmed: false,
   pendingWrite: null,
+  localChanges: {},
   deviceRow: null,
   deviceLabel: null,
   ignoreReason: null,
@@ -75,12 +78,13 @@ export const awaitsMatchConfirmation = (entry: Entry): boolean =>
 /** Adds `changes` to the entry's pending write, unless the entry stays on the phone. */
 export const queueWrite = (entry: Entry, changes: InteractionChanges = {}): Entry =>
   isOnlyOnPhone(entry) && !mayLeavePhone(entry.interaction)
-    ? entry
+    ? { ...entry, localChanges: { ...entry.localChanges, ...changes } }
     : {
         ...entry,
+        localChanges: {},
         isMatchConfirmed: false,
         pendingWrite: {
-          changes: { ...entry.pendingWrite?.changes, ...changes },
+          changes: { ...entry.localChanges, ...entry.pendingWrite?.changes, ...changes },
           failedAttemptCount: 0,
           nextAttemptAt: DUE_IMMEDIATELY,
         },
@@ -110,6 +114,7 @@ export const editEntry = (
 /** Removes the content of an entry, and keeps what stops a scan from capturing it again. */
 export const toTombstone = (entry: Entry): Entry => ({
   ...entry,
+  localChanges: {},
   deviceLabel: null,
   interaction: {
     ...entry.interaction,

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { expect } from "vitest";
 import type { TestPhone } from "../support/createTestPhone";
-import { endCall, PRIYA, test } from "./phoneFixtures";
+import { createSummary, endCall, PRIYA, test } from "./phoneFixtures";
 
 const corruptValue = ({ storage }: TestPhone, name: string) => {
   const key = [...storage.values.keys()].find((candidate) => candidate.endsWith(`/${name}`));
@@ -54,4 +54,25 @@ test("an entry of a newer format is kept, and later calls are still captured", a
 
   expect(phone.storage.values.get(key)).toBe(newerText);
   expect(await listUploads()).toMatchObject([{ direction: "missed" }]);
+});
+
+test("a summary saved on a recaptured call before its lookup reaches the CRM", async ({
+  team,
+  phone,
+  syncTasks,
+}) => {
+  const { id } = await endCall(phone);
+  await phone.activity.saveSummary(id, createSummary("Older"));
+  await syncTasks();
+  await phone.kill();
+  for (const key of phone.storage.values.keys()) {
+    if (key.endsWith(id) || key.includes("/records/")) phone.storage.values.set(key, "{");
+  }
+  phone.setOnline(false);
+  await phone.launch(team.rep);
+
+  await phone.activity.saveSummary(id, createSummary("Newer"));
+  phone.setOnline(true);
+
+  expect(await syncTasks()).toMatchObject([{ Description: "Newer" }]);
 });
