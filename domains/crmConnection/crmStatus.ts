@@ -3,7 +3,13 @@ import type { Workspace } from "../accounts/workspace";
 /** The custom field on Task and Event that holds an activity's external key. */
 export const EXTERNAL_ID_FIELD = "Interaction_Id__c";
 
-/** The permission set in salesforce-metadata/ that grants access to `EXTERNAL_ID_FIELD`. */
+/**
+ * Holds `<date> <length> <hash>` of the date and text that Ringnote last wrote. It commits with
+ * them, so it is also correct after a request whose response was lost.
+ */
+export const LAST_WRITTEN_FIELD = "Last_Written__c";
+
+/** The permission set in salesforce-metadata/ that grants access to both fields. */
 export const PERMISSION_SET_NAME = "Ringnote";
 
 /** API requests of the whole org in the last 24 hours. */

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { getTaskContentFields, LAST_WRITTEN_FIELD } from "../providers/salesforce/taskContent";
+import { LAST_WRITTEN_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
+import { getTaskContentFields } from "../providers/salesforce/taskContent";
 
 const DATE = "2027-06-01";
 const MAX_LENGTH = 40;

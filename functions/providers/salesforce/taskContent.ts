@@ -1,13 +1,8 @@
 import { createHash } from "node:crypto";
+import { LAST_WRITTEN_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
 import type { TaskActivity } from "@ringnote/domains/crmSync/activity";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { FieldValues } from "./client";
-
-/**
- * Holds `<date> <length> <hash>` of the date and text that Ringnote last wrote. It commits with
- * them, so it is also correct after a request whose response was lost.
- */
-export const LAST_WRITTEN_FIELD = "Last_Written__c";
 
 const HASH_LENGTH = 16;
 

@@ -1,4 +1,4 @@
-import { EXTERNAL_ID_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
+import { EXTERNAL_ID_FIELD, LAST_WRITTEN_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ActivityChange, ActivityPlan } from "@ringnote/domains/crmSync/activity";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { chunk } from "es-toolkit";
@@ -17,7 +17,6 @@ import {
 import { isRefusal } from "./errors";
 import type { ActivitySchema, ActivityType } from "./orgSchema";
 import { formatSoqlList } from "./soql";
-import { LAST_WRITTEN_FIELD } from "./taskContent";
 
 /** `id` is the record that the key has after a successful write, or null when it has none. */
 export type ActivityResult = { id: string | null; error: unknown };

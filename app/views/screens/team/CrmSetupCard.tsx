@@ -1,4 +1,8 @@
-import { EXTERNAL_ID_FIELD, PERMISSION_SET_NAME } from "@ringnote/domains/crmConnection/crmStatus";
+import {
+  EXTERNAL_ID_FIELD,
+  LAST_WRITTEN_FIELD,
+  PERMISSION_SET_NAME,
+} from "@ringnote/domains/crmConnection/crmStatus";
 import {
   checkCrmSetupOperation,
   getCrmStatusOperation,
@@ -53,6 +57,10 @@ export const CrmSetupCard = (): ReactElement => {
           />
           <SetupStep
             icon="numeric-2-circle-outline"
+            text={t("team.crm.setup.notesField", { field: LAST_WRITTEN_FIELD })}
+          />
+          <SetupStep
+            icon="numeric-3-circle-outline"
             text={t("team.crm.setup.access", { permissionSet: PERMISSION_SET_NAME })}
           />
         </>
