@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { Button as PaperButton } from "react-native-paper";
+import { ActivityIndicator, Button as PaperButton } from "react-native-paper";
+import { t } from "../../i18n";
 import { CONTROL_HEIGHT, RADIUS, SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { TEXT_STYLES } from "../theme/typography";
@@ -39,14 +40,20 @@ export const Button = ({
   const { colors } = useAppTheme();
   const { mode, container, foreground } = VARIANTS[variant];
   const iconColor = isDisabled ? "onSurfaceVariant" : foreground;
+  // Paper's own spinner has no accessibility label.
+  const renderSpinner = (): ReactElement => (
+    <ActivityIndicator aria-label={t("common.loading")} size={18} color={colors[iconColor]} />
+  );
+  const renderIcon = isLoading
+    ? renderSpinner
+    : icon && (() => <Icon name={icon} size={20} color={iconColor} />);
   return (
     <PaperButton
       mode={mode}
       accessibilityLabel={label}
       buttonColor={colors[container]}
       textColor={colors[foreground]}
-      icon={icon && (() => <Icon name={icon} size={20} color={iconColor} />)}
-      loading={isLoading}
+      icon={renderIcon}
       disabled={isDisabled}
       onPress={() => {
         if (!isLoading) onPress();
@@ -55,7 +62,7 @@ export const Button = ({
       contentStyle={styles.content}
       labelStyle={[
         TEXT_STYLES.rowTitle,
-        isExpanded && (icon || isLoading ? styles.expandedIconLabel : styles.expandedLabel),
+        isExpanded && (renderIcon ? styles.expandedIconLabel : styles.expandedLabel),
       ]}
     >
       {label}
