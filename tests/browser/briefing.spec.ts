@@ -41,7 +41,7 @@ for (const provider of ACCOUNT_PROVIDERS) {
 
     await phone.signIn(team.rep);
     await page.getByRole("tab", { name: "Briefing" }).click();
-    const card = page.getByTestId("lead-meeting");
+    const card = page.getByTestId("featured-meeting");
     await expect(card).toContainText(/In (2\d|30) min/);
     await expect(card).toContainText("Contract walkthrough");
     await expect(card).toContainText("VP Operations · met 2 days ago");

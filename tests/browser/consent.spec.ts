@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import type { Member } from "@ringnote/domains/accounts/member";
 import { expect, test } from "../support/browserFixtures";
-import type { Phone } from "../support/createPhone";
+import type { Phone } from "../support/createPhoneDriver";
 
 const openConnections = async (phone: Phone, member: Member) => {
   await phone.signIn(member);

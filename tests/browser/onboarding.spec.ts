@@ -10,7 +10,7 @@ import {
 } from "../support/accountScreens";
 import { getActivityRow, saveSummary } from "../support/activityScreens";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
-import type { Phone } from "../support/createPhone";
+import type { Phone } from "../support/createPhoneDriver";
 import { getButton, getTextField, getVisibleText, pressRow } from "../support/locators";
 
 const SUMMARY = "Wants 25 seats from March.";

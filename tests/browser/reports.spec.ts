@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
 import { buildLoggedInteraction } from "../support/buildLoggedInteraction";
-import type { Phone } from "../support/createPhone";
+import type { Phone } from "../support/createPhoneDriver";
 
 /** Stores two calls of Sam and one of Ingrid, and waits until reports count them. */
 const storeCalls = async (server: BrowserServer, team: Team) => {

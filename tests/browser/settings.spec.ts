@@ -8,7 +8,7 @@ import {
 } from "../support/accountScreens";
 import { getActivityRow, openEmptyActivity, UNKNOWN_NUMBER } from "../support/activityScreens";
 import { expect, test } from "../support/browserFixtures";
-import type { Phone } from "../support/createPhone";
+import type { Phone } from "../support/createPhoneDriver";
 import { getButton, getVisibleText, pressRow } from "../support/locators";
 
 const { priya, mei } = CUSTOMERS;

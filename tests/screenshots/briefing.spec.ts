@@ -19,10 +19,10 @@ test("a day with meetings", async ({ server, team, crm: _crm, phone }) => {
   await seedMailboxes(server, team);
   await phone.signIn(team.rep);
   await page.getByRole("tab", { name: "Briefing" }).click();
-  await expect(page.getByTestId("lead-meeting")).toContainText("Ready to sign");
+  await expect(page.getByTestId("featured-meeting")).toContainText("Ready to sign");
 
   await phone.launch({ path: "briefing" });
-  await expect(page.getByTestId("lead-meeting")).toContainText("emailed");
+  await expect(page.getByTestId("featured-meeting")).toContainText("emailed");
   await expect(page.getByRole("button", { name: /Termination risk/ })).toBeVisible();
   await phone.capture("briefing/next-meetings");
 

@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { TEST_PASSWORD } from "@ringnote/dev/seed/createTeam";
 import { listAuthEmails } from "@ringnote/dev/stack/authEmails";
 import type { DevServer } from "@ringnote/dev/stack/devServer";
-import type { Phone } from "./createPhone";
+import type { Phone } from "./createPhoneDriver";
 import { getButton, getTextField, getVisibleText } from "./locators";
 
 /** The permissions of an app that has just been installed on Android. */

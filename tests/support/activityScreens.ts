@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import type { PreviewOptions } from "@ringnote/dev/previewApi";
-import type { Phone } from "./createPhone";
+import type { Phone } from "./createPhoneDriver";
 import { getButton, getTextField } from "./locators";
 
 /** No Salesforce record has this number. */

@@ -8,7 +8,7 @@ import { TEST_ADDRESS } from "@ringnote/dev/stack/stackAddress";
 import { expectAccessible } from "./accessibility";
 import { createInProcessCaller } from "./callInProcess";
 import { checkAppQueries } from "./indexes/checkAppQueries";
-import { createPhone, type Phone } from "./createPhone";
+import { createPhoneDriver, type Phone } from "./createPhoneDriver";
 
 export type BrowserServer = DevServer & {
   /** Runs an operation in this process, to arrange a test. */
@@ -61,7 +61,7 @@ export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
   phone: async ({ page, server: _server }, use) => {
     const errors: string[] = [];
     collectErrors(page, errors);
-    await use(createPhone(page));
+    await use(createPhoneDriver(page));
     expect.soft(errors, "console errors").toEqual([]);
     await expectAccessible(page);
   },
@@ -72,7 +72,7 @@ export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
       const page = await browser.newPage();
       pages.push(page);
       collectErrors(page, errors);
-      return createPhone(page);
+      return createPhoneDriver(page);
     });
     await Promise.all(pages.map((page) => page.close()));
     expect(errors, "console errors").toEqual([]);

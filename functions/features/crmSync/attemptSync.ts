@@ -20,7 +20,7 @@ import {
   SalesforceRefusalError,
 } from "../../providers/salesforce/errors";
 import type { Candidate } from "./matchInteractions";
-import { findMember, type SyncRun } from "./syncRun";
+import { findMember, type CrmSyncRun } from "./crmSyncRun";
 import { writeInteractions, type WriteOutcome } from "./writeInteractions";
 
 const MAX_ERROR_LENGTH = 500;
@@ -49,7 +49,7 @@ export const getErrorResult = (
 };
 
 /** Writes those of `candidates` that the CRM must receive now, and returns the result of each. */
-export const attemptSync = async (run: SyncRun, candidates: Candidate[]): Promise<Attempt[]> => {
+export const attemptSync = async (run: CrmSyncRun, candidates: Candidate[]): Promise<Attempt[]> => {
   const { context, workspace } = run;
   const now = context.getTime();
   const decisions = candidates.map((candidate) => {

@@ -3,7 +3,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { assignRecordIds } from "@ringnote/domains/interactions/participants";
 import type { ServerContext } from "../../core/context";
 import { matchTeamCounterparts } from "../crmRecords/matchCounterparts";
-import { findMember, type Participation } from "./syncRun";
+import { findMember, type Participation } from "./crmSyncRun";
 
 export type Candidate = {
   /** The document with `matchFields` applied. */

@@ -8,7 +8,7 @@ import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocument } from "../../core/documents";
 import type { Lease } from "../../core/lease";
 import { throwCrmOperationError } from "../crmConnection/throwCrmOperationError";
-import { readConnectionState, readParticipation, runWithSyncLease } from "./syncRun";
+import { readConnectionState, readParticipation, runWithSyncLease } from "./crmSyncRun";
 import { syncWorkspace } from "./syncWorkspace";
 import { writeInteractions } from "./writeInteractions";
 

@@ -6,10 +6,10 @@ import { checkCrmSetup } from "../crmConnection/checkCrmSetup";
 import { refreshCrmData } from "../crmRecords/refreshCrmData";
 import { attemptSync, getErrorResult, type Attempt } from "./attemptSync";
 import { matchInteractions } from "./matchInteractions";
-import { readConnectionState, type SyncRun } from "./syncRun";
+import { readConnectionState, type CrmSyncRun } from "./crmSyncRun";
 
 /** A record was merged, converted or deleted since the last pull of the index. */
-const retryWithCurrentRecords = async (run: SyncRun, stale: Attempt[]): Promise<Attempt[]> => {
+const retryWithCurrentRecords = async (run: CrmSyncRun, stale: Attempt[]): Promise<Attempt[]> => {
   const { context, workspace } = run;
   await refreshCrmData(context, workspace.id);
 
@@ -33,7 +33,7 @@ const retryWithCurrentRecords = async (run: SyncRun, stale: Attempt[]): Promise<
 };
 
 /** An admin removed a field or its permission since the last describe. */
-const retryWithCurrentSchema = async (run: SyncRun, stale: Attempt[]): Promise<Attempt[]> => {
+const retryWithCurrentSchema = async (run: CrmSyncRun, stale: Attempt[]): Promise<Attempt[]> => {
   await checkCrmSetup(run.context, run.workspace.id);
   const state = await readConnectionState(run.context, run.workspace.id);
   return attemptSync({ ...run, ...state }, stale);
@@ -45,7 +45,7 @@ const REPAIRS = [
 ];
 
 /** Tries once more the attempts that Salesforce refused for a reason that Ringnote can correct. */
-export const repairAttempts = async (run: SyncRun, attempts: Attempt[]): Promise<Attempt[]> => {
+export const repairAttempts = async (run: CrmSyncRun, attempts: Attempt[]): Promise<Attempt[]> => {
   let current = attempts;
   for (const { isRepairable, retry } of REPAIRS) {
     const [stale, others] = partition(current, ({ error }) => isRepairable(error));

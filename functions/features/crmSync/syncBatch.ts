@@ -12,7 +12,7 @@ import { keepMatch, matchInteractions } from "./matchInteractions";
 import { releasePendingInteractions } from "./releaseInteractions";
 import { repairAttempts } from "./repairAttempts";
 import { storeResults } from "./storeResults";
-import { findMember, readConnectionState, readParticipation } from "./syncRun";
+import { findMember, readConnectionState, readParticipation } from "./crmSyncRun";
 
 /** A member's save is due at 0, so it comes before retries and imported history. */
 export const getDueQuery = (context: ServerContext, workspaceId: string): Query<Interaction> =>

@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { getDueQuery, syncBatch } from "./syncBatch";
-import { runWithSyncLease } from "./syncRun";
+import { runWithSyncLease } from "./crmSyncRun";
 
 /** Leaves one lease of time before the function's timeout. The schedule continues a backlog. */
 const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;

@@ -5,7 +5,7 @@ import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { ProviderUnavailableError } from "../../providers/errors";
 import { writeActivities, type ActivityResult } from "../../providers/salesforce/writeActivities";
 import { getSalesforceClient } from "../crmConnection/salesforceClient";
-import { findMember, WRITE_DURATION_MS, type SyncRun } from "./syncRun";
+import { findMember, WRITE_DURATION_MS, type CrmSyncRun } from "./crmSyncRun";
 
 export type CrmIds = Partial<Pick<Interaction, "crmActivityId" | "crmFollowUpId">>;
 
@@ -14,7 +14,7 @@ export type WriteOutcome = { crmIds: CrmIds; error: unknown };
 
 type Groups = Map<string, [Contribution, ...Contribution[]]>;
 
-const groupByActivityKey = (run: SyncRun, interactions: Interaction[]): Groups => {
+const groupByActivityKey = (run: CrmSyncRun, interactions: Interaction[]): Groups => {
   const groups: Groups = new Map();
   for (const interaction of interactions) {
     const key = getActivityKey(interaction);
@@ -37,7 +37,7 @@ const toOutcome = (activity?: ActivityResult, followUp?: ActivityResult): WriteO
  * outcomes by interaction id. One interaction's failure never affects another activity.
  */
 export const writeInteractions = async (
-  run: SyncRun,
+  run: CrmSyncRun,
   changed: Interaction[],
   unchanged: Interaction[],
 ): Promise<Map<string, WriteOutcome>> => {

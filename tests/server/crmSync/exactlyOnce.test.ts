@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
-import { runWithSyncLease } from "@ringnote/functions/features/crmSync/syncRun";
+import { runWithSyncLease } from "@ringnote/functions/features/crmSync/crmSyncRun";
 import { syncWorkspace } from "@ringnote/functions/features/crmSync/syncWorkspace";
 import { describe, expect } from "vitest";
 import { test } from "../../support/syncFixtures";

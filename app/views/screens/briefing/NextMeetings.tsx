@@ -6,7 +6,7 @@ import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
-import { LeadCard } from "./LeadCard";
+import { FeaturedMeetingCard } from "./FeaturedMeetingCard";
 import { MeetingRows } from "./MeetingRows";
 
 const MAX_UPCOMING_COUNT = 3;
@@ -23,7 +23,7 @@ export const NextMeetings = ({ meetings, now }: NextMeetingsProps): ReactElement
     const laterMeetings = nextMeetings.filter((meeting) => meeting !== featuredMeeting);
     return (
       <>
-        <LeadCard meeting={featuredMeeting} now={now} />
+        <FeaturedMeetingCard meeting={featuredMeeting} now={now} />
         <MeetingRows title={t("briefing.later")} meetings={laterMeetings} listedAt={now} />
       </>
     );

@@ -7,7 +7,7 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
-import { useTeamMembers } from "../team/useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 import { ChatLinkBadge } from "./ChatLinkBadge";
 
 export const SlackMemberList = (): ReactElement => {

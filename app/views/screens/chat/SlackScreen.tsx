@@ -20,7 +20,7 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
-import { ConsentFeedback } from "../settings/ConsentFeedback";
+import { ConsentFeedback } from "../../components/ConsentFeedback";
 import { SlackMemberList } from "./SlackMemberList";
 import { SlackStatusRow } from "./SlackStatusRow";
 

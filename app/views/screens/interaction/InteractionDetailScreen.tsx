@@ -16,7 +16,7 @@ import { PersonSkeleton } from "../records/PersonSkeleton";
 import { useRecordDetail } from "../records/useRecordDetail";
 import { toSummaryInput } from "../summary/summaryInput";
 import { useSummaryDraft } from "../summary/useSummaryDraft";
-import { useTeamMembers } from "../team/useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 import { ContentCard } from "./ContentCard";
 import { CounterpartCard } from "./CounterpartCard";
 import { InteractionBanner } from "./InteractionBanner";

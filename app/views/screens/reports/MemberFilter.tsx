@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { Chip } from "../../components/Chip";
 import { OptionSheet } from "../../components/OptionSheet";
-import { useTeamMembers } from "../team/useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 type MemberFilterProps = { memberId: string | null; onChange: (memberId: string | null) => void };
 

@@ -18,7 +18,7 @@ import { useAuthorization } from "../../hooks/useAuthorization";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
 import { ConnectionRow } from "./ConnectionRow";
-import { ConsentFeedback } from "./ConsentFeedback";
+import { ConsentFeedback } from "../../components/ConsentFeedback";
 
 type AccountConnectionsProps = {
   /** Undefined while loading. */

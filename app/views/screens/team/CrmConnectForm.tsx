@@ -13,7 +13,7 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { TextField } from "../../components/TextField";
 import { useAuthorization } from "../../hooks/useAuthorization";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { ConsentFeedback } from "../settings/ConsentFeedback";
+import { ConsentFeedback } from "../../components/ConsentFeedback";
 
 const ENVIRONMENTS = ["production", "sandbox", "myDomain"] as const;
 type Environment = (typeof ENVIRONMENTS)[number];

@@ -25,7 +25,7 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { ApiUsageCard } from "./ApiUsageCard";
-import { useTeamMembers } from "./useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 type MemberHealthRowProps = { name: string; health: MemberSyncHealth };
 

@@ -29,7 +29,7 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { SPACING } from "../../theme/metrics";
-import { useTeamMembers } from "./useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 const RoleRow = ({ member }: { member: Member }): ReactElement => {
   const isViewer = useMembership().member.id === member.id;

@@ -22,7 +22,7 @@ import type { RootScreenProps } from "../../navigation/types";
 import { SlackStatusRow } from "../chat/SlackStatusRow";
 import { CrmStatusRow } from "./CrmStatusRow";
 import { RoleBadge } from "./RoleBadge";
-import { useTeamMembers } from "./useTeamMembers";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElement => {
   const { callOperation } = useRuntime();

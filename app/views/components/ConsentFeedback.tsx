@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { t } from "../../../i18n";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
-import { Banner, type BannerProps } from "../../components/Banner";
-import { ConsentOverlay } from "../../components/ConsentOverlay";
-import { showErrorSnackbar } from "../../components/Snackbar";
-import { presentSystemSheet } from "../../components/useModalQueue";
-import type { AuthorizationOutcome, useAuthorization } from "../../hooks/useAuthorization";
-import { useRuntime } from "../../hooks/useRuntime";
+import { t } from "../../i18n";
+import { getErrorMessage } from "../../i18n/getErrorMessage";
+import { Banner, type BannerProps } from "./Banner";
+import { ConsentOverlay } from "./ConsentOverlay";
+import { showErrorSnackbar } from "./Snackbar";
+import { presentSystemSheet } from "./useModalQueue";
+import type { AuthorizationOutcome, useAuthorization } from "../hooks/useAuthorization";
+import { useRuntime } from "../hooks/useRuntime";
 
 const describeOutcome = (
   outcome: AuthorizationOutcome,

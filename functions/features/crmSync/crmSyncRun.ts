@@ -31,7 +31,7 @@ export type Participation = {
 };
 
 /** What one holder of the sync lease works with. */
-export type SyncRun = ConnectionState & Participation & { context: ServerContext; lease: Lease };
+export type CrmSyncRun = ConnectionState & Participation & { context: ServerContext; lease: Lease };
 
 /** Only the holder of this lease writes a workspace's activities. */
 export const runWithSyncLease = <Value>(

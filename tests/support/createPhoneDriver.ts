@@ -40,7 +40,7 @@ const createRemoteDevice = (page: Page) =>
   });
 
 /** Drives the app in `page` as one phone. */
-export const createPhone = (page: Page) => {
+export const createPhoneDriver = (page: Page) => {
   /** Starts the app, or restarts it with its storage kept, at the link `path`. */
   const launch = async ({
     path: linkPath = "",
@@ -91,4 +91,4 @@ export const createPhone = (page: Page) => {
   };
 };
 
-export type Phone = ReturnType<typeof createPhone>;
+export type Phone = ReturnType<typeof createPhoneDriver>;

@@ -1,9 +1,9 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { collection, query, where } from "firebase/firestore";
 import { useMemo } from "react";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
+import { useLiveQuery } from "./useLiveQuery";
+import { useRuntime } from "./useRuntime";
+import { useMembership } from "./useSession";
 
 /** Returns the workspace's members by name, or undefined until they load. */
 export const useTeamMembers = (): Member[] | undefined => {

@@ -46,10 +46,10 @@ const OpportunityPanel = ({ opportunity, badge }: OpportunityPanelProps): ReactE
   );
 };
 
-type LeadCardProps = { meeting: AgendaMeeting; now: number };
+type FeaturedMeetingCardProps = { meeting: AgendaMeeting; now: number };
 
 /** The next meeting. It loads the brief, so that the brief then opens at once and offline. */
-export const LeadCard = ({ meeting, now }: LeadCardProps): ReactElement => {
+export const FeaturedMeetingCard = ({ meeting, now }: FeaturedMeetingCardProps): ReactElement => {
   const navigation = useNavigation();
   const { data: brief, isPending } = useBrief(meeting.id);
   const attendee = brief?.attendees[0];
@@ -64,7 +64,7 @@ export const LeadCard = ({ meeting, now }: LeadCardProps): ReactElement => {
   );
 
   return (
-    <Card style={styles.card} testID="lead-meeting">
+    <Card style={styles.card} testID="featured-meeting">
       <MeetingHeading meeting={meeting} now={now} />
       <View style={styles.attendee}>
         <Avatar name={meeting.counterpartName} size={36} />
