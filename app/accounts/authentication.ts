@@ -5,6 +5,7 @@ import {
   AuthErrorCodes,
   createUserWithEmailAndPassword,
   getIdToken,
+  getIdTokenResult,
   reload,
   sendEmailVerification,
   sendPasswordResetEmail,
@@ -58,7 +59,11 @@ export const createAccount = async (auth: Auth, form: CreateAccountForm): Promis
 export const refreshEmailVerification = async ({ currentUser }: Auth): Promise<boolean> => {
   if (!currentUser) return false;
   await reload(currentUser).catch(throwOperationError);
-  if (currentUser.emailVerified) await getIdToken(currentUser, true).catch(throwOperationError);
+  const { claims } = await getIdTokenResult(currentUser).catch(throwOperationError);
+  // A new token restarts every Firestore listener, so a current one is kept.
+  if (currentUser.emailVerified && !claims.email_verified) {
+    await getIdToken(currentUser, true).catch(throwOperationError);
+  }
   return currentUser.emailVerified;
 };
 
