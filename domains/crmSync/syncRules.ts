@@ -24,6 +24,9 @@ export const belongsInCrm = (interaction: Interaction): boolean =>
 export const isTeamVisible = (interaction: Interaction): boolean =>
   belongsInCrm(interaction) && isAttended(interaction);
 
+export const isDue = (interaction: Interaction | null, now: number): boolean =>
+  (interaction?.nextAttemptAt ?? Infinity) <= now;
+
 /** True when a write made `after` due. The sync's own writes never do. */
 export const hasBecomeDue = (
   before: Interaction | null,
@@ -31,8 +34,7 @@ export const hasBecomeDue = (
   now: number,
 ): boolean =>
   after !== null &&
-  after.nextAttemptAt !== null &&
-  after.nextAttemptAt <= now &&
+  isDue(after, now) &&
   (before?.revision !== after.revision || before.nextAttemptAt !== after.nextAttemptAt);
 
 /** Imported history is due at the current time, which sorts it behind members' saves. */

@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from "es-toolkit";
+import { orderBy } from "es-toolkit";
 import type { InteractionKind } from "../interactions/interaction";
 import type { DateRange } from "../shared/dateRange";
 import type { AccountScore } from "./report";
@@ -11,18 +11,18 @@ const ENGAGEMENT_WEIGHTS: Record<InteractionKind, number> = {
   text: 1,
 };
 
-type Engagement = { name: string; score: number };
+type Engagement = { name: string; score: number; countedKeys: Set<string> };
 
 const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagement> => {
   const accounts = new Map<string, Engagement>();
-  const entries = selectEntries(input, range).filter(({ party }) => party.accountId !== null);
-  for (const { kind, party } of uniqBy(
-    entries,
-    ({ activityKey, party }) => party.accountId + activityKey,
-  )) {
-    const accountId = party.accountId as string;
-    const score = (accounts.get(accountId)?.score ?? 0) + ENGAGEMENT_WEIGHTS[kind];
-    accounts.set(accountId, { name: party.company ?? party.name, score });
+  for (const { kind, party, activityKey } of selectEntries(input, range)) {
+    if (party.accountId === null) continue;
+    const engagement = accounts.get(party.accountId) ?? { name: "", score: 0, countedKeys: new Set() };
+    if (engagement.countedKeys.has(activityKey)) continue;
+    engagement.countedKeys.add(activityKey);
+    engagement.name = party.company ?? party.name;
+    engagement.score += ENGAGEMENT_WEIGHTS[kind];
+    accounts.set(party.accountId, engagement);
   }
   return accounts;
 };
@@ -30,9 +30,10 @@ const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagem
 /** Returns each account with activity in the period, highest first. Shared activity counts once. */
 export const computeAccountScores = (input: ReportInput): AccountScore[] => {
   const previous = sumByAccount(input, input.period.previous);
-  const scores = [...sumByAccount(input, input.period.current)].map(([accountId, engagement]) => ({
+  const scores = [...sumByAccount(input, input.period.current)].map(([accountId, { name, score }]) => ({
     accountId,
-    ...engagement,
+    name,
+    score,
     previousScore: previous.get(accountId)?.score ?? 0,
   }));
   return orderBy(scores, ["score", "name"], ["desc", "asc"]);

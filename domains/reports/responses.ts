@@ -33,12 +33,13 @@ export const traceResponses = (entries: LedgerEntry[]): ResponseHistory => {
       unanswered.push(entry);
       unansweredByRecord.set(counterpartId, unanswered);
     } else if (entry.direction === "outbound") {
-      const waitsMs = recordIds
-        .flatMap((recordId) => unansweredByRecord.get(recordId) ?? [])
-        .map((request) => entry.startedAt - request.startedAt)
-        .filter((waitMs) => waitMs <= MAX_WAIT_MS);
-      recordIds.forEach((recordId) => unansweredByRecord.delete(recordId));
-      if (waitsMs.length > 0) durationsByActivity.set(entry.activityKey, Math.max(...waitsMs));
+      let longestWaitMs = -1;
+      for (const recordId of recordIds) {
+        const request = unansweredByRecord.get(recordId)?.find(({ startedAt }) => entry.startedAt - startedAt <= MAX_WAIT_MS);
+        if (request) longestWaitMs = Math.max(longestWaitMs, entry.startedAt - request.startedAt);
+        unansweredByRecord.delete(recordId);
+      }
+      if (longestWaitMs >= 0) durationsByActivity.set(entry.activityKey, longestWaitMs);
       const durationMs = durationsByActivity.get(entry.activityKey);
       if (durationMs !== undefined) responses.push({ reply: entry, durationMs });
     }

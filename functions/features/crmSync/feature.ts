@@ -3,8 +3,9 @@ import {
   removeFromCrmOperation,
   retryAllFailedOperation,
 } from "@ringnote/domains/crmConnection/operations";
-import { hasBecomeDue } from "@ringnote/domains/crmSync/syncRules";
+import { hasBecomeDue, isDue, isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
+import { getInteractionCollection, readDocument } from "../../core/documents";
 import type { DocumentTrigger, Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { retryFailedInteractions } from "./releaseInteractions";
@@ -15,8 +16,12 @@ import { syncDueWorkspaces, syncWorkspace } from "./syncWorkspace";
 const crmLogActivity: DocumentTrigger<Interaction> = {
   functionName: "crmLogActivity",
   collection: "interactions",
-  handle: async (context, { workspaceId, before, after }) => {
-    if (hasBecomeDue(before, after, context.getTime())) await syncWorkspace(context, workspaceId);
+  handle: async (context, { workspaceId, documentId, before, after }) => {
+    if (!hasBecomeDue(before, after, context.getTime())) return;
+    // Most events of a backlog arrive after a batch has synced their document, and need no lease.
+    const current = await readDocument(getInteractionCollection(context, workspaceId).doc(documentId));
+    if (!current || !isDue(current, context.getTime())) return;
+    await syncWorkspace(context, workspaceId, isFromPhone(current) ? documentId : null);
   },
 };
 

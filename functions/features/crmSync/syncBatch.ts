@@ -1,8 +1,8 @@
 import { isExpired, type SyncResult } from "@ringnote/domains/crmSync/syncResult";
-import { isTeamVisible, needsMatch } from "@ringnote/domains/crmSync/syncRules";
+import { isDue, isTeamVisible, needsMatch } from "@ringnote/domains/crmSync/syncRules";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { partition } from "es-toolkit";
-import type { Query } from "firebase-admin/firestore";
+import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection } from "../../core/documents";
 import type { Lease } from "../../core/lease";
@@ -20,6 +20,16 @@ export const getDueQuery = (context: ServerContext, workspaceId: string): Query<
     .where("nextAttemptAt", "<=", context.getTime())
     .orderBy("nextAttemptAt");
 
+const readDueSnapshots = async (
+  context: ServerContext,
+  workspaceId: string,
+  onlyId: string | null,
+): Promise<QueryDocumentSnapshot<Interaction>[]> => {
+  if (!onlyId) return (await getDueQuery(context, workspaceId).limit(MAX_COLLECTION_SIZE).get()).docs;
+  const snapshot = await getInteractionCollection(context, workspaceId).doc(onlyId).get();
+  return isDue(snapshot.data() ?? null, context.getTime()) ? [snapshot as QueryDocumentSnapshot<Interaction>] : [];
+};
+
 const toStoredResult = ({ interaction, matchFields, result }: Attempt): SyncResult =>
   result === "delete"
     ? result
@@ -32,10 +42,9 @@ export const syncBatch = async (
   context: ServerContext,
   workspaceId: string,
   lease: Lease,
+  onlyId: string | null,
 ): Promise<void> => {
-  const { docs: snapshots } = await getDueQuery(context, workspaceId)
-    .limit(MAX_COLLECTION_SIZE)
-    .get();
+  const snapshots = await readDueSnapshots(context, workspaceId, onlyId);
   if (snapshots.length === 0) return;
 
   const due = snapshots.map((snapshot) => snapshot.data());

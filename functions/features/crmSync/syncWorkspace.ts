@@ -13,13 +13,14 @@ const WORKSPACE_CONCURRENCY = 10;
 
 /**
  * Syncs the workspace's due interactions, one batch per lease. A caller that finds the lease taken
- * can leave, because every holder queries again after it has released the lease.
+ * can leave, because every holder queries again after it has released the lease. The first
+ * batch holds only `savedId`, if given, so that the member who waits for it waits for nothing else.
  */
-export const syncWorkspace = async (context: ServerContext, workspaceId: string): Promise<void> => {
+export const syncWorkspace = async (context: ServerContext, workspaceId: string, savedId: string | null = null): Promise<void> => {
   const deadline = context.getTime() + MAX_RUN_DURATION_MS;
-  while (context.getTime() < deadline) {
+  for (let onlyId = savedId; context.getTime() < deadline; onlyId = null) {
     const { isAcquired } = await runWithSyncLease(context, workspaceId, (lease) =>
-      syncBatch(context, workspaceId, lease),
+      syncBatch(context, workspaceId, lease, onlyId),
     );
     if (!isAcquired) return;
     if ((await getDueQuery(context, workspaceId).limit(1).select().get()).empty) return;
