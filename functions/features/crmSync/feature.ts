@@ -13,7 +13,7 @@ import { removeFromCrm } from "./removeFromCrm";
 import { readSyncHealth } from "./syncHealth";
 import { syncDueWorkspaces, syncWorkspace } from "./syncWorkspace";
 
-const crmLogActivity: DocumentTrigger<Interaction> = {
+export const crmLogActivity: DocumentTrigger<Interaction> = {
   functionName: "crmLogActivity",
   collection: "interactions",
   handle: async (context, { workspaceId, documentId, before, after }) => {
@@ -21,7 +21,9 @@ const crmLogActivity: DocumentTrigger<Interaction> = {
     // Most events of a backlog arrive after a batch has synced their document, and need no lease.
     const current = await readDocument(getInteractionCollection(context, workspaceId).doc(documentId));
     if (!current || !isDue(current, context.getTime())) return;
-    await syncWorkspace(context, workspaceId, isFromPhone(current) ? documentId : null);
+    // An edit is one member's Save. New documents can be a backlog, which is cheaper in full batches.
+    const isSave = before !== null && isFromPhone(current);
+    await syncWorkspace(context, workspaceId, isSave ? documentId : null);
   },
 };
 
