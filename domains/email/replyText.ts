@@ -1,11 +1,12 @@
 import EmailReplyParser from "email-reply-parser";
 import { compile } from "html-to-text";
+import { Parser } from "htmlparser2";
 import type { MessageBody } from "./mailMessage";
 
 /** The new text comes first in a message, so input past these limits is not read. */
 const MAX_HTML_LENGTH = 500_000;
 const MAX_TEXT_LENGTH = 200_000;
-const MAX_HTML_TAG_COUNT = 20_000;
+const MAX_OPEN_ELEMENT_COUNT = 500;
 const MAX_HTML_DEPTH = 100;
 const MAX_REPLY_LENGTH = 20_000;
 
@@ -41,9 +42,22 @@ const convertHtmlToText = compile({
   ],
 });
 
-/** The HTML parser is quadratic in the number of unclosed tags. */
-const truncateHtml = (html: string): string =>
-  html.slice(0, MAX_HTML_LENGTH).split("<", MAX_HTML_TAG_COUNT).join("<");
+/** Cuts `html` at the limit of open elements, since each tag costs the parser a pass over them. */
+const truncateHtml = (html: string): string => {
+  let length = MAX_HTML_LENGTH;
+  let openElementCount = 0;
+  const parser: Parser = new Parser({
+    onopentagname: () => {
+      openElementCount += 1;
+      if (openElementCount <= MAX_OPEN_ELEMENT_COUNT) return;
+      length = parser.startIndex;
+      parser.pause();
+    },
+    onclosetag: () => void (openElementCount -= 1),
+  });
+  parser.write(html.slice(0, MAX_HTML_LENGTH));
+  return html.slice(0, length);
+};
 
 const replyParser = new EmailReplyParser();
 

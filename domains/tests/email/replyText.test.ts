@@ -65,3 +65,9 @@ describe("extractReplyText", () => {
     expect(extractReplyText({ html: `<p>Top</p>${"<div>".repeat(20_000)}` })).toContain("Top");
   });
 });
+
+test("reads no HTML past the limit of open elements", () => {
+  const html = `<p>Top</p>${"<div>".repeat(501)}${"</div>".repeat(501)}<p>Bottom</p>`;
+
+  expect(extractReplyText({ html })).toBe("Top");
+});
