@@ -17,7 +17,11 @@ const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagem
   const accounts = new Map<string, Engagement>();
   for (const { kind, party, activityKey } of selectEntries(input, range)) {
     if (party.accountId === null) continue;
-    const engagement = accounts.get(party.accountId) ?? { name: "", score: 0, countedKeys: new Set() };
+    const engagement = accounts.get(party.accountId) ?? {
+      name: "",
+      score: 0,
+      countedKeys: new Set(),
+    };
     if (engagement.countedKeys.has(activityKey)) continue;
     engagement.countedKeys.add(activityKey);
     engagement.name = party.company ?? party.name;
@@ -30,11 +34,13 @@ const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagem
 /** Returns each account with activity in the period, highest first. Shared activity counts once. */
 export const computeAccountScores = (input: ReportInput): AccountScore[] => {
   const previous = sumByAccount(input, input.period.previous);
-  const scores = [...sumByAccount(input, input.period.current)].map(([accountId, { name, score }]) => ({
-    accountId,
-    name,
-    score,
-    previousScore: previous.get(accountId)?.score ?? 0,
-  }));
+  const scores = [...sumByAccount(input, input.period.current)].map(
+    ([accountId, { name, score }]) => ({
+      accountId,
+      name,
+      score,
+      previousScore: previous.get(accountId)?.score ?? 0,
+    }),
+  );
   return orderBy(scores, ["score", "name"], ["desc", "asc"]);
 };

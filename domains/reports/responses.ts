@@ -35,7 +35,9 @@ export const traceResponses = (entries: LedgerEntry[]): ResponseHistory => {
     } else if (entry.direction === "outbound") {
       let longestWaitMs = -1;
       for (const recordId of recordIds) {
-        const request = unansweredByRecord.get(recordId)?.find(({ startedAt }) => entry.startedAt - startedAt <= MAX_WAIT_MS);
+        const request = unansweredByRecord
+          .get(recordId)
+          ?.find(({ startedAt }) => entry.startedAt - startedAt <= MAX_WAIT_MS);
         if (request) longestWaitMs = Math.max(longestWaitMs, entry.startedAt - request.startedAt);
         unansweredByRecord.delete(recordId);
       }

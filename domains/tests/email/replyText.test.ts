@@ -66,7 +66,7 @@ describe("extractReplyText", () => {
   });
 });
 
-test("reads no HTML past the limit of open elements", () => {
+it("reads no HTML past the limit of open elements", () => {
   const html = `<p>Top</p>${"<div>".repeat(501)}${"</div>".repeat(501)}<p>Bottom</p>`;
 
   expect(extractReplyText({ html })).toBe("Top");

@@ -19,7 +19,9 @@ export const crmLogActivity: DocumentTrigger<Interaction> = {
   handle: async (context, { workspaceId, documentId, before, after }) => {
     if (!hasBecomeDue(before, after, context.getTime())) return;
     // Most events of a backlog arrive after a batch has synced their document, and need no lease.
-    const current = await readDocument(getInteractionCollection(context, workspaceId).doc(documentId));
+    const current = await readDocument(
+      getInteractionCollection(context, workspaceId).doc(documentId),
+    );
     if (!current || !isDue(current, context.getTime())) return;
     // An edit is one member's Save. New documents can be a backlog, which is cheaper in full batches.
     const isSave = before !== null && isFromPhone(current);

@@ -25,9 +25,12 @@ const readDueSnapshots = async (
   workspaceId: string,
   onlyId: string | null,
 ): Promise<QueryDocumentSnapshot<Interaction>[]> => {
-  if (!onlyId) return (await getDueQuery(context, workspaceId).limit(MAX_COLLECTION_SIZE).get()).docs;
+  if (!onlyId)
+    return (await getDueQuery(context, workspaceId).limit(MAX_COLLECTION_SIZE).get()).docs;
   const snapshot = await getInteractionCollection(context, workspaceId).doc(onlyId).get();
-  return isDue(snapshot.data() ?? null, context.getTime()) ? [snapshot as QueryDocumentSnapshot<Interaction>] : [];
+  return isDue(snapshot.data() ?? null, context.getTime())
+    ? [snapshot as QueryDocumentSnapshot<Interaction>]
+    : [];
 };
 
 const toStoredResult = ({ interaction, matchFields, result }: Attempt): SyncResult =>

@@ -16,7 +16,11 @@ const WORKSPACE_CONCURRENCY = 10;
  * can leave, because every holder queries again after it has released the lease. The first
  * batch holds only `savedId`, if given, so that the member who waits for it waits for nothing else.
  */
-export const syncWorkspace = async (context: ServerContext, workspaceId: string, savedId: string | null = null): Promise<void> => {
+export const syncWorkspace = async (
+  context: ServerContext,
+  workspaceId: string,
+  savedId: string | null = null,
+): Promise<void> => {
   const deadline = context.getTime() + MAX_RUN_DURATION_MS;
   for (let onlyId = savedId; context.getTime() < deadline; onlyId = null) {
     const { isAcquired } = await runWithSyncLease(context, workspaceId, (lease) =>
