@@ -75,7 +75,14 @@ export const createAppConfig = (environment: Environment, assetDirectory: string
     },
     plugins: [
       "expo-background-task",
-      ["expo-notifications", { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR, defaultChannel: "alerts" }],
+      [
+        "expo-notifications",
+        {
+          icon: `${assetDirectory}/notification-icon.png`,
+          color: BRAND_COLOR,
+          defaultChannel: "alerts",
+        },
+      ],
       [
         "expo-splash-screen",
         {

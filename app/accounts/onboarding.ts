@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Adapters, Unsubscribe } from "../adapters/adapters";
 import { logError } from "../adapters/logger";
 import type { SessionStore } from "../runtime/session";
-import { createStoredValue, getMemberKey, type StoredFormat, type StoredValue } from "../storage/storedValue";
+import {
+  createStoredValue,
+  getMemberKey,
+  type StoredFormat,
+  type StoredValue,
+} from "../storage/storedValue";
 import { removeLocalData } from "./localData";
 
 /** The steps that follow the workspace step, which the session's status decides. */
@@ -50,7 +55,12 @@ const getStepForNewPhone = async ({ permissions }: Adapters): Promise<Onboarding
 };
 
 export const createOnboarding = (adapters: Adapters, session: SessionStore): Onboarding => {
-  const store = createStore<OnboardingState>(() => ({ step: null, inviteCode: null, formerWorkspaceName: null, isDeletingAccount: false }));
+  const store = createStore<OnboardingState>(() => ({
+    step: null,
+    inviteCode: null,
+    formerWorkspaceName: null,
+    isDeletingAccount: false,
+  }));
   const storedInviteCode = createStoredValue(adapters.storage, INVITE_CODE_KEY, INVITE_CODE_FORMAT);
   const getStoredStep = (userId: string): StoredValue<OnboardingStep> =>
     createStoredValue(adapters.storage, getMemberKey(userId, "onboarding"), STEP_FORMAT);
@@ -85,10 +95,14 @@ export const createOnboarding = (adapters: Adapters, session: SessionStore): Onb
   }, logStorageError);
 
   const stop = session.subscribe(({ status, user }, previousState) => {
-    if (user?.id !== previousState.user?.id) store.setState({ step: null, formerWorkspaceName: null });
+    if (user?.id !== previousState.user?.id)
+      store.setState({ step: null, formerWorkspaceName: null });
     if (!user || status === previousState.status) return;
     if (status === "signedIn") {
-      store.setState({ step: "crm", formerWorkspaceName: previousState.membership?.workspace.name ?? null });
+      store.setState({
+        step: "crm",
+        formerWorkspaceName: previousState.membership?.workspace.name ?? null,
+      });
       restartOnboarding(user.id).catch(logStorageError);
     }
     if (status === "member") {

@@ -27,5 +27,6 @@ export const createSettingActions = (data: MemberData): SettingActions => ({
   removeExclusion: data.exclusions.remove,
   sendFeedback: data.feedback.add,
   selectSim: (selectedSimId) => data.captureState.update((state) => ({ ...state, selectedSimId })),
-  dismissStalledWarning: () => data.captureState.update((state) => ({ ...state, isStalled: false })),
+  dismissStalledWarning: () =>
+    data.captureState.update((state) => ({ ...state, isStalled: false })),
 });

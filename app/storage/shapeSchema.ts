@@ -9,7 +9,9 @@ const hasShape = (value: unknown, shape: Shape): boolean =>
   Object.entries(shape).every(([field, expectedType]) => {
     const fieldValue = (value as Record<string, unknown>)[field];
     if (typeof expectedType === "object") return hasShape(fieldValue, expectedType);
-    return expectedType === "array" ? Array.isArray(fieldValue) : typeof fieldValue === expectedType;
+    return expectedType === "array"
+      ? Array.isArray(fieldValue)
+      : typeof fieldValue === expectedType;
   });
 
 /**

@@ -15,7 +15,9 @@ export const captureRuleFormSchema = captureRuleSchema
     minCallSeconds: string()
       .trim()
       .required("min_call_seconds_invalid")
-      .test("range", "min_call_seconds_invalid", (text) => isValidRuleField("minCallSeconds", text)),
+      .test("range", "min_call_seconds_invalid", (text) =>
+        isValidRuleField("minCallSeconds", text),
+      ),
     internalDomains: string()
       .defined()
       .test("domains", "domain_invalid", (text) =>

@@ -15,7 +15,9 @@ const nameSchema = string()
     excludeEmptyString: true,
   });
 
-const aliasesSchema = array(nameSchema).max(MAX_ALIAS_COUNT, "competitors.validation.tooManyAliases").required();
+const aliasesSchema = array(nameSchema)
+  .max(MAX_ALIAS_COUNT, "competitors.validation.tooManyAliases")
+  .required();
 
 export const competitorNamesSchema = object({ name: nameSchema, aliases: aliasesSchema });
 

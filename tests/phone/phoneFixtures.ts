@@ -13,7 +13,9 @@ export const createSummary = (summary: string) => ({ summary, outcome: null, fol
 export const endCall = async (phone: TestPhone, call: Partial<FakeCall> = {}) => {
   const knownIds = new Set(phone.getState().rowsById.keys());
   await phone.device.addCall({ phoneNumber: PRIYA.phone, ...call });
-  return phone.waitForState(({ rowsById }) => [...rowsById.values()].find(({ id }) => !knownIds.has(id)));
+  return phone.waitForState(({ rowsById }) =>
+    [...rowsById.values()].find(({ id }) => !knownIds.has(id)),
+  );
 };
 
 /** `phone` is the rep's Android phone in a team that has connected Salesforce. */
@@ -26,8 +28,11 @@ export const test = serverTest
       await phone.stop();
     },
   })
-  .extend("listUploads", ({ server, team }) => () =>
-    readDocuments(getInteractionCollection(server.context, team.workspaceId)),
+  .extend(
+    "listUploads",
+    ({ server, team }) =>
+      () =>
+        readDocuments(getInteractionCollection(server.context, team.workspaceId)),
   )
   /** Lets the phone upload and the server sync, and returns the Tasks that Ringnote created. */
   .extend("syncTasks", ({ server, crm, phone }) => async () => {

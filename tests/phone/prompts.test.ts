@@ -3,16 +3,27 @@ import { expect } from "vitest";
 import { createTestPhone } from "../support/createTestPhone";
 import { createSummary, endCall, PRIYA, test } from "./phoneFixtures";
 
-test("a reply in the notification logs the call without opening the app", async ({ server, team, crm, phone }) => {
+test("a reply in the notification logs the call without opening the app", async ({
+  server,
+  team,
+  crm,
+  phone,
+}) => {
   await phone.device.setForeground(false);
   await phone.launch(team.rep);
   await phone.device.addCall({ phoneNumber: PRIYA.phone });
   const [notification] = phone.device.getNotifications();
 
-  await phone.device.respondToNotification({ action: "reply", notificationId: notification!.id, text: "Send the quote" });
+  await phone.device.respondToNotification({
+    action: "reply",
+    notificationId: notification!.id,
+    text: "Send the quote",
+  });
   await server.runTriggers();
 
-  expect(crm.org.listRecords("Task")).toContainEqual(expect.objectContaining({ Description: "Send the quote" }));
+  expect(crm.org.listRecords("Task")).toContainEqual(
+    expect.objectContaining({ Description: "Send the quote" }),
+  );
   expect(phone.device.getNotifications()).toEqual([]);
 });
 
@@ -56,7 +67,10 @@ test("iOS prompts on return from a dialed call, also after a kill", async ({ ser
   await phone.launch(team.rep);
 
   expect(phone.getState().prompt).toMatchObject({
-    call: { phoneE164: PRIYA.phoneE164, durationSec: expect.toSatisfy((seconds) => seconds >= 240) },
+    call: {
+      phoneE164: PRIYA.phoneE164,
+      durationSec: expect.toSatisfy((seconds) => seconds >= 240),
+    },
   });
   await phone.stop();
 });

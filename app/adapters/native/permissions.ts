@@ -29,7 +29,9 @@ export const createPermissions = (): PermissionsAdapter => {
   const getHistoryStatus = async (name: HistoryPermissionName): Promise<PermissionStatus> => {
     const permissions = getAndroidPermissions(name);
     if (permissions.length === 0) return "unavailable";
-    const grants = await Promise.all(permissions.map((permission) => PermissionsAndroid.check(permission)));
+    const grants = await Promise.all(
+      permissions.map((permission) => PermissionsAndroid.check(permission)),
+    );
     if (grants.every(Boolean)) return "granted";
     return blockedNames.has(name) ? "blocked" : "denied";
   };

@@ -5,7 +5,9 @@ import { AppText } from "./AppText";
 
 /** Explains the row group above it. */
 export const Footnote = ({ text }: { text: string }): ReactElement => (
-  <AppText variant="caption" style={styles.text}>{text}</AppText>
+  <AppText variant="caption" style={styles.text}>
+    {text}
+  </AppText>
 );
 
 const styles = StyleSheet.create({

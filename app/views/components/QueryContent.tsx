@@ -9,7 +9,11 @@ type QueryContentProps<Data> = {
 };
 
 /** Renders the data of `query`, else its error with Retry, else `skeleton`. */
-export const QueryContent = <Data,>({ query, skeleton, children }: QueryContentProps<Data>): ReactNode => {
+export const QueryContent = <Data,>({
+  query,
+  skeleton,
+  children,
+}: QueryContentProps<Data>): ReactNode => {
   if (query.data !== undefined) return children(query.data);
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 };

@@ -2,12 +2,10 @@ import { defineAction, type ControlPanelFactory } from "../panel";
 
 export const createSlackPanel: ControlPanelFactory = ({ fakes: { slack } }) => ({
   title: "Slack",
-  links: slack
-    .listTeams()
-    .map(({ state, chatPageUrl }) => ({
-      label: `Open the ${state.name} chat page`,
-      url: chatPageUrl,
-    })),
+  links: slack.listTeams().map(({ state, chatPageUrl }) => ({
+    label: `Open the ${state.name} chat page`,
+    url: chatPageUrl,
+  })),
   actions: [
     defineAction({
       label: "Uninstall Ringnote in Slack",

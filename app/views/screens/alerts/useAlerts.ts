@@ -133,9 +133,7 @@ export const useOpenAlerts = (pageSize = PAGE_SIZE): OpenAlertList => {
   return {
     items,
     isCountPartial: hasOlder && hasEnoughOpen,
-    loadOlder: hasOlder
-      ? () => raiseOpenLimit(openLimit + PAGE_SIZE)
-      : null,
+    loadOlder: hasOlder ? () => raiseOpenLimit(openLimit + PAGE_SIZE) : null,
   };
 };
 

@@ -18,7 +18,9 @@ export const CompetitorBanner = (): ReactElement | null => {
   useEffect(() => {
     if (!isRecounting) return;
     return () =>
-      COUNT_OPERATIONS.forEach(({ name }) => void queryClient.invalidateQueries({ queryKey: [name] }));
+      COUNT_OPERATIONS.forEach(
+        ({ name }) => void queryClient.invalidateQueries({ queryKey: [name] }),
+      );
   }, [isRecounting, queryClient]);
 
   if (isOffline) return <OfflineBanner />;

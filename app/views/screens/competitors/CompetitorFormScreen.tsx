@@ -31,10 +31,16 @@ const CompetitorForm = ({ competitors, competitorId }: CompetitorFormProps): Rea
   // Kept from the first render, because a merge removes it from the list before the screen closes.
   const [competitor] = useState(competitors.find(({ id }) => id === competitorId));
   const [confirmation, setConfirmation] = useState<string | null>(null);
-  const { mutate, isPending, error } = useOperationMutation(saveCompetitorOperation, COUNT_OPERATIONS);
+  const { mutate, isPending, error } = useOperationMutation(
+    saveCompetitorOperation,
+    COUNT_OPERATIONS,
+  );
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: yupResolver(competitorFormSchema),
-    defaultValues: { name: competitor?.name ?? "", aliasText: competitor?.aliases.join(", ") ?? "" },
+    defaultValues: {
+      name: competitor?.name ?? "",
+      aliasText: competitor?.aliases.join(", ") ?? "",
+    },
   });
 
   // The screen closes after the render in which the discard question is switched off.
@@ -53,7 +59,9 @@ const CompetitorForm = ({ competitors, competitorId }: CompetitorFormProps): Rea
 
   return (
     <FormScaffold
-      header={<StackHeader title={t(`competitors.form.${competitor ? "editTitle" : "addTitle"}`)} />}
+      header={
+        <StackHeader title={t(`competitors.form.${competitor ? "editTitle" : "addTitle"}`)} />
+      }
       footer={<Button label={t("common.save")} isLoading={isPending} onPress={saveCompetitor} />}
       hasUnsavedChanges={formState.isDirty && confirmation === null}
     >
@@ -88,7 +96,9 @@ const CompetitorForm = ({ competitors, competitorId }: CompetitorFormProps): Rea
   );
 };
 
-export const CompetitorFormScreen = ({ route }: RootScreenProps<"CompetitorForm">): ReactElement => {
+export const CompetitorFormScreen = ({
+  route,
+}: RootScreenProps<"CompetitorForm">): ReactElement => {
   const competitorId = route.params?.competitorId;
   const settings = useCompetitorSettings();
   if (competitorId !== undefined && !settings) {

@@ -46,7 +46,8 @@ export const QuoteSection = ({ detail, scope }: QuoteSectionProps): ReactElement
     navigation.navigate("InteractionDetail", { interactionId });
 
   const markWrong = ({ id: mentionId }: Quote): void => {
-    const onUndo = (): void => void markMention({ mentionId, isWrong: false }).catch(showErrorSnackbar);
+    const onUndo = (): void =>
+      void markMention({ mentionId, isWrong: false }).catch(showErrorSnackbar);
     markMention({ mentionId, isWrong: true }).then(
       () => showSnackbar(t("competitors.detail.markedWrong"), { onUndo }),
       showErrorSnackbar,

@@ -32,7 +32,9 @@ export const MemberActivityScreen = ({
       data={members}
       keyExtractor={({ memberId }) => memberId}
       onRefresh={refetch}
-      ListHeaderComponent={report && <SectionTitle isInList title={t("reports.lastDays", { count: periodDays })} />}
+      ListHeaderComponent={
+        report && <SectionTitle isInList title={t("reports.lastDays", { count: periodDays })} />
+      }
       ListEmptyComponent={error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
       renderItem={({ item, index }) =>
         report ? (
