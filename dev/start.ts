@@ -3,6 +3,7 @@ import { createControlApp } from "./control/createControlApp";
 import { getOrigin, getPort, PORT_OFFSETS, type ServiceName } from "./network";
 import { TEST_PASSWORD, type Team } from "./seed/createTeam";
 import { seedDemo } from "./seed/seedDemo";
+import { waitForSeedTriggers } from "./seed/waitForSeedTriggers";
 import { startDevServer } from "./stack/devServer";
 import { startMetro } from "./stack/expo";
 import { listen } from "./stack/listen";
@@ -47,6 +48,9 @@ const startStack = async (): Promise<void> => {
     startMetro(DEV_ADDRESS, "metro"),
   ]);
   services.push(...metroServers);
+
+  console.log("Processing 90 days of history, which takes about a minute…");
+  await waitForSeedTriggers(server, team.workspaceId);
 
   const runScheduleNow = (): Promise<void> => runSchedule(DEV_ADDRESS);
   const control = await listen(DEV_ADDRESS.host, getPort(DEV_ADDRESS, "control"));
