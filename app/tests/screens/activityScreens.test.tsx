@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import type { ActivityRow } from "../../activity/activityTypes";
-import { getRowSubtitle } from "../../views/screens/activity/describeRow";
+import { getRowSubtitle } from "../../views/helpers/describeRow";
 import {
   createRow,
   flushUpdates,

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/AppText";
+import { StyleSheet } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import type { IconName } from "../../components/Icon";
 import { Logo } from "../../components/Logo";
 import { StackHeader } from "../../components/StackHeader";
+import { TitleBlock } from "../../components/TitleBlock";
 import { SPACING } from "../../theme/metrics";
 
 const MARK_SIZE = 60;
@@ -31,12 +31,7 @@ export const AuthScaffold = ({
     contentStyle={[styles.content, !hasBackButton && styles.centered]}
   >
     {icon ? <Avatar icon={icon} tone="primary" size={MARK_SIZE} /> : <Logo size={MARK_SIZE} />}
-    <View style={styles.titles}>
-      <AppText variant="screenTitle" role="heading">
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant">{subtitle}</AppText>
-    </View>
+    <TitleBlock title={title} subtitle={subtitle} />
     {children}
   </DetailScaffold>
 );
@@ -44,5 +39,4 @@ export const AuthScaffold = ({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
   centered: { justifyContent: "center", paddingTop: SPACING.xl },
-  titles: { gap: 6, marginTop: SPACING.sm, marginBottom: SPACING.md },
 });

@@ -6,10 +6,10 @@ import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { SkeletonRows } from "../../components/Skeleton";
+import { KIND_ICONS } from "../../helpers/describeRow";
 import { useActivity } from "../../hooks/useActivity";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
-import { KIND_ICONS } from "./describeRow";
 
 /** The loading, error, offline and empty states of the list. */
 export const ActivityPlaceholder = ({

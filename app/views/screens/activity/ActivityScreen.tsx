@@ -8,6 +8,7 @@ import { t } from "../../../i18n";
 import { formatDay } from "../../../i18n/formatters";
 import { FloatingButton } from "../../components/FloatingButton";
 import { ListScaffold } from "../../components/ListScaffold";
+import { InteractionRow } from "../../components/records/InteractionRow";
 import { RowGroupItem } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { useActivity } from "../../hooks/useActivity";
@@ -19,7 +20,6 @@ import { SPACING } from "../../theme/metrics";
 import { ActivityHeader } from "./ActivityHeader";
 import { ActivityPlaceholder } from "./ActivityPlaceholder";
 import { groupRowsByDay, type ActivityListItem } from "./groupRowsByDay";
-import { InteractionRow } from "./InteractionRow";
 
 export const ActivityScreen = (): ReactElement => {
   const navigation = useNavigation();

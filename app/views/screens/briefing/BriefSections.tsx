@@ -6,11 +6,11 @@ import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Card } from "../../components/Card";
+import { HistoryRow } from "../../components/records/HistoryRow";
+import { OpportunityRow } from "../../components/records/OpportunityRow";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
-import { HistoryRow } from "../records/HistoryRow";
-import { OpportunityRow } from "../records/OpportunityRow";
 import { BriefAlertRow } from "./BriefAlertRow";
 import { formatLastInteraction } from "./formatMeeting";
 

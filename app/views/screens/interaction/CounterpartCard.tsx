@@ -3,16 +3,16 @@ import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { formatDay, formatDayAndTime } from "../../../i18n/formatters";
-import { useMembership } from "../../hooks/useSession";
+import { ContactActions } from "../../components/records/ContactActions";
+import { PersonCard } from "../../components/records/PersonCard";
 import {
   getCounterpartAddress,
   getDirectionLabel,
   getDurationLabel,
   getPersonName,
   getRowTitle,
-} from "../activity/describeRow";
-import { ContactActions } from "../records/ContactActions";
-import { PersonCard } from "../records/PersonCard";
+} from "../../helpers/describeRow";
+import { useMembership } from "../../hooks/useSession";
 
 type CounterpartCardProps = { row: ActivityRow; record: CrmRecord | undefined };
 

@@ -6,14 +6,14 @@ import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
 import { Field } from "../../components/Field";
+import { describeRecord, RecordRow } from "../../components/records/RecordRow";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SearchField } from "../../components/SearchField";
 import { SkeletonRows } from "../../components/Skeleton";
 import { TextButton } from "../../components/TextButton";
+import { useRecordSearch } from "../../hooks/useRecordSearch";
 import { useMembership } from "../../hooks/useSession";
-import { describeRecord, RecordRow } from "../records/RecordRow";
-import { useRecordSearch } from "../records/useRecordSearch";
 
 const MAX_RESULT_COUNT = 5;
 

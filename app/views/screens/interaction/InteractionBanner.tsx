@@ -3,9 +3,9 @@ import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
 import { Banner } from "../../components/Banner";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
 
 /** `lastError` is one of Ringnote's codes, or Salesforce's own message. */
 const describeSyncError = (lastError: string): string =>

@@ -5,11 +5,11 @@ import { t } from "../../../i18n";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { showSnackbar } from "../../components/Snackbar";
+import { getExcessLength } from "../../helpers/summaryInput";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useRuntime } from "../../hooks/useRuntime";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
-import { getExcessLength } from "../summary/summaryInput";
-import { useSaveFeedback } from "../summary/useSaveFeedback";
-import type { SummaryDraft } from "../summary/useSummaryDraft";
+import { useSaveFeedback } from "../../hooks/useSaveFeedback";
+import type { SummaryDraft } from "../../hooks/useSummaryDraft";
 
 type InteractionFooterProps = { row: ActivityRow; draft: SummaryDraft };
 

@@ -9,10 +9,10 @@ import { BusyOverlay } from "../../components/BusyOverlay";
 import { confirmAction } from "../../components/ConfirmDialog";
 import { IconButton } from "../../components/IconButton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
 
 export const InteractionMenu = ({ row }: { row: ActivityRow }): ReactElement => {
   const navigation = useNavigation();

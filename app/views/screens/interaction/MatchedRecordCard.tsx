@@ -9,10 +9,10 @@ import { OptionSheet } from "../../components/OptionSheet";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { TextButton } from "../../components/TextButton";
+import { describeOpportunity } from "../../helpers/describeOpportunity";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useRuntime } from "../../hooks/useRuntime";
 import { SPACING } from "../../theme/metrics";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
-import { describeOpportunity } from "../records/describeOpportunity";
 
 type MatchedRecordCardProps = {
   row: ActivityRow;

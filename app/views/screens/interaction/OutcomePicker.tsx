@@ -7,10 +7,10 @@ import { AppText } from "../../components/AppText";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { SelectField } from "../../components/SelectField";
+import { listOutcomes } from "../../helpers/summaryInput";
 import { CONTROL_HEIGHT, RADIUS, SPACING } from "../../theme/metrics";
 import { useAppTheme } from "../../theme/theme";
 import { TEXT_STYLES } from "../../theme/typography";
-import { listOutcomes } from "../summary/summaryInput";
 
 type OutcomePickerProps = {
   kind: InteractionKind;

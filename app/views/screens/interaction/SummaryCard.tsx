@@ -6,11 +6,11 @@ import { t } from "../../../i18n";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
+import { FollowUpField } from "../../components/summary/FollowUpField";
+import { getSummaryLabel, SummaryField } from "../../components/summary/SummaryField";
+import { selectOutcome } from "../../helpers/summaryInput";
 import { useRuntime } from "../../hooks/useRuntime";
-import { FollowUpField } from "../summary/FollowUpField";
-import { getSummaryLabel, SummaryField } from "../summary/SummaryField";
-import { selectOutcome } from "../summary/summaryInput";
-import type { SummaryDraft } from "../summary/useSummaryDraft";
+import type { SummaryDraft } from "../../hooks/useSummaryDraft";
 import { OutcomePicker } from "./OutcomePicker";
 
 type SummaryCardProps = { kind: InteractionKind; draft: SummaryDraft };

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
-import { Avatar } from "../../components/Avatar";
 import { AppText } from "../../components/AppText";
+import { Avatar } from "../../components/Avatar";
+import { describeRecord } from "../../components/records/RecordRow";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
-import { describeRecord } from "../records/RecordRow";
-import { useMatchToRecord } from "../records/useMatchToRecord";
+import { useMatchToRecord } from "../../hooks/useMatchToRecord";
 
 const getExplanation = (row: ActivityRow): string => {
   if (row.candidates.length > 0) return t("activity.detail.candidatesMessage");

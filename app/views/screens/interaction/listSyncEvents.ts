@@ -3,8 +3,8 @@ import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
 import { formatDate, formatTime } from "../../../i18n/formatters";
 import type { IconName } from "../../components/Icon";
+import { getRetryLabel, getRowStatus } from "../../helpers/describeRow";
 import type { ColorName } from "../../theme/colors";
-import { getRetryLabel, getRowStatus } from "../activity/describeRow";
 
 export type SyncEvent = { icon: IconName; color?: ColorName; label: string; occurredAt?: number };
 

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
+import { ConnectionRow } from "../../components/connections/ConnectionRow";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { Row } from "../../components/Row";
@@ -14,7 +15,6 @@ import { useConnections } from "../../hooks/useConnections";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMembership } from "../../hooks/useSession";
 import { useSuggestionsBadge } from "../suggestions/useSuggestions";
-import { ConnectionRow } from "../settings/ConnectionRow";
 import { CrmStatusRow } from "../team/CrmStatusRow";
 import { RoleBadge } from "../team/RoleBadge";
 

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { ActionSheet } from "../../components/ActionSheet";
 import { IconButton } from "../../components/IconButton";
+import { useAccountActions } from "../../hooks/useAccountActions";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSession } from "../../hooks/useSession";
-import { useAccountActions } from "../settings/useAccountActions";
 
 /** The account actions of a user who has no workspace, and so no Settings. */
 export const AccountMenu = (): ReactElement => {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
+import { AccountConnections } from "../../components/connections/AccountConnections";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { useConnections } from "../../hooks/useConnections";
 import { useRuntime } from "../../hooks/useRuntime";
-import { AccountConnections } from "../settings/AccountConnections";
 import { NextStepButton } from "./NextStepButton";
 import { StepScaffold } from "./StepScaffold";
 

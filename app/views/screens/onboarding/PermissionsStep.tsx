@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
+import { PermissionList } from "../../components/connections/PermissionList";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useRuntime } from "../../hooks/useRuntime";
-import { PermissionList } from "../settings/PermissionList";
-import { usePermissions } from "../settings/usePermissions";
 import { NextStepButton } from "./NextStepButton";
 import { StepScaffold } from "./StepScaffold";
 

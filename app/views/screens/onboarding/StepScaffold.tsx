@@ -6,6 +6,7 @@ import { DetailScaffold } from "../../components/DetailScaffold";
 import type { IconName } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { ProgressBar } from "../../components/ProgressBar";
+import { TitleBlock } from "../../components/TitleBlock";
 import { MIN_TOUCH_TARGET, SPACING } from "../../theme/metrics";
 import { StepIllustration } from "./StepIllustration";
 
@@ -69,12 +70,7 @@ export const StepScaffold = ({
       contentStyle={styles.content}
     >
       <StepIllustration icons={icons} />
-      <View style={styles.titles}>
-        <AppText variant="screenTitle" role="heading">
-          {title}
-        </AppText>
-        <AppText color="onSurfaceVariant">{subtitle}</AppText>
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} />
       {children}
     </DetailScaffold>
   );
@@ -91,5 +87,4 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   content: { gap: SPACING.lg, paddingTop: SPACING.md },
-  titles: { gap: 6, marginBottom: SPACING.xs },
 });

@@ -6,9 +6,9 @@ import { Avatar } from "../../components/Avatar";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
+import { describeRecord } from "../../components/records/RecordRow";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
-import { describeRecord } from "./RecordRow";
 
 type DuplicateSheetProps = {
   /** Empty when the member may not read the existing record. */

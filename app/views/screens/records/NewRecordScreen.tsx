@@ -19,18 +19,18 @@ import { Button } from "../../components/Button";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { FormScaffold } from "../../components/FormScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { NewRecordFields } from "../../components/records/NewRecordFields";
 import { SkeletonCards } from "../../components/Skeleton";
 import { showSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useActivityRow } from "../../hooks/useActivityRow";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
 import { DuplicateSheet } from "./DuplicateSheet";
-import { NewRecordFields } from "./NewRecordFields";
 
 const getInitialValues = (row: ActivityRow | null, region: CountryCode): NewRecord => {
   const nameParts = (row?.counterpartName ?? row?.deviceLabel ?? "").trim().split(/\s+/);

@@ -10,23 +10,23 @@ import { DetailScaffold } from "../../components/DetailScaffold";
 import { ErrorState } from "../../components/ErrorState";
 import { FloatingButton } from "../../components/FloatingButton";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { ContactActions } from "../../components/records/ContactActions";
+import { HistoryRow } from "../../components/records/HistoryRow";
+import { OpportunityRow } from "../../components/records/OpportunityRow";
+import { PersonCard } from "../../components/records/PersonCard";
+import { PersonSkeleton } from "../../components/records/PersonSkeleton";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useRecord } from "../../hooks/useRecord";
+import { useRecordDetail } from "../../hooks/useRecordDetail";
+import { useRefetchAfterSync } from "../../hooks/useRefetchAfterSync";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
-import { ContactActions } from "./ContactActions";
-import { HistoryRow } from "./HistoryRow";
-import { OpportunityRow } from "./OpportunityRow";
-import { PersonCard } from "./PersonCard";
-import { PersonSkeleton } from "./PersonSkeleton";
-import { useRecord } from "./useRecord";
-import { useRecordDetail } from "./useRecordDetail";
-import { useRefetchAfterSync } from "./useRefetchAfterSync";
 
 const RecordRelations = ({ detail }: { detail: RecordDetail }): ReactElement => (
   <>

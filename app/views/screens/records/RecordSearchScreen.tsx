@@ -8,21 +8,21 @@ import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { InteractionRow } from "../../components/records/InteractionRow";
+import { RecordRow } from "../../components/records/RecordRow";
 import { RowGroup } from "../../components/RowGroup";
 import { SearchField } from "../../components/SearchField";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
+import { useMatchToRecord } from "../../hooks/useMatchToRecord";
+import { useRecordSearch } from "../../hooks/useRecordSearch";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
-import { InteractionRow } from "../activity/InteractionRow";
-import { tryLocalWrite } from "../activity/tryLocalWrite";
 import { OlderActivityButton } from "./OlderActivityButton";
-import { RecordRow } from "./RecordRow";
 import { useActivitySearch } from "./useActivitySearch";
-import { useMatchToRecord } from "./useMatchToRecord";
-import { useRecordSearch } from "./useRecordSearch";
 
 /** Bounds the rows on the screen, which is not virtualized. More text narrows the search. */
 const MAX_RECORD_COUNT = 25;

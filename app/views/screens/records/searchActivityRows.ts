@@ -1,6 +1,6 @@
 import { foldSearchText } from "@ringnote/domains/crm/searchText";
 import type { ActivityRow } from "../../../activity/activityTypes";
-import { getPersonName } from "../activity/describeRow";
+import { getPersonName } from "../../helpers/describeRow";
 
 const MAX_RESULT_COUNT = 20;
 

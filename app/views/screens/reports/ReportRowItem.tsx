@@ -14,8 +14,8 @@ import {
 import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
+import { getInteractionIcon } from "../../helpers/describeRow";
 import { useOpenInCrm } from "../../hooks/useOpenInCrm";
-import { getInteractionIcon } from "../activity/describeRow";
 import { formatChange, formatResponseTime } from "./formatComparison";
 
 const getFigures = (row: ReportRow): { value: string; detail: string | null } => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
+import { AccountConnections } from "../../components/connections/AccountConnections";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { Footnote } from "../../components/Footnote";
 import { RowGroup } from "../../components/RowGroup";
@@ -11,7 +12,6 @@ import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import type { RootScreenProps } from "../../navigation/types";
 import { SlackLinkRow } from "../chat/SlackLinkRow";
 import { CrmStatusRow } from "../team/CrmStatusRow";
-import { AccountConnections } from "./AccountConnections";
 
 export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
   const syncAccounts = useSyncAccounts();

@@ -12,9 +12,9 @@ import { showErrorSnackbar } from "../../components/Snackbar";
 import { StackHeader } from "../../components/StackHeader";
 import { SwitchRow } from "../../components/SwitchRow";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
-import { usePermissions } from "./usePermissions";
 import { useUpdateProfile } from "./useUpdateProfile";
 
 const REMINDER_KINDS = difference(NOTIFICATION_KINDS, ALERT_KINDS);

@@ -9,12 +9,12 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { StackHeader } from "../../components/StackHeader";
+import { useAccountActions } from "../../hooks/useAccountActions";
 import { useActivity } from "../../hooks/useActivity";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { formatRegion, getTimezoneName } from "./locationOptions";
 import { SimRow } from "./SimRow";
-import { useAccountActions } from "./useAccountActions";
 import { useUpdateProfile } from "./useUpdateProfile";
 
 export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): ReactElement => {

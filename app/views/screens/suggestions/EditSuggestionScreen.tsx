@@ -16,11 +16,11 @@ import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { FormScaffold } from "../../components/FormScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { NewRecordFields } from "../../components/records/NewRecordFields";
 import { SkeletonCards } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import type { RootScreenProps } from "../../navigation/types";
-import { NewRecordFields } from "../records/NewRecordFields";
 import { useSuggestionActions } from "./useSuggestionActions";
 import { useSuggestions } from "./useSuggestions";
 

@@ -7,13 +7,13 @@ import { Keyboard } from "react-native";
 import type { DialedCall } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
 import { formatTime } from "../../../i18n/formatters";
+import { DurationField } from "../../components/summary/DurationField";
+import { CONNECTED_CALL_INPUT } from "../../helpers/summaryInput";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSaveFeedback } from "../../hooks/useSaveFeedback";
 import { useMembership } from "../../hooks/useSession";
-import { DurationField } from "./DurationField";
-import { CONNECTED_CALL_INPUT } from "./summaryInput";
+import { useSummaryDraft } from "../../hooks/useSummaryDraft";
 import { SummarySheet } from "./SummarySheet";
-import { useSaveFeedback } from "./useSaveFeedback";
-import { useSummaryDraft } from "./useSummaryDraft";
 
 /** Asks about a call that the app dialed but cannot confirm, so only an answer closes it. */
 export const DialedCallSheet = ({ call }: { call: DialedCall }): ReactElement => {

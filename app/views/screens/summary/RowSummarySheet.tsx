@@ -5,19 +5,19 @@ import type { ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
 import { formatMoney } from "../../../i18n/formatters";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
 import {
   getDirectionLabel,
   getDurationLabel,
   getPersonName,
   getRowTitle,
-} from "../activity/describeRow";
-import { useRecordDetail } from "../records/useRecordDetail";
-import { toSummaryInput } from "./summaryInput";
+} from "../../helpers/describeRow";
+import { toSummaryInput } from "../../helpers/summaryInput";
+import { useRecordDetail } from "../../hooks/useRecordDetail";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useSaveFeedback } from "../../hooks/useSaveFeedback";
+import { useMembership } from "../../hooks/useSession";
+import { useSummaryDraft } from "../../hooks/useSummaryDraft";
 import { SummarySheet } from "./SummarySheet";
-import { useSaveFeedback } from "./useSaveFeedback";
-import { useSummaryDraft } from "./useSummaryDraft";
 
 const getDefaultOutcome = (row: ActivityRow): Outcome | null => {
   if (row.kind !== "call") return null;

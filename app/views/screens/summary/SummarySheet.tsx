@@ -9,12 +9,12 @@ import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { InlineError } from "../../components/InlineError";
+import { OutcomeChips } from "../../components/summary/OutcomeChips";
+import { SummaryField } from "../../components/summary/SummaryField";
 import { TextButton } from "../../components/TextButton";
+import { getExcessLength } from "../../helpers/summaryInput";
+import type { SummaryDraft } from "../../hooks/useSummaryDraft";
 import { SPACING } from "../../theme/metrics";
-import { OutcomeChips } from "./OutcomeChips";
-import { SummaryField } from "./SummaryField";
-import { getExcessLength } from "./summaryInput";
-import type { SummaryDraft } from "./useSummaryDraft";
 
 type Answer = () => Promise<void>;
 
