@@ -10,7 +10,7 @@ import { useAlertsBadge } from "../screens/alerts/useAlertsBadge";
 import { BriefingScreen } from "../screens/briefing/BriefingScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
 import { ReportsScreen } from "../screens/reports/ReportsScreen";
-import { useSuggestionsBadge } from "../screens/suggestions/useSuggestions";
+import { useSuggestionsBadge } from "../hooks/useSuggestions";
 import { useAppTheme } from "../theme/theme";
 import { FONT_FAMILIES } from "../theme/typography";
 import type { TabParamList } from "./types";

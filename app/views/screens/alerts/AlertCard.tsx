@@ -8,10 +8,10 @@ import { Card } from "../../components/Card";
 import { TextButton } from "../../components/TextButton";
 import { Touchable } from "../../components/Touchable";
 import { SPACING } from "../../theme/metrics";
-import { AlertSummary } from "./AlertSummary";
-import { describeStatus } from "./alertText";
+import { AlertSummary } from "../../components/alerts/AlertSummary";
+import { describeStatus } from "../../helpers/alertText";
 import type { AlertActions } from "./useAlertActions";
-import type { AlertItem } from "./useAlerts";
+import type { AlertItem } from "../../hooks/useAlerts";
 import { useOwnerName } from "./useOwnerName";
 
 type AlertCardProps = { item: AlertItem; actions: AlertActions; now: number };

@@ -26,8 +26,8 @@ import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { AlertFacts, AlertLinks } from "./AlertFacts";
-import { AlertSummary } from "./AlertSummary";
-import { describeStatus } from "./alertText";
+import { AlertSummary } from "../../components/alerts/AlertSummary";
+import { describeStatus } from "../../helpers/alertText";
 import { useAlertActions } from "./useAlertActions";
 
 export const AlertDetailScreen = ({

@@ -11,8 +11,8 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { useOpenInCrm } from "../../hooks/useOpenInCrm";
-import { useCompetitorSettings } from "../competitors/useCompetitorSettings";
-import { describeStatus } from "./alertText";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
+import { describeStatus } from "../../helpers/alertText";
 import { useOwnerName } from "./useOwnerName";
 
 type AlertFactsProps = { alert: Alert; now: number };

@@ -12,7 +12,7 @@ import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import { SPACING } from "../../theme/metrics";
 import { AlertCard } from "./AlertCard";
 import { useAlertActions } from "./useAlertActions";
-import type { AlertList } from "./useAlerts";
+import type { AlertList } from "../../hooks/useAlerts";
 
 type AlertListScaffoldProps = AlertList & { header: ReactNode; emptyState: ReactElement };
 

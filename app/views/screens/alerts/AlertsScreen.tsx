@@ -7,7 +7,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { TabHeader } from "../../components/TabHeader";
 import { AlertListScaffold } from "./AlertListScaffold";
-import { useOpenAlerts } from "./useAlerts";
+import { useOpenAlerts } from "../../hooks/useAlerts";
 
 const FILTERS = ["all", "buying", "risks", "competitors"] as const;
 type Filter = (typeof FILTERS)[number];

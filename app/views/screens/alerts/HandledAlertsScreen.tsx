@@ -3,7 +3,7 @@ import { t } from "../../../i18n";
 import { EmptyState } from "../../components/EmptyState";
 import { StackHeader } from "../../components/StackHeader";
 import { AlertListScaffold } from "./AlertListScaffold";
-import { useHandledAlerts } from "./useAlerts";
+import { useHandledAlerts } from "../../hooks/useAlerts";
 
 export const HandledAlertsScreen = (): ReactElement => (
   <AlertListScaffold

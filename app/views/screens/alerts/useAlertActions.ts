@@ -9,8 +9,8 @@ import type { ViewStatus } from "../../../outbox/alertStatusQueue";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useRuntime } from "../../hooks/useRuntime";
-import { COUNT_OPERATIONS } from "../competitors/countOperations";
-import type { AlertItem } from "./useAlerts";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
+import type { AlertItem } from "../../hooks/useAlerts";
 
 export type AlertActions = {
   acknowledge: (item: AlertItem) => void;

@@ -1,4 +1,4 @@
-import { MIN_PARTIAL_COUNT, useOpenAlerts } from "./useAlerts";
+import { MIN_PARTIAL_COUNT, useOpenAlerts } from "../../hooks/useAlerts";
 
 const MAX_BADGE_COUNT = 99;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Touchable } from "../../components/Touchable";
 import { SPACING } from "../../theme/metrics";
-import { AlertSummary } from "../alerts/AlertSummary";
+import { AlertSummary } from "../../components/alerts/AlertSummary";
 
 export const BriefAlertRow = ({ alert, now }: { alert: Alert; now: number }): ReactElement => {
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import { Card } from "../../components/Card";
 import { Skeleton } from "../../components/Skeleton";
 import { RADIUS, SPACING } from "../../theme/metrics";
 import { useAppTheme } from "../../theme/theme";
-import { useOpenAlerts } from "../alerts/useAlerts";
+import { useOpenAlerts } from "../../hooks/useAlerts";
 import { formatGuests, formatLastInteraction } from "./formatMeeting";
 import { JoinButton } from "./JoinButton";
 import { MeetingBadge } from "./MeetingBadge";

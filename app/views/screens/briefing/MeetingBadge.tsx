@@ -4,7 +4,7 @@ import type { AgendaMeeting } from "@ringnote/domains/briefings/brief";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Badge } from "../../components/Badge";
-import { ALERT_APPEARANCES } from "../alerts/AlertKindBadge";
+import { ALERT_APPEARANCES } from "../../components/alerts/AlertKindBadge";
 
 type MeetingBadgeProps = { meeting: AgendaMeeting; alerts: Alert[] };
 

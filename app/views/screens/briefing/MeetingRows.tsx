@@ -7,7 +7,7 @@ import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
-import { useOpenAlerts } from "../alerts/useAlerts";
+import { useOpenAlerts } from "../../hooks/useAlerts";
 import { formatGuests, formatStart, getMeetingTitle } from "./formatMeeting";
 import { MeetingBadge } from "./MeetingBadge";
 

@@ -8,7 +8,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { useTeamMembers } from "../../hooks/useTeamMembers";
-import { ChatLinkBadge } from "./ChatLinkBadge";
+import { ChatLinkBadge } from "../../components/connections/ChatLinkBadge";
 
 export const SlackMemberList = (): ReactElement => {
   const navigation = useNavigation();

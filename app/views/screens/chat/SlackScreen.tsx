@@ -22,7 +22,7 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 import { ConsentFeedback } from "../../components/ConsentFeedback";
 import { SlackMemberList } from "./SlackMemberList";
-import { SlackStatusRow } from "./SlackStatusRow";
+import { SlackStatusRow } from "../../components/connections/SlackStatusRow";
 
 const COMMANDS = [
   { name: "add", icon: "account-plus-outline" },

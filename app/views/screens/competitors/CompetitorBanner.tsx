@@ -5,8 +5,8 @@ import { Banner } from "../../components/Banner";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
-import { COUNT_OPERATIONS } from "./countOperations";
-import { useCompetitorSettings } from "./useCompetitorSettings";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
 
 /** Says why the counts may be out of date, and reloads them when a recount ends. */
 export const CompetitorBanner = (): ReactElement | null => {

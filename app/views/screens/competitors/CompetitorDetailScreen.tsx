@@ -21,12 +21,12 @@ import { useMembership } from "../../hooks/useSession";
 import { useShareCsv } from "../../hooks/useShareCsv";
 import type { RootScreenProps } from "../../navigation/types";
 import { toQuoteTable } from "./quoteCsv";
-import { MemberFilter } from "../reports/MemberFilter";
+import { MemberFilter } from "../../components/charts/MemberFilter";
 import { CompetitorBanner } from "./CompetitorBanner";
 import { CompetitorBreakdown } from "./CompetitorBreakdown";
 import { CompetitorOverview } from "./CompetitorOverview";
 import { QuoteSection } from "./QuoteSection";
-import { useCompetitorSettings } from "./useCompetitorSettings";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
 import { useReportScope } from "./useReportScope";
 
 export const CompetitorDetailScreen = ({

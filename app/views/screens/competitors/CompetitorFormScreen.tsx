@@ -21,8 +21,8 @@ import { StackHeader } from "../../components/StackHeader";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import type { RootScreenProps } from "../../navigation/types";
 import { CompetitorRemoval } from "./CompetitorRemoval";
-import { COUNT_OPERATIONS } from "./countOperations";
-import { useCompetitorSettings } from "./useCompetitorSettings";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
 
 type CompetitorFormProps = { competitors: TrackedCompetitor[]; competitorId: string | undefined };
 

@@ -6,7 +6,7 @@ import { formatCompactMoney, formatNumber } from "../../../i18n/formatters";
 import { Card } from "../../components/Card";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
-import { formatBarLabel, formatDateRange, type Comparison } from "../reports/formatComparison";
+import { formatBarLabel, formatDateRange, type Comparison } from "../../helpers/formatComparison";
 
 type CompetitorOverviewProps = { detail: CompetitorDetail; periodDays: PeriodDays };
 

@@ -12,7 +12,7 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { showErrorSnackbar } from "../../components/Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
-import { COUNT_OPERATIONS } from "./countOperations";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
 
 type CompetitorRemovalProps = {
   competitor: TrackedCompetitor;

@@ -17,9 +17,9 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { SPACING } from "../../theme/metrics";
-import { MemberFilter } from "../reports/MemberFilter";
+import { MemberFilter } from "../../components/charts/MemberFilter";
 import { CompetitorBanner } from "./CompetitorBanner";
-import { CompetitorRanking } from "./CompetitorRanking";
+import { CompetitorRanking } from "../../components/charts/CompetitorRanking";
 import { useReportScope } from "./useReportScope";
 
 export const CompetitorsScreen = ({

@@ -21,7 +21,7 @@ import { SkeletonRows } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { COUNT_OPERATIONS } from "./countOperations";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
 import { getQuoteTitle, QuoteRow } from "./QuoteRow";
 
 const FIRST_PAGE_SIZE = 5;

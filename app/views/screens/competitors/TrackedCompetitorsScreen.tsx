@@ -22,8 +22,8 @@ import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import type { RootScreenProps } from "../../navigation/types";
 import { CompetitorBanner } from "./CompetitorBanner";
-import { COUNT_OPERATIONS } from "./countOperations";
-import { useCompetitorSettings } from "./useCompetitorSettings";
+import { COUNT_OPERATIONS } from "../../helpers/countOperations";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
 
 const UntrackedNames = (): ReactElement | null => {
   const { data: names = [] } = useOperationQuery(listUntrackedNamesOperation, {});

@@ -14,9 +14,9 @@ import { TabHeader } from "../../components/TabHeader";
 import { useConnections } from "../../hooks/useConnections";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMembership } from "../../hooks/useSession";
-import { useSuggestionsBadge } from "../suggestions/useSuggestions";
-import { CrmStatusRow } from "../team/CrmStatusRow";
-import { RoleBadge } from "../team/RoleBadge";
+import { useSuggestionsBadge } from "../../hooks/useSuggestions";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
+import { RoleBadge } from "../../components/RoleBadge";
 
 export const MoreScreen = (): ReactElement => {
   const navigation = useNavigation();

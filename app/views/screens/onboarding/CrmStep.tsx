@@ -4,10 +4,10 @@ import { t } from "../../../i18n";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { useMembership } from "../../hooks/useSession";
-import { CrmConnectForm } from "../team/CrmConnectForm";
-import { CrmReadAccessBanner } from "../team/CrmReadAccessBanner";
-import { CrmSetupCard } from "../team/CrmSetupCard";
-import { CrmStatusRow } from "../team/CrmStatusRow";
+import { CrmConnectForm } from "../../components/connections/CrmConnectForm";
+import { CrmReadAccessBanner } from "../../components/connections/CrmReadAccessBanner";
+import { CrmSetupCard } from "../../components/connections/CrmSetupCard";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
 import { NextStepButton } from "./NextStepButton";
 import { StepScaffold } from "./StepScaffold";
 

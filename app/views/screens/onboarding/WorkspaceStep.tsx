@@ -9,7 +9,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { useOnboarding } from "../../hooks/useOnboarding";
-import { LOGGED_KIND_SWITCHES, MAILBOX_SWITCHES } from "../team/captureSwitches";
+import { LOGGED_KIND_SWITCHES, MAILBOX_SWITCHES } from "../../helpers/captureSwitches";
 import { AccountMenu } from "./AccountMenu";
 import { StepScaffold } from "./StepScaffold";
 import { useCreateWorkspaceForm, useJoinWorkspaceForm } from "./useWorkspaceForms";

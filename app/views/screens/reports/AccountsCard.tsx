@@ -3,7 +3,7 @@ import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
 import { RankedBar } from "../../components/charts/RankedBar";
 import { FigureCard } from "./FigureCard";
-import { formatChange } from "./formatComparison";
+import { formatChange } from "../../helpers/formatComparison";
 import type { ReportCardProps } from "./reportCard";
 
 export const AccountsCard = ({

@@ -5,7 +5,7 @@ import { t } from "../../../i18n";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import type { ColorName } from "../../theme/colors";
 import { FigureCard } from "./FigureCard";
-import { formatBarLabel, formatDateRange } from "./formatComparison";
+import { formatBarLabel, formatDateRange } from "../../helpers/formatComparison";
 import { groupDays, hasWeeklyBars } from "./groupDays";
 import type { ReportCardProps } from "./reportCard";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { SPACING } from "../../theme/metrics";
-import type { Comparison } from "./formatComparison";
+import type { Comparison } from "../../helpers/formatComparison";
 
 /** The main figure of a card, with its context beside it. */
 export const Headline = ({

@@ -4,7 +4,11 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
-import { compareWithPrevious, formatResponseTime, type Comparison } from "./formatComparison";
+import {
+  compareWithPrevious,
+  formatResponseTime,
+  type Comparison,
+} from "../../helpers/formatComparison";
 import type { ReportCardProps } from "./reportCard";
 
 const compareResponses = (

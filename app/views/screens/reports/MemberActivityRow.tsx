@@ -10,7 +10,7 @@ import { BarPlot } from "../../components/charts/BarPlot";
 import { Touchable } from "../../components/Touchable";
 import { useAppTheme } from "../../theme/theme";
 import { MIN_TOUCH_TARGET, SPACING } from "../../theme/metrics";
-import { formatChange } from "./formatComparison";
+import { formatChange } from "../../helpers/formatComparison";
 import { groupDays } from "./groupDays";
 
 type MemberFigures = ActivityFigures["members"][number];

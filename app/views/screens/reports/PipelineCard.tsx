@@ -4,7 +4,7 @@ import { t } from "../../../i18n";
 import { formatCompactMoney } from "../../../i18n/formatters";
 import { RankedBar } from "../../components/charts/RankedBar";
 import { FigureCard } from "./FigureCard";
-import { compareWithPrevious } from "./formatComparison";
+import { compareWithPrevious } from "../../helpers/formatComparison";
 import { Headline } from "./Headline";
 import type { ReportCardProps } from "./reportCard";
 

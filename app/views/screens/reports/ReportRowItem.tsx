@@ -16,7 +16,7 @@ import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
 import { getInteractionIcon } from "../../helpers/describeRow";
 import { useOpenInCrm } from "../../hooks/useOpenInCrm";
-import { formatChange, formatResponseTime } from "./formatComparison";
+import { formatChange, formatResponseTime } from "../../helpers/formatComparison";
 
 const getFigures = (row: ReportRow): { value: string; detail: string | null } => {
   switch (row.type) {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { RankedBar } from "../../components/charts/RankedBar";
 import { FigureCard } from "./FigureCard";
-import { formatResponseTime } from "./formatComparison";
+import { formatResponseTime } from "../../helpers/formatComparison";
 import { MAX_RANKED_COUNT, type ReportCardProps } from "./reportCard";
 
 export const ResponsesCard = ({

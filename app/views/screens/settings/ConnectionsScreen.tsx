@@ -10,8 +10,8 @@ import { useConnections } from "../../hooks/useConnections";
 import { useMembership } from "../../hooks/useSession";
 import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import type { RootScreenProps } from "../../navigation/types";
-import { SlackLinkRow } from "../chat/SlackLinkRow";
-import { CrmStatusRow } from "../team/CrmStatusRow";
+import { SlackLinkRow } from "../../components/connections/SlackLinkRow";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
 
 export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
   const syncAccounts = useSyncAccounts();

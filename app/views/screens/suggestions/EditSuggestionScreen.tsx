@@ -22,7 +22,7 @@ import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import type { RootScreenProps } from "../../navigation/types";
 import { useSuggestionActions } from "./useSuggestionActions";
-import { useSuggestions } from "./useSuggestions";
+import { useSuggestions } from "../../hooks/useSuggestions";
 
 const SuggestionForm = ({ suggestion }: { suggestion: Suggestion }): ReactElement => {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
 import { useConnections } from "../../hooks/useConnections";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMembership } from "../../hooks/useSession";
-import type { SuggestionList } from "./useSuggestions";
+import type { SuggestionList } from "../../hooks/useSuggestions";
 
 type SuggestionsPlaceholderProps = {
   list: SuggestionList;

@@ -13,7 +13,7 @@ import { SPACING } from "../../theme/metrics";
 import { AddedRow } from "./AddedRow";
 import { SuggestionCard } from "./SuggestionCard";
 import { SuggestionsPlaceholder } from "./SuggestionsPlaceholder";
-import { useSuggestions, type SuggestionList } from "./useSuggestions";
+import { useSuggestions, type SuggestionList } from "../../hooks/useSuggestions";
 
 const LIST_OPTIONS = (["review", "added"] as const).map((value) => ({
   value,

@@ -23,7 +23,7 @@ import { StackHeader } from "../../components/StackHeader";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import { BusinessHoursFields } from "./BusinessHoursFields";
-import { LOGGED_KIND_SWITCHES, MAILBOX_SWITCHES } from "./captureSwitches";
+import { LOGGED_KIND_SWITCHES, MAILBOX_SWITCHES } from "../../helpers/captureSwitches";
 
 export const CaptureRulesScreen = (): ReactElement => {
   const { adapters, callOperation } = useRuntime();

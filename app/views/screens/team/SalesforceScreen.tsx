@@ -19,10 +19,10 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { ApiUsageCard } from "./ApiUsageCard";
-import { CrmConnectForm } from "./CrmConnectForm";
-import { CrmReadAccessBanner } from "./CrmReadAccessBanner";
-import { CrmSetupCard } from "./CrmSetupCard";
-import { CrmStatusRow } from "./CrmStatusRow";
+import { CrmConnectForm } from "../../components/connections/CrmConnectForm";
+import { CrmReadAccessBanner } from "../../components/connections/CrmReadAccessBanner";
+import { CrmSetupCard } from "../../components/connections/CrmSetupCard";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
 
 export const SalesforceScreen = ({ navigation }: RootScreenProps<"Salesforce">): ReactElement => {
   const state = getCrmState(useMembership().workspace);

@@ -19,9 +19,9 @@ import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
-import { SlackStatusRow } from "../chat/SlackStatusRow";
-import { CrmStatusRow } from "./CrmStatusRow";
-import { RoleBadge } from "./RoleBadge";
+import { SlackStatusRow } from "../../components/connections/SlackStatusRow";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
+import { RoleBadge } from "../../components/RoleBadge";
 import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElement => {

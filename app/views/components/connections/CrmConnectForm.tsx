@@ -6,14 +6,14 @@ import {
 } from "@ringnote/domains/crmConnection/loginHost";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { Field } from "../../components/Field";
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { TextField } from "../../components/TextField";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Field } from "../Field";
+import { SegmentedControl } from "../SegmentedControl";
+import { TextField } from "../TextField";
 import { useAuthorization } from "../../hooks/useAuthorization";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { ConsentFeedback } from "../../components/ConsentFeedback";
+import { ConsentFeedback } from "../ConsentFeedback";
 
 const ENVIRONMENTS = ["production", "sandbox", "myDomain"] as const;
 type Environment = (typeof ENVIRONMENTS)[number];

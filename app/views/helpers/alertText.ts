@@ -4,8 +4,8 @@ import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
-import { t } from "../../../i18n";
-import { formatDate, formatMoney, formatTime, formatWeekday } from "../../../i18n/formatters";
+import { t } from "../../i18n";
+import { formatDate, formatMoney, formatTime, formatWeekday } from "../../i18n/formatters";
 
 export const getAlertTitle = ({ risk, opportunityName, recordName, company }: Alert): string =>
   (risk

@@ -10,7 +10,7 @@ import { Skeleton } from "../../components/Skeleton";
 import { TextButton } from "../../components/TextButton";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
-import { CompetitorRanking } from "./CompetitorRanking";
+import { CompetitorRanking } from "../../components/charts/CompetitorRanking";
 
 const MAX_ROW_COUNT = 5;
 

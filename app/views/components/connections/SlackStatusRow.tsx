@@ -1,9 +1,9 @@
 import { getChatStatusOperation } from "@ringnote/domains/chat/operations";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { Row } from "../../components/Row";
+import { Avatar } from "../Avatar";
+import { Badge } from "../Badge";
+import { Row } from "../Row";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
 

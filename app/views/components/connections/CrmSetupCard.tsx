@@ -10,11 +10,11 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Icon, type IconName } from "../../components/Icon";
-import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { Icon, type IconName } from "../Icon";
+import { showErrorSnackbar, showSnackbar } from "../Snackbar";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";

@@ -1,4 +1,4 @@
-import { t } from "../../../i18n";
+import { t } from "../../i18n";
 
 /** The switches that both workspace creation and the capture rules show. */
 export const LOGGED_KIND_SWITCHES = [

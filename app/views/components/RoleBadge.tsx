@@ -1,8 +1,8 @@
 import type { Role } from "@ringnote/domains/accounts/member";
 import type { ReactElement } from "react";
-import { t } from "../../../i18n";
-import { Badge } from "../../components/Badge";
-import type { Tone } from "../../theme/colors";
+import { t } from "../../i18n";
+import { Badge } from "./Badge";
+import type { Tone } from "../theme/colors";
 
 const ROLE_TONES: Record<Role, Tone> = { rep: "neutral", manager: "tertiary", admin: "primary" };
 

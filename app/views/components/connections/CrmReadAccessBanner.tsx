@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Banner } from "../../components/Banner";
+import { Banner } from "../Banner";
 import { useMembership } from "../../hooks/useSession";
 
 /** Tells an admin which field or object stops the refresh of records and opportunities. */

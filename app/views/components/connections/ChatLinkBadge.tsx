@@ -1,7 +1,7 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Badge } from "../../components/Badge";
+import { Badge } from "../Badge";
 
 export const ChatLinkBadge = ({ member }: { member: Member }): ReactElement =>
   member.chatUserId ? (

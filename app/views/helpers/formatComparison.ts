@@ -1,15 +1,15 @@
 import type { DateRange } from "@ringnote/domains/shared/dateRange";
 import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { parseISO } from "date-fns/parseISO";
-import { t } from "../../../i18n";
+import { t } from "../../i18n";
 import {
   formatDate,
   formatDuration,
   formatNumber,
   formatRoundedDuration,
   formatWeekday,
-} from "../../../i18n/formatters";
-import type { ColorName } from "../../theme/colors";
+} from "../../i18n/formatters";
+import type { ColorName } from "../theme/colors";
 
 export type Comparison = { detail: string; detailColor?: ColorName };
 

@@ -1,7 +1,7 @@
 import type { CompetitorSettings } from "@ringnote/domains/competitors/competitor";
 import { getCompetitorSettingsPath } from "@ringnote/domains/shared/paths";
-import { useLiveDocument } from "../../hooks/useLiveQuery";
-import { useMembership } from "../../hooks/useSession";
+import { useLiveDocument } from "./useLiveQuery";
+import { useMembership } from "./useSession";
 
 const EMPTY_SETTINGS: CompetitorSettings = { competitors: [], recount: null };
 

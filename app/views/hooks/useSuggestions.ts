@@ -2,9 +2,9 @@ import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import type { Suggestion, SuggestionState } from "@ringnote/domains/suggestions/suggestion";
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { useMemo } from "react";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
+import { useLiveQuery } from "./useLiveQuery";
+import { useRuntime } from "./useRuntime";
+import { useMembership } from "./useSession";
 
 export type SuggestionList = "review" | "added";
 

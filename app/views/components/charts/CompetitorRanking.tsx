@@ -4,8 +4,8 @@ import type { ReportScope } from "@ringnote/domains/reports/period";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
-import { RankedBar } from "../../components/charts/RankedBar";
-import { formatChange } from "../reports/formatComparison";
+import { RankedBar } from "./RankedBar";
+import { formatChange } from "../../helpers/formatComparison";
 
 type CompetitorRankingProps = {
   /** In descending order of `customerCount`. */

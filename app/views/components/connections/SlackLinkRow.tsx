@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Avatar } from "../../components/Avatar";
-import { Row } from "../../components/Row";
+import { Avatar } from "../Avatar";
+import { Row } from "../Row";
 import { useMembership } from "../../hooks/useSession";
 import { ChatLinkBadge } from "./ChatLinkBadge";
 

@@ -1,9 +1,9 @@
 import { type CrmState, getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { Row } from "../../components/Row";
+import { Avatar } from "../Avatar";
+import { Badge } from "../Badge";
+import { Row } from "../Row";
 import { useMembership } from "../../hooks/useSession";
 import type { Tone } from "../../theme/colors";
 

@@ -1,8 +1,8 @@
 import type { AlertKind } from "@ringnote/domains/alerts/alert";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { Badge } from "../../components/Badge";
-import type { IconName } from "../../components/Icon";
+import { Badge } from "../Badge";
+import type { IconName } from "../Icon";
 import type { Tone } from "../../theme/colors";
 
 export const ALERT_APPEARANCES: Record<AlertKind, { tone: Tone; icon: IconName }> = {

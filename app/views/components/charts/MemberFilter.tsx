@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
-import { Chip } from "../../components/Chip";
-import { OptionSheet } from "../../components/OptionSheet";
+import { Chip } from "../Chip";
+import { OptionSheet } from "../OptionSheet";
 import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 type MemberFilterProps = { memberId: string | null; onChange: (memberId: string | null) => void };

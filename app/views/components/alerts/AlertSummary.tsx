@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { formatRoundedDuration } from "../../../i18n/formatters";
-import { AppText } from "../../components/AppText";
-import { Excerpt } from "../../components/Excerpt";
+import { AppText } from "../AppText";
+import { Excerpt } from "../Excerpt";
 import { SPACING } from "../../theme/metrics";
 import { AlertKindBadge } from "./AlertKindBadge";
-import { describeRisk, getAlertTitle } from "./alertText";
+import { describeRisk, getAlertTitle } from "../../helpers/alertText";
 
 type AlertSummaryProps = { alert: Alert; now: number; isExpanded?: boolean };
 

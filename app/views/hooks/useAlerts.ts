@@ -10,10 +10,10 @@ import {
 import { collection, limit, orderBy, query, where, type Query } from "firebase/firestore";
 import { useEffect, useMemo, useState } from "react";
 import { create } from "zustand";
-import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useMembership } from "../../hooks/useSession";
+import { useCurrentTime } from "./useCurrentTime";
+import { useLiveQuery } from "./useLiveQuery";
+import { useRuntime } from "./useRuntime";
+import { useMembership } from "./useSession";
 
 export type AlertItem = { alert: Alert; status: AlertStatus };
 
