@@ -13,8 +13,8 @@ import {
 } from "./renderActivityScreens";
 
 // A list row calls `getRowSubtitle` once for each render.
-jest.mock("../../views/screens/activity/describeRow", () => {
-  const actual = jest.requireActual("../../views/screens/activity/describeRow");
+jest.mock("../../views/helpers/describeRow", () => {
+  const actual = jest.requireActual("../../views/helpers/describeRow");
   return { ...actual, getRowSubtitle: jest.fn(actual.getRowSubtitle) };
 });
 
