@@ -1,14 +1,11 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { t } from ".";
 
-/** Returns the string `errors.<reason>` of an `OperationError`, else `errors.unexpected`. */
-export const getErrorMessage = (error: unknown): string => {
-  const defaultValue = t("errors.unexpected");
-  return error instanceof OperationError
-    ? t(`errors.${error.reason}`, { defaultValue, replace: error.values })
-    : defaultValue;
-};
+/** Returns the string `errors.<reason>`. A newer server can send a reason that has none. */
+export const getReasonMessage = (reason: string, values: Record<string, unknown> = {}): string =>
+  t(`errors.${reason}`, { defaultValue: t("errors.unexpected"), replace: values });
 
-/** Translates a schema's message: an i18n key, or a reason with a string at `errors.<reason>`. */
-export const getValidationMessage = (message: string = "invalid_input"): string =>
-  t([message, `errors.${message}`], { defaultValue: message });
+export const getErrorMessage = (error: unknown): string =>
+  error instanceof OperationError
+    ? getReasonMessage(error.reason, error.values)
+    : t("errors.unexpected");

@@ -4,16 +4,14 @@ import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
 import { MAX_EMAIL_LENGTH } from "../shared/fields";
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
-// Each validation message is a reason that has a string at `errors.<reason>`.
-
 export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_INVITE_TEXT_LENGTH = 1000;
 const MAX_TIMEZONE_LENGTH = 64;
 
-export /** False also for a new zone that the system's time zone database does not have yet. */
-const isValidTimezone = (timezone: string): boolean => {
+/** False also for a new zone that the system's time zone database does not have yet. */
+export const isValidTimezone = (timezone: string): boolean => {
   try {
     new Intl.DateTimeFormat("en", { timeZone: timezone });
     return true;

@@ -5,9 +5,9 @@ import { dateSchema, idSchema, instantSchema, nullableTextSchema } from "../shar
 export const MAX_FEEDBACK_LENGTH = 2000;
 export const MAX_MANUAL_DURATION_SEC = 24 * 60 * 60;
 
-/** The post-call sheet and the detail screen. Messages are i18n keys. */
+/** The post-call sheet and the detail screen. */
 export const summaryInputSchema = object({
-  summary: string().trim().max(MAX_SUMMARY_LENGTH, "validation.tooLong").defined(),
+  summary: string().trim().max(MAX_SUMMARY_LENGTH, "text_too_long").defined(),
   outcome: string().oneOf(OUTCOMES).nullable().defined(),
   /** Kept only with the outcome `follow_up`. */
   followUpDate: dateSchema.nullable().defined(),
@@ -30,5 +30,5 @@ export type ManualEntry = InferType<typeof manualEntrySchema>;
 
 export const feedbackTextSchema = string()
   .trim()
-  .max(MAX_FEEDBACK_LENGTH, "validation.tooLong")
-  .required("validation.required");
+  .max(MAX_FEEDBACK_LENGTH, "text_too_long")
+  .required("text_required");

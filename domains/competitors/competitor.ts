@@ -8,15 +8,15 @@ export const MAX_COMPETITOR_COUNT = 50;
 
 const nameSchema = string()
   .trim()
-  .required("competitors.validation.nameRequired")
-  .max(MAX_COMPETITOR_NAME_LENGTH, "competitors.validation.nameTooLong")
+  .required("competitor_name_required")
+  .max(MAX_COMPETITOR_NAME_LENGTH, "competitor_name_too_long")
   .matches(/[\p{L}\p{N}].*[\p{L}\p{N}]/u, {
-    message: "competitors.validation.nameTooShort",
+    message: "competitor_name_too_short",
     excludeEmptyString: true,
   });
 
 const aliasesSchema = array(nameSchema)
-  .max(MAX_ALIAS_COUNT, "competitors.validation.tooManyAliases")
+  .max(MAX_ALIAS_COUNT, "competitor_too_many_aliases")
   .required();
 
 export const competitorNamesSchema = object({ name: nameSchema, aliases: aliasesSchema });

@@ -11,35 +11,34 @@ export const NEW_RECORD_MAX_LENGTHS = {
   phone: 40,
 } as const;
 
-const TOO_LONG = "validation.tooLong";
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 const PHONE_PATTERN = /^\D*(\d\D*){3,}$/;
 
-/** The new contact or lead form. Messages are i18n keys, and a blank optional field is `""`. */
+/** The new contact or lead form. A blank optional field is `""`. */
 export const newRecordSchema = object({
   type: string().oneOf(CRM_RECORD_TYPES).required(),
-  firstName: string().trim().max(NEW_RECORD_MAX_LENGTHS.firstName, TOO_LONG).defined(),
+  firstName: string().trim().max(NEW_RECORD_MAX_LENGTHS.firstName, "text_too_long").defined(),
   lastName: string()
     .trim()
-    .max(NEW_RECORD_MAX_LENGTHS.lastName, TOO_LONG)
-    .required("validation.lastNameRequired"),
+    .max(NEW_RECORD_MAX_LENGTHS.lastName, "text_too_long")
+    .required("last_name_required"),
   /** A lead's company. Salesforce takes a contact's company from `accountId`. */
   company: string()
     .trim()
-    .max(NEW_RECORD_MAX_LENGTHS.company, TOO_LONG)
+    .max(NEW_RECORD_MAX_LENGTHS.company, "text_too_long")
     .defined()
-    .when("type", { is: "lead", then: (schema) => schema.required("validation.companyRequired") }),
+    .when("type", { is: "lead", then: (schema) => schema.required("company_required") }),
   accountId: string().matches(CRM_ID_PATTERN).nullable().defined(),
   email: string()
     .trim()
     .lowercase()
-    .max(NEW_RECORD_MAX_LENGTHS.email, TOO_LONG)
-    .matches(EMAIL_PATTERN, { message: "validation.emailInvalid", excludeEmptyString: true })
+    .max(NEW_RECORD_MAX_LENGTHS.email, "text_too_long")
+    .matches(EMAIL_PATTERN, { message: "email_invalid", excludeEmptyString: true })
     .defined(),
   phone: string()
     .trim()
-    .max(NEW_RECORD_MAX_LENGTHS.phone, TOO_LONG)
-    .matches(PHONE_PATTERN, { message: "validation.phoneInvalid", excludeEmptyString: true })
+    .max(NEW_RECORD_MAX_LENGTHS.phone, "text_too_long")
+    .matches(PHONE_PATTERN, { message: "phone_invalid", excludeEmptyString: true })
     .defined(),
 });
 export type NewRecord = InferType<typeof newRecordSchema>;

@@ -7,7 +7,7 @@ const FIELD_NAME_PATTERN = /^[A-Za-z]\w{0,79}$/;
 
 const fieldValuesSchema = mixed<Record<string, string>>()
   .required()
-  .test("field-values", "${path} must map Salesforce field names to short strings", (values) => {
+  .test("field-values", "invalid_input", (values) => {
     if (typeof values !== "object" || Array.isArray(values)) return false;
     const entries = Object.entries<unknown>(values);
     const isValidEntry = ([name, value]: [string, unknown]): boolean =>

@@ -5,6 +5,7 @@ import {
   type Operation,
   type OperationAccess,
 } from "@ringnote/domains/shared/operation";
+import { getValidationReason } from "@ringnote/domains/shared/reason";
 import { ValidationError, type Schema } from "yup";
 import type { ServerContext } from "./context";
 import { readMember } from "./documents";
@@ -48,7 +49,7 @@ const validateInput = <Input>(schema: Schema<Input>, input: unknown): Input => {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    throw new OperationError("invalid_input", { field: error.path ?? "" });
+    throw new OperationError(getValidationReason(error.message), { field: error.path ?? "" });
   }
 };
 

@@ -14,7 +14,6 @@ import reports from "./reports.json";
 import settings from "./settings.json";
 import suggestions from "./suggestions.json";
 import team from "./team.json";
-import validation from "./validation.json";
 
 export const en = {
   accounts,
@@ -33,5 +32,4 @@ export const en = {
   settings,
   suggestions,
   team,
-  validation,
 };

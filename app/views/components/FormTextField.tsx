@@ -1,6 +1,7 @@
+import { getValidationReason } from "@ringnote/domains/shared/reason";
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
-import { getValidationMessage } from "../../i18n/getErrorMessage";
+import { getReasonMessage } from "../../i18n/getErrorMessage";
 import { TextField, type TextFieldProps } from "./TextField";
 
 type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
@@ -11,7 +12,10 @@ type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   name: FieldPath<Values>;
 };
 
-/** A `TextField` bound to react-hook-form. It shows `error`, else the field's validation error. */
+/**
+ * A `TextField` bound to react-hook-form. It shows the text `error`, else the field's own error,
+ * whose message is a reason, from the schema or from `setError`.
+ */
 export const FormTextField = <Values extends FieldValues, Output = Values>({
   control,
   name,
@@ -22,13 +26,14 @@ export const FormTextField = <Values extends FieldValues, Output = Values>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const reason = fieldState.error && getValidationReason(fieldState.error.message);
   return (
     <TextField
       ref={ref}
       value={String(value ?? "")}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error ?? (fieldState.error && getValidationMessage(fieldState.error.message))}
+      error={error ?? (reason && getReasonMessage(reason))}
       {...textFieldProps}
     />
   );

@@ -1,9 +1,9 @@
 import { yupResolver } from "@hookform/resolvers/yup";
+import { getErrorReason } from "@ringnote/domains/shared/reason";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { object, type StringSchema } from "yup";
 import { t } from "../../i18n";
-import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { FormTextField } from "./FormTextField";
@@ -33,7 +33,7 @@ export const NameSheet = ({
 
   const submitForm = handleSubmit((form) =>
     onSave(form.name).then(sheetProps.onDismiss, (error: unknown) =>
-      setError("name", { message: getErrorMessage(error) }),
+      setError("name", { message: getErrorReason(error) }),
     ),
   );
 

@@ -66,7 +66,7 @@ test("an account that the member may not read is refused", async ({ create, crm 
 });
 
 test("a lead with a blank company is refused", async ({ create }) => {
-  await expect(create({ company: "  " })).rejects.toMatchObject({ reason: "invalid_input" });
+  await expect(create({ company: "  " })).rejects.toMatchObject({ reason: "company_required" });
 });
 
 test("a double tap creates one record", async ({ create, listCreated }) => {

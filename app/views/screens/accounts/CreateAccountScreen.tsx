@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { createAccount } from "../../../accounts/authentication";
 import { t } from "../../../i18n";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { Button } from "../../components/Button";
 import { FormTextField } from "../../components/FormTextField";
 import { useAuthMutation } from "../../hooks/useAuthMutation";
@@ -25,7 +24,7 @@ export const CreateAccountScreen = (): ReactElement => {
     creation.mutate(form, {
       onError: (error) =>
         setError(EMAIL_ERROR_REASONS.includes(error.reason) ? "email" : "password", {
-          message: getErrorMessage(error),
+          message: error.reason,
         }),
     }),
   );

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { sendPasswordReset } from "../../../accounts/authentication";
 import { t } from "../../../i18n";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { Button } from "../../components/Button";
 import { useAuthMutation } from "../../hooks/useAuthMutation";
 import type { RootScreenProps } from "../../navigation/types";
@@ -23,7 +22,7 @@ export const ResetPasswordScreen = ({
 
   const submitForm = handleSubmit(({ email }) =>
     passwordReset.mutate(email, {
-      onError: (error) => setError("email", { message: getErrorMessage(error) }),
+      onError: (error) => setError("email", { message: error.reason }),
     }),
   );
 

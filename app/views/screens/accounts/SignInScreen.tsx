@@ -11,7 +11,7 @@ import type { RootScreenProps } from "../../navigation/types";
 import { AlternativeAction } from "./AlternativeAction";
 import { AuthScaffold } from "./AuthScaffold";
 import { EmailField, PasswordField } from "./CredentialFields";
-import { getSignInErrorMessage } from "./getSignInErrorMessage";
+import { getSignInErrorReason } from "./getSignInErrorReason";
 import { SingleSignOnButtons } from "./SingleSignOnButtons";
 
 export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactElement => {
@@ -23,7 +23,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactEl
 
   const submitForm = handleSubmit((form) =>
     signIn.mutate(form, {
-      onError: (error) => setError("password", { message: getSignInErrorMessage(error) }),
+      onError: (error) => setError("password", { message: getSignInErrorReason(error) }),
     }),
   );
 

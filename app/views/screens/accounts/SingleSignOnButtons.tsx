@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
+import { getReasonMessage } from "../../../i18n/getErrorMessage";
 import { AppText } from "../../components/AppText";
 import { ConsentOverlay } from "../../components/ConsentOverlay";
 import { Button } from "../../components/Button";
@@ -8,7 +9,7 @@ import { InlineError } from "../../components/InlineError";
 import { useAccountProviders } from "../../hooks/useAccountProviders";
 import { useSingleSignOn } from "../../hooks/useSingleSignOn";
 import { SPACING } from "../../theme/metrics";
-import { getSignInErrorMessage } from "./getSignInErrorMessage";
+import { getSignInErrorReason } from "./getSignInErrorReason";
 
 export const SingleSignOnButtons = (): ReactElement | null => {
   const providers = useAccountProviders();
@@ -29,7 +30,7 @@ export const SingleSignOnButtons = (): ReactElement | null => {
           onPress={() => mutate(provider)}
         />
       ))}
-      {error && <InlineError message={getSignInErrorMessage(error)} />}
+      {error && <InlineError message={getReasonMessage(getSignInErrorReason(error))} />}
       {(outcome?.status === "denied" || outcome?.status === "admin_approval_required") && (
         <InlineError message={t(`accounts.singleSignOn.${outcome.status}`)} />
       )}

@@ -17,7 +17,6 @@ import type { Operation, OperationError } from "@ringnote/domains/shared/operati
 import type { UseMutationResult } from "@tanstack/react-query";
 import { useForm, type Control, type FieldValues } from "react-hook-form";
 import { refreshEmailVerification } from "../../../accounts/authentication";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { showErrorSnackbar } from "../../components/Snackbar";
 import { useAuthMutation } from "../../hooks/useAuthMutation";
 import { useRuntime } from "../../hooks/useRuntime";
@@ -58,7 +57,7 @@ export const useJoinWorkspaceForm = (
     values: { code: linkedCode ? formatInviteCode(linkedCode) : "" },
   });
   const submit = handleSubmit((form) =>
-    mutate(form, { onError: (error) => setError("code", { message: getErrorMessage(error) }) }),
+    mutate(form, { onError: (error) => setError("code", { message: error.reason }) }),
   );
   return { control, submit, isSubmitting: isPending || isSuccess };
 };

@@ -1,9 +1,9 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { exclusionFormSchema, parseExcludedParty } from "@ringnote/domains/accounts/exclusionForm";
+import { getErrorReason } from "@ringnote/domains/shared/reason";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "../../../i18n";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { FormTextField } from "../../components/FormTextField";
@@ -29,7 +29,7 @@ export const AddExclusionSheet = (sheetProps: AddExclusionSheetProps): ReactElem
       reset();
       sheetProps.onDismiss();
     } catch (error) {
-      setError("party", { message: getErrorMessage(error) });
+      setError("party", { message: getErrorReason(error) });
     }
   });
 

@@ -1,12 +1,12 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { feedbackTextSchema, MAX_FEEDBACK_LENGTH } from "@ringnote/domains/capture/memberInput";
+import { getErrorReason } from "@ringnote/domains/shared/reason";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { object } from "yup";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
-import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { Button } from "../../components/Button";
 import { FormScaffold } from "../../components/FormScaffold";
 import { FormTextField } from "../../components/FormTextField";
@@ -32,7 +32,7 @@ export const FeedbackScreen = ({ navigation }: RootScreenProps<"Feedback">): Rea
     activity
       .sendFeedback(form.text)
       .then(adapters.playHaptic, (error: unknown) =>
-        setError("text", { message: getErrorMessage(error) }),
+        setError("text", { message: getErrorReason(error) }),
       ),
   );
 

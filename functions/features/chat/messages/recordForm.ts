@@ -32,14 +32,16 @@ const FIELD_LABELS: Record<FieldName, string> = {
   phone: "Phone",
 };
 
-/** By the message keys of `newRecordSchema`. */
+/** By the reasons of `newRecordSchema`. */
 const VALIDATION_TEXTS: Record<string, string> = {
-  "validation.companyRequired": "Enter the lead’s company.",
-  "validation.emailInvalid": "Enter an email address like name@company.com.",
-  "validation.lastNameRequired": "Enter a last name.",
-  "validation.phoneInvalid": "Enter a phone number, with its area code.",
-  "validation.tooLong": "That’s too long. Shorten it to continue.",
+  company_required: "Enter the lead’s company.",
+  email_invalid: "Enter an email address like name@company.com.",
+  last_name_required: "Enter a last name.",
+  phone_invalid: "Enter a phone number, with its area code.",
+  text_too_long: "That’s too long. Shorten it to continue.",
 };
+
+const INVALID_INPUT_TEXT = "That isn’t valid. Check it and try again.";
 
 const getValuesKey = (values: RecordFormValues): string =>
   deriveId(...FIELD_NAMES.map((name) => values[name]));
@@ -114,7 +116,10 @@ export const validateRecordForm = (values: RecordFormValues): Record<string, str
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     return Object.fromEntries(
-      error.inner.map(({ path, message }) => [path, VALIDATION_TEXTS[message] ?? message]),
+      error.inner.map(({ path, message }) => [
+        path,
+        VALIDATION_TEXTS[message] ?? INVALID_INPUT_TEXT,
+      ]),
     );
   }
 };
