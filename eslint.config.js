@@ -13,6 +13,31 @@ const matchWorkspaces = (...names) => ({
 
 const restrictImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 
+/** The directories of `functions/features`, lowest layer first. Each imports only from lower layers. */
+const FEATURE_LAYERS = [
+  ["credentials", "push"],
+  ["alerts", "connections", "crmOrg"],
+  ["crmRecords", "reports", "signals"],
+  ["briefings", "calendar", "competitors", "corrections", "mail", "risk", "suggestions"],
+  ["chat", "crmRefresh", "polling"],
+  ["crmSync", "reminders"],
+  ["crmConnection"],
+  ["authorization", "workspaces"],
+  ["deletion", "singleSignOn"],
+];
+
+const restrictFeatureImports = (layer, index) => {
+  const permitted = ["core", "providers", ...FEATURE_LAYERS.slice(0, index).flat()];
+  return {
+    files: layer.map((name) => `functions/features/${name}/**`),
+    rules: restrictImports(matchWorkspaces("app", "dev"), {
+      regex: `^(\\.\\./)+(?!(${permitted.join("|")})/)\\w+/`,
+      message:
+        "A feature imports only from the lower layers of FEATURE_LAYERS in eslint.config.js.",
+    }),
+  };
+};
+
 const HERMES_MESSAGE = "Hermes lacks this API on Android, on iOS or on both.";
 
 /** Node and Chromium have these, so no test would fail. Listed for Hermes 250829098. */
@@ -75,6 +100,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: restrictImports(matchWorkspaces("app", "dev")),
   },
+  FEATURE_LAYERS.map(restrictFeatureImports),
   {
     files: ["app/**/*.{ts,tsx}"],
     ignores: TEST_FILES,

@@ -1,5 +1,5 @@
 import type { TrackedCompetitor } from "@ringnote/domains/competitors/competitor";
-import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
+import { getCompetitorSettingsReference } from "@ringnote/functions/features/signals/competitorSettings";
 import type { DevServer } from "../stack/devServer";
 import type { Team } from "./createTeam";
 

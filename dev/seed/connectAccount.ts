@@ -4,7 +4,7 @@ import type { AuthorizationResult } from "@ringnote/domains/connections/operatio
 import {
   completeAuthorization,
   startAuthorization,
-} from "@ringnote/functions/features/connections/authorization";
+} from "@ringnote/functions/features/authorization/authorization";
 import type { ConsentDecision } from "../fakes/identity/fakeAccount";
 import type { DevServer } from "../stack/devServer";
 

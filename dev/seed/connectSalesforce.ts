@@ -3,7 +3,7 @@ import type { AuthorizationResult } from "@ringnote/domains/connections/operatio
 import {
   completeAuthorization,
   startAuthorization,
-} from "@ringnote/functions/features/connections/authorization";
+} from "@ringnote/functions/features/authorization/authorization";
 import type { FakeSalesforceOrg } from "../fakes/salesforce/createOrgControls";
 import type { NewOrgOptions } from "../fakes/salesforce/createOrgState";
 import type { DevServer } from "../stack/devServer";

@@ -4,7 +4,7 @@ import { slackBotEndpoint } from "@ringnote/functions/features/chat/slackBot";
 import {
   completeAuthorization,
   startAuthorization,
-} from "@ringnote/functions/features/connections/authorization";
+} from "@ringnote/functions/features/authorization/authorization";
 import type { FakeSlackTeam } from "../fakes/slack/createFakeSlackTeam";
 import type { DevServer } from "../stack/devServer";
 import type { Team } from "./createTeam";

@@ -5,7 +5,7 @@ import { getLocalDate } from "@ringnote/domains/shared/localTime";
 import { writeInBatches } from "@ringnote/functions/core/batches";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
 import { matchCounterparts } from "@ringnote/functions/features/crmRecords/matchCounterparts";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import type { DevServer } from "../stack/devServer";
 import type { Crm } from "./connectSalesforce";
 import type { Team } from "./createTeam";

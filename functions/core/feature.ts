@@ -1,7 +1,7 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { WorkspaceCollection } from "@ringnote/domains/shared/paths";
-import type { Request } from "firebase-functions/https";
 import type { Response } from "express";
+import type { Request } from "firebase-functions/https";
 import type { ServerContext } from "./context";
 import type { OperationHandler } from "./operations";
 

@@ -1,5 +1,5 @@
-import { expect, test } from "vitest";
 import { LAST_WRITTEN_FIELD } from "@ringnote/domains/crmConnection/crmStatus";
+import { expect, test } from "vitest";
 import { getTaskContentFields } from "../providers/salesforce/taskContent";
 
 const DATE = "2027-06-01";

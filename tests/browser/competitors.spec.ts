@@ -1,6 +1,6 @@
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
 import type { Member } from "@ringnote/domains/accounts/member";
-import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
+import { getMentionCollection } from "@ringnote/functions/features/signals/mentionStore";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
 import { getButton, getTextField } from "../support/locators";
 import { storeMessage, type MessageFields } from "../support/storeMessage";

@@ -9,7 +9,7 @@ import {
   readCaptureRule,
   readMember,
 } from "@ringnote/functions/core/documents";
-import { readCrmDefaults } from "@ringnote/functions/features/crmConnection/crmDefaults";
+import { readCrmDefaults } from "@ringnote/functions/features/crmOrg/crmDefaults";
 import { readInviteCode } from "@ringnote/functions/features/workspaces/inviteCodes";
 import { confirmDialog } from "../support/accountScreens";
 import { openEmptyActivity } from "../support/activityScreens";

@@ -8,7 +8,7 @@ import {
   readWorkspace,
 } from "@ringnote/functions/core/documents";
 import { readCredential } from "@ringnote/functions/features/credentials/credentialStore";
-import type { OAuthTokens } from "@ringnote/functions/providers/oauth/oauthProvider";
+import type { OAuthTokens } from "@ringnote/functions/providers/oauthProvider";
 import type { FaultName } from "./faultCounts";
 import type { Scenario } from "./scenario";
 

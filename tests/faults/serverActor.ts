@@ -1,17 +1,17 @@
 import type { SimpleFaker } from "@faker-js/faker";
 import { describeError } from "@ringnote/functions/core/describeError";
 import { runJobs } from "@ringnote/functions/core/runJobs";
-import { connectionsFeature } from "@ringnote/functions/features/connections/feature";
 import { crmSyncFeature } from "@ringnote/functions/features/crmSync/feature";
 import { FEATURES } from "@ringnote/functions/features/features";
 import { mailFeature } from "@ringnote/functions/features/mail/feature";
+import { pollingFeature } from "@ringnote/functions/features/polling/feature";
 import { limitAsync } from "es-toolkit";
 import type { CollectionChange } from "../support/createTriggerRunner";
 import { createFunctionKiller } from "./functionKiller";
 import type { Scenario } from "./scenario";
 
 const JOBS = FEATURES.flatMap((feature) => feature.jobs ?? []);
-const SYNC_TRIGGERS = [crmSyncFeature, connectionsFeature, mailFeature].flatMap(
+const SYNC_TRIGGERS = [crmSyncFeature, pollingFeature, mailFeature].flatMap(
   (feature) => feature.triggers ?? [],
 );
 /** The other features' triggers write no activity, so they receive only every tenth change. */

@@ -1,7 +1,7 @@
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { crmCreateRecordOperation } from "@ringnote/domains/crm/operations";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { expect } from "vitest";
 import { createSummary, endCall, test, UNKNOWN_NUMBER } from "./phoneFixtures";
 

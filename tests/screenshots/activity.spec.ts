@@ -7,7 +7,7 @@ import {
   getMemberCollection,
   getWorkspaceCollection,
 } from "@ringnote/functions/core/documents";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import {
   dialRecord,
   fillManualCall,

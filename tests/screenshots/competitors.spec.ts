@@ -1,5 +1,5 @@
 import { seedCompetitors } from "@ringnote/dev/seed/competitors";
-import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
+import { getCompetitorSettingsReference } from "@ringnote/functions/features/signals/competitorSettings";
 import { expect, test } from "../support/browserFixtures";
 import { getButton, getChoice, getTextField } from "../support/locators";
 import { seedMentions } from "./seedMentions";

@@ -2,7 +2,7 @@ import type { Crm } from "@ringnote/dev/seed/connectSalesforce";
 import type { Team } from "@ringnote/dev/seed/createTeam";
 import { CUSTOMERS, type CustomerKey } from "@ringnote/dev/seed/customerData";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
+import { getMentionCollection } from "@ringnote/functions/features/signals/mentionStore";
 import { expect, type BrowserServer } from "../support/browserFixtures";
 import { storeMessage, type MessageFields } from "../support/storeMessage";
 

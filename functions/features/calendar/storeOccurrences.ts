@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { UNRESOLVED_MATCH } from "@ringnote/domains/crm/counterpartMatch";
+import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import { createInteraction, type Interaction } from "@ringnote/domains/interactions/interaction";
 import {
   classifyMeeting,
@@ -16,7 +17,6 @@ import {
   removeMeeting,
   reviseMeeting,
 } from "@ringnote/domains/meetings/meetingRevision";
-import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, getMemberCollection } from "../../core/documents";
 import type { CaptureSettings } from "../connections/syncRun";

@@ -2,7 +2,7 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getWorkspaceCollection, readRequiredDocument } from "../../core/documents";
-import type { Connector } from "../connections/connector";
+import type { Connector } from "../credentials/connector";
 import { storeCredential } from "../credentials/credentialStore";
 import { callSlack, catchRefusal } from "./callSlack";
 import { getChatTeamCollection, readChatTeam, type ChatTeam } from "./chatDocuments";

@@ -7,7 +7,7 @@ import {
 } from "@ringnote/domains/competitors/competitorReport";
 import { foldSearchText } from "@ringnote/domains/crm/searchText";
 import type { ServerContext } from "../../core/context";
-import { readCompetitorSettings } from "./competitorSettings";
+import { readCompetitorSettings } from "../signals/competitorSettings";
 import { readPeriodEntries, selectCompetitor } from "./periodEntries";
 
 const MAX_UNTRACKED_NAME_COUNT = 10;

@@ -5,7 +5,7 @@ import { resolveReportMemberId } from "@ringnote/domains/reports/resolveReportMe
 import { type DateRange, toTimeRange } from "@ringnote/domains/shared/dateRange";
 import { getStartOfDate } from "@ringnote/domains/shared/localTime";
 import type { ServerContext } from "../../core/context";
-import { readMentionEntries } from "./mentionStore";
+import { readMentionEntries } from "../signals/mentionStore";
 
 export type PeriodEntries = { range: DateRange; current: MentionEntry[]; previous: MentionEntry[] };
 

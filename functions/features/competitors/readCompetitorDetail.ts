@@ -14,8 +14,8 @@ import { compareAmounts, sumAmounts } from "@ringnote/domains/shared/money";
 import { readByValues } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getOpportunityCollection, readDocumentsById, readMembers } from "../../core/documents";
-import { readCompetitorSettings } from "./competitorSettings";
-import { getMentionCollection } from "./mentionStore";
+import { readCompetitorSettings } from "../signals/competitorSettings";
+import { getMentionCollection } from "../signals/mentionStore";
 import { readPeriodEntries, selectCompetitor, selectRange } from "./periodEntries";
 
 const DAYS_PER_WEEK = 7;

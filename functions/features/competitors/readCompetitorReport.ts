@@ -5,7 +5,7 @@ import {
 } from "@ringnote/domains/competitors/competitorReport";
 import type { ReportScope } from "@ringnote/domains/reports/period";
 import type { ServerContext } from "../../core/context";
-import { readCompetitorSettings } from "./competitorSettings";
+import { readCompetitorSettings } from "../signals/competitorSettings";
 import { readPeriodEntries, selectCompetitor } from "./periodEntries";
 
 /** Reads the settings and one document for each week of both periods, whatever the team's size. */

@@ -11,8 +11,8 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments } from "../../core/documents";
 import { runWithLease } from "../../core/lease";
+import { getCompetitorSettingsReference } from "../signals/competitorSettings";
 import { requestAnalysis } from "../signals/processAnalysis";
-import { getCompetitorSettingsReference } from "./competitorSettings";
 
 /** The longest report period and the period that it is compared with. */
 const RECOUNT_WINDOW_MS = 181 * DAY_MS;

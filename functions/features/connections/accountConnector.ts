@@ -17,9 +17,9 @@ import {
 import { GOOGLE_SERVICE_SCOPES } from "../../providers/google/googleOAuthProvider";
 import { MICROSOFT_SERVICE_SCOPES } from "../../providers/microsoft/microsoftOAuthProvider";
 import { verifyIdentity } from "../../providers/oauth/verifyIdentity";
+import type { Connector } from "../credentials/connector";
 import { storeCredential } from "../credentials/credentialStore";
 import { getAccountCredentialKey, getCursorCollection } from "./connectionDocuments";
-import type { Connector } from "./connector";
 import { deleteConnections, disconnectAccount } from "./disconnectAccount";
 
 const SERVICE_SCOPES = { google: GOOGLE_SERVICE_SCOPES, microsoft: MICROSOFT_SERVICE_SCOPES };

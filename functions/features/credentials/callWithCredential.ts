@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { AccessTokenRejectedError, CredentialRevokedError } from "../../providers/errors";
-import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
+import type { OAuthTokens } from "../../providers/oauthProvider";
 import type { CredentialKey } from "./credentialStore";
 import { readTokens, refreshCredential } from "./refreshCredential";
 

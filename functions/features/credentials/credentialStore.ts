@@ -5,7 +5,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { defineWorkspaceCollection } from "../../core/documents";
 import { revokeTokens } from "../../providers/oauth/oauthClient";
-import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
+import type { OAuthTokens } from "../../providers/oauthProvider";
 import { decryptTokens, encryptTokens } from "./encryption";
 
 export type CredentialKey = { workspaceId: string; name: string };

@@ -1,6 +1,6 @@
 import { EncryptJWT, jwtDecrypt } from "jose";
 import type { ServerSettings } from "../../core/settings";
-import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
+import type { OAuthTokens } from "../../providers/oauthProvider";
 
 const getKey = (settings: ServerSettings): Buffer =>
   Buffer.from(settings.tokenEncryptionKey, "base64");

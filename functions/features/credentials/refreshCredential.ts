@@ -3,7 +3,7 @@ import type { ServerContext } from "../../core/context";
 import { runWithLease } from "../../core/lease";
 import { CredentialRevokedError, ProviderUnavailableError } from "../../providers/errors";
 import { refreshTokens, TOKEN_REQUEST_TIMEOUT_MS } from "../../providers/oauth/oauthClient";
-import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
+import type { OAuthTokens } from "../../providers/oauthProvider";
 import {
   discardRevokedCredential,
   readCredential,

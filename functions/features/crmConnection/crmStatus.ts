@@ -2,8 +2,8 @@ import type { ApiUsage, CrmStatus } from "@ringnote/domains/crmConnection/crmSta
 import type { ServerContext } from "../../core/context";
 import { readDocument, readWorkspace } from "../../core/documents";
 import { listMissingFields } from "../../providers/salesforce/orgSchema";
-import { getCrmOrgReference } from "./crmOrg";
-import { getSalesforceClient } from "./salesforceClient";
+import { getCrmOrgReference } from "../crmOrg/crmOrg";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
 
 /** Every response carries the usage, a refusal too. The `limits` resource needs a permission. */
 const readApiUsage = async (

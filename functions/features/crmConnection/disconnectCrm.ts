@@ -1,9 +1,9 @@
 import type { ServerContext } from "../../core/context";
 import { getWorkspaceCollection } from "../../core/documents";
 import { deleteCredential } from "../credentials/credentialStore";
-import { deleteCrmData } from "../crmRecords/deleteCrmData";
-import { getCrmOrgReference } from "./crmOrg";
-import { getCrmCredentialKey } from "./salesforceClient";
+import { getCrmOrgReference } from "../crmOrg/crmOrg";
+import { getCrmCredentialKey } from "../crmOrg/salesforceClient";
+import { deleteCrmData } from "../crmRefresh/deleteCrmData";
 
 /** Revokes the grant. Links and the record index stay for a reconnection to the same org. */
 export const disconnectCrm = async (context: ServerContext, workspaceId: string): Promise<void> => {

@@ -9,12 +9,12 @@ import {
 } from "@ringnote/domains/crmConnection/operations";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
+import { readCrmDefaults, readRequiredFields, saveCrmDefaults } from "../crmOrg/crmDefaults";
+import { throwCrmOperationError } from "../crmOrg/throwCrmOperationError";
 import { checkCrmSetup, checkDueOrgs } from "./checkCrmSetup";
-import { readCrmDefaults, readRequiredFields, saveCrmDefaults } from "./crmDefaults";
 import { readCrmStatus } from "./crmStatus";
 import { disconnectCrm } from "./disconnectCrm";
 import { listCrmUsers, setCrmUserLink } from "./linkCrmUsers";
-import { throwCrmOperationError } from "./throwCrmOperationError";
 
 export const crmConnectionFeature: Feature = {
   jobs: [{ name: "checkCrmSetups", run: checkDueOrgs }],

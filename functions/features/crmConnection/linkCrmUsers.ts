@@ -7,12 +7,12 @@ import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { readDocument, readMember, readMembers, readWorkspace } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
-import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
-import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 import { storeMemberLink } from "../../core/storeMemberLink";
-import { getCrmOrgReference } from "./crmOrg";
-import { getSalesforceClient } from "./salesforceClient";
-import { throwCrmOperationError } from "./throwCrmOperationError";
+import { findUsersByEmail, listUsers } from "../../providers/salesforce/users";
+import { getCrmOrgReference } from "../crmOrg/crmOrg";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
+import { throwCrmOperationError } from "../crmOrg/throwCrmOperationError";
+import { releasePendingInteractions } from "../crmSync/releaseInteractions";
 
 /**
  * Links each unlinked one of `members` whose verified email belongs to exactly one active user.

@@ -2,7 +2,7 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import { getWorkspaceCollection, readDocument, readMembers } from "../../core/documents";
 import { revokeTokens } from "../../providers/oauth/oauthClient";
-import type { OAuthTokens } from "../../providers/oauth/oauthProvider";
+import type { OAuthTokens } from "../../providers/oauthProvider";
 import { createSalesforceClient } from "../../providers/salesforce/client";
 import { describeActivitySchema } from "../../providers/salesforce/orgSchema";
 import {
@@ -10,15 +10,15 @@ import {
   toSalesforceSession,
 } from "../../providers/salesforce/salesforceOAuthProvider";
 import { readIdentity } from "../../providers/salesforce/users";
-import type { Connector } from "../connections/connector";
+import type { Connector } from "../credentials/connector";
 import { storeCredential } from "../credentials/credentialStore";
-import { refreshCrmData } from "../crmRecords/refreshCrmData";
+import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "../crmOrg/crmOrg";
+import { getSchemaProblem } from "../crmOrg/refreshSchema";
+import { getCrmCredentialKey } from "../crmOrg/salesforceClient";
+import { throwCrmOperationError } from "../crmOrg/throwCrmOperationError";
+import { refreshCrmData } from "../crmRefresh/refreshCrmData";
 import { releasePendingInteractions } from "../crmSync/releaseInteractions";
-import { getSchemaProblem } from "./checkCrmSetup";
-import { getCrmOrgReference, PROBLEM_CHECK_INTERVAL_MS, type CrmOrg } from "./crmOrg";
 import { linkCrmUsersByEmail } from "./linkCrmUsers";
-import { getCrmCredentialKey } from "./salesforceClient";
-import { throwCrmOperationError } from "./throwCrmOperationError";
 
 /** Reads the org of `tokens`. Refuses one that the workspace cannot use, before anything is stored. */
 const inspectOrg = async (

@@ -17,9 +17,9 @@ import {
   queryPeopleCreatedSince,
 } from "../../providers/salesforce/recordQueries";
 import type { SalesforcePerson } from "../../providers/salesforce/recordRows";
-import { readCrmDefaults } from "../crmConnection/crmDefaults";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
-import { throwCrmOperationError } from "../crmConnection/throwCrmOperationError";
+import { readCrmDefaults } from "../crmOrg/crmDefaults";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
+import { throwCrmOperationError } from "../crmOrg/throwCrmOperationError";
 import { getAccountCollection, toCrmRecord } from "./indexDocuments";
 import { getCrmUserId } from "./preconditions";
 import { filterReadable } from "./recordAccess";

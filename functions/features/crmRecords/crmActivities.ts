@@ -5,10 +5,10 @@ import {
   queryActivityHistory,
   type SalesforceActivity,
 } from "../../providers/salesforce/activityHistory";
-import { getCrmOrgReference } from "../crmConnection/crmOrg";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { getCrmOrgReference } from "../crmOrg/crmOrg";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
+import { tryCrmRequest } from "../crmOrg/tryCrmRequest";
 import { checkRecordAccess, type OwnedRecord } from "./recordAccess";
-import { tryCrmRequest } from "./tryCrmRequest";
 
 /** No Salesforce user has this id, so access to a record that is not indexed is always checked. */
 const UNKNOWN_OWNER_ID = "unknown";

@@ -14,7 +14,6 @@ import { createCrmRecord } from "./createCrmRecord";
 import { listOwnRecords } from "./listOwnRecords";
 import { lookUpPhoneNumbers } from "./lookUpPhoneNumbers";
 import { readRecordDetail } from "./readRecordDetail";
-import { refreshDueWorkspaces } from "./refreshCrmData";
 import { searchAccounts, searchCrmRecords } from "./searchCrmRecords";
 
 const CREATE_RATE_LIMIT: RateLimit = {
@@ -45,5 +44,4 @@ export const crmRecordsFeature: Feature = {
       return createCrmRecord(context, member, input);
     }),
   ],
-  jobs: [{ name: "refreshCrmData", run: refreshDueWorkspaces }],
 };

@@ -7,12 +7,12 @@ import { SALESFORCE_TIMEOUT_MS } from "../../providers/salesforce/client";
 import type { RowPages } from "../../providers/salesforce/compositeQuery";
 import { queryChanges, type ChangeCursors } from "../../providers/salesforce/recordQueries";
 import type { ChangePosition, SalesforcePerson } from "../../providers/salesforce/recordRows";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
+import { tryCrmRequest } from "../crmOrg/tryCrmRequest";
 import { readIndexState, updateIndexState } from "./indexDocuments";
 import { rematchInteractions } from "./rematchInteractions";
 import { storeAccounts } from "./storeAccounts";
 import { markIndexChanged, storePeople } from "./storePeople";
-import { tryCrmRequest } from "./tryCrmRequest";
 
 export const INDEX_LEASE_NAME = "crmIndex";
 

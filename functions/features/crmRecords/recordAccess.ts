@@ -4,8 +4,8 @@ import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { defineMemberCollection, readDocumentsById } from "../../core/documents";
 import { queryReadableIds } from "../../providers/salesforce/queryReadableIds";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
-import { tryCrmRequest } from "./tryCrmRequest";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
+import { tryCrmRequest } from "../crmOrg/tryCrmRequest";
 
 const GRANT_LIFETIME_MS = HOUR_MS;
 const DENIAL_LIFETIME_MS = 5 * MINUTE_MS;

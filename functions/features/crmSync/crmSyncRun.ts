@@ -14,7 +14,7 @@ import {
 import { waitForLease, type Lease, type LeaseResult } from "../../core/lease";
 import { SALESFORCE_TIMEOUT_MS } from "../../providers/salesforce/client";
 import { UNDESCRIBED_SCHEMA, type ActivitySchema } from "../../providers/salesforce/orgSchema";
-import { getCrmOrgReference } from "../crmConnection/crmOrg";
+import { getCrmOrgReference } from "../crmOrg/crmOrg";
 
 const LEASE_DURATION_MS = 3 * MINUTE_MS;
 

@@ -7,7 +7,7 @@ import { tryConditionalWrite } from "../../core/conditionalWrite";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocument } from "../../core/documents";
 import type { Lease } from "../../core/lease";
-import { throwCrmOperationError } from "../crmConnection/throwCrmOperationError";
+import { throwCrmOperationError } from "../crmOrg/throwCrmOperationError";
 import { readConnectionState, readParticipation, runWithSyncLease } from "./crmSyncRun";
 import { syncWorkspace } from "./syncWorkspace";
 import { writeInteractions } from "./writeInteractions";

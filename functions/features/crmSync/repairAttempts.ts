@@ -2,8 +2,8 @@ import { belongsInCrm } from "@ringnote/domains/crmSync/syncRules";
 import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { partition } from "es-toolkit";
 import { isStaleRecordError, isStaleSchemaError } from "../../providers/salesforce/errors";
-import { checkCrmSetup } from "../crmConnection/checkCrmSetup";
-import { refreshCrmData } from "../crmRecords/refreshCrmData";
+import { refreshSchema } from "../crmOrg/refreshSchema";
+import { refreshCrmData } from "../crmRefresh/refreshCrmData";
 import { attemptSync, getErrorResult, type Attempt } from "./attemptSync";
 import { matchInteractions } from "./matchInteractions";
 import { readConnectionState, type CrmSyncRun } from "./crmSyncRun";
@@ -34,7 +34,7 @@ const retryWithCurrentRecords = async (run: CrmSyncRun, stale: Attempt[]): Promi
 
 /** An admin removed a field or its permission since the last describe. */
 const retryWithCurrentSchema = async (run: CrmSyncRun, stale: Attempt[]): Promise<Attempt[]> => {
-  await checkCrmSetup(run.context, run.workspace.id);
+  await refreshSchema(run.context, run.workspace.id);
   const state = await readConnectionState(run.context, run.workspace.id);
   return attemptSync({ ...run, ...state }, stale);
 };

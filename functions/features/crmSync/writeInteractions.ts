@@ -4,7 +4,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { ProviderUnavailableError } from "../../providers/errors";
 import { writeActivities, type ActivityResult } from "../../providers/salesforce/writeActivities";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
 import { findMember, WRITE_DURATION_MS, type CrmSyncRun } from "./crmSyncRun";
 
 export type CrmIds = Partial<Pick<Interaction, "crmActivityId" | "crmFollowUpId">>;

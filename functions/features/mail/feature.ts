@@ -1,7 +1,7 @@
 import type { Feature } from "../../core/feature";
 import { fetchDelayedTextsTrigger, fetchMatchedTextTrigger } from "./fetchMatchedText";
 
-/** `syncMail` runs in the poll fan-out of `features/connections`. */
+/** `syncMail` runs in `features/polling`. */
 export const mailFeature: Feature = {
   triggers: [fetchMatchedTextTrigger, fetchDelayedTextsTrigger],
 };

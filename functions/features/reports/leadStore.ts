@@ -11,7 +11,7 @@ import {
   readWorkspace,
 } from "../../core/documents";
 import { queryOpenLeads, type SalesforceLead } from "../../providers/salesforce/openLeads";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
 
 /** The open leads of one member, whose id is the document's. `leads` is JSON of `OpenLead[]`. */
 type LeadList = { memberId: string; leads: string };

@@ -2,8 +2,8 @@ import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
 import pLimit from "p-limit";
 import { deleteDocuments } from "../../core/batches";
 import type { MemberDataDeleter } from "../../core/feature";
-import { getMentionCollection, replaceMentions } from "../competitors/mentionStore";
 import { getAnalysisCollection } from "./analysis";
+import { getMentionCollection, replaceMentions } from "./mentionStore";
 import { requestAnalysis } from "./processAnalysis";
 
 const CONCURRENCY = 10;

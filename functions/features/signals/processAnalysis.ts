@@ -14,11 +14,11 @@ import { runWithLease } from "../../core/lease";
 import type { LanguageModelSettings } from "../../core/settings";
 import { ProviderThrottledError } from "../../providers/errors";
 import { MODEL_TIMEOUT_MS } from "../../providers/languageModel/requestSignals";
-import { readCompetitorSettings } from "../competitors/competitorSettings";
-import { getMentionCollection, replaceMentions } from "../competitors/mentionStore";
 import { getAnalysisCollection, type Analysis, type ModelResult } from "./analysis";
 import { analyzeMessage } from "./analyzeMessage";
 import { buildMentions } from "./buildMentions";
+import { readCompetitorSettings } from "./competitorSettings";
+import { getMentionCollection, replaceMentions } from "./mentionStore";
 import { getMessageSignals, hashMessage } from "./messageSignals";
 import { listCandidates, syncAlerts } from "./syncAlerts";
 

@@ -11,7 +11,7 @@ import {
   completeConsentFlow,
   createRandomToken,
   startConsentFlow,
-} from "../connections/consentFlow";
+} from "../authorization/consentFlow";
 import { findOrCreateUser } from "./findOrCreateUser";
 
 const SIGN_IN_PARAMETERS = { scope: "openid email profile", prompt: "select_account" };

@@ -2,7 +2,7 @@ import type { AccountProvider } from "@ringnote/domains/connections/connection";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { UserIdentifier, UserRecord } from "firebase-admin/auth";
 import type { ServerContext } from "../../core/context";
-import type { Identity } from "../../providers/oauth/idToken";
+import type { Identity } from "../../providers/idToken";
 
 const FIREBASE_PROVIDER_IDS = { google: "google.com", microsoft: "microsoft.com" };
 

@@ -3,7 +3,6 @@ import {
   getInviteCodeOperation,
   joinWorkspaceOperation,
   regenerateInviteCodeOperation,
-  removeMemberOperation,
   setMemberRoleOperation,
   updateCaptureRuleOperation,
   updateWorkspaceOperation,
@@ -16,7 +15,7 @@ import { linkMemberToCrmUser } from "../crmConnection/linkCrmUsers";
 import { createWorkspace } from "./createWorkspace";
 import { readInviteCode, replaceInviteCode } from "./inviteCodes";
 import { joinWorkspace } from "./joinWorkspace";
-import { removeMember, setMemberRole } from "./members";
+import { setMemberRole } from "./members";
 import { toApplicant } from "./newMember";
 
 export const workspacesFeature: Feature = {
@@ -45,11 +44,6 @@ export const workspacesFeature: Feature = {
 
     implementOperation(setMemberRoleOperation, async (context, admin, { memberId, role }) => {
       await setMemberRole(context, admin.workspaceId, memberId, role);
-      return null;
-    }),
-
-    implementOperation(removeMemberOperation, async (context, admin, { memberId }) => {
-      await removeMember(context, admin.workspaceId, memberId);
       return null;
     }),
 

@@ -5,7 +5,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import { getMemberCollection } from "../../core/documents";
 import type { User } from "../../core/operations";
-import { getDeletionRequestCollection } from "../accounts/deletionRequests";
+import { getDeletionRequestCollection } from "./deletionRequests";
 
 /** A signed-in user with a verified email address who has no workspace yet. */
 export type Applicant = Profile & Pick<Member, "id" | "email">;

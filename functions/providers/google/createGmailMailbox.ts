@@ -5,8 +5,8 @@ import { catchNotFound } from "../errors";
 import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../mailbox";
 import { getProviderSettings } from "../providerSettings";
 import type { TokenCaller } from "../tokenCaller";
-import { requestGoogle } from "./requestGoogle";
 import { parseGmailMessage } from "./parseGmailMessage";
+import { requestGoogle } from "./requestGoogle";
 
 /** `raw` includes attachments, so a larger message is read as headers and snippet. */
 const MAX_RAW_SIZE_BYTES = 8_000_000;

@@ -5,8 +5,8 @@ import type { CalendarClient } from "../calendarClient";
 import { catchNotFound } from "../errors";
 import { getProviderSettings } from "../providerSettings";
 import type { TokenCaller } from "../tokenCaller";
-import { requestGoogle } from "./requestGoogle";
 import { parseGoogleEvent } from "./parseGoogleEvent";
+import { requestGoogle } from "./requestGoogle";
 
 const PAGE_SIZE = 2500;
 

@@ -1,6 +1,6 @@
 import { getEmailDomain, normalizeEmailAddress } from "@ringnote/domains/email/address";
 import type { ServerContext } from "../../core/context";
-import { verifyIdToken, type Identity, type IdTokenResponse } from "../oauth/idToken";
+import { verifyIdToken, type Identity, type IdTokenResponse } from "../idToken";
 import { getProviderSettings } from "../providerSettings";
 
 type GoogleClaims = {

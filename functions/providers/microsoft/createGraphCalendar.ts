@@ -3,8 +3,8 @@ import type { ServerSettings } from "../../core/settings";
 import type { CalendarClient } from "../calendarClient";
 import { catchNotFound } from "../errors";
 import type { TokenCaller } from "../tokenCaller";
-import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
 import { GRAPH_EVENT_FIELDS, parseGraphEvent, type GraphEvent } from "./parseGraphEvent";
+import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
 
 /** Below Graph's maximum of 1,000, because a page of event bodies can exceed its own timeout. */
 const PAGE_SIZE = 250;

@@ -3,13 +3,13 @@ import type { ServerContext } from "../../core/context";
 import { catchNotFound } from "../errors";
 import { MAX_CHANGE_COUNT, RANGE_PAGE_SIZE, type Mailbox } from "../mailbox";
 import type { TokenCaller } from "../tokenCaller";
-import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
 import {
   MESSAGE_FIELDS,
   parseGraphMessage,
   type FolderIds,
   type GraphMessage,
 } from "./parseGraphMessage";
+import { requestGraph, type GraphPage, type GraphRequest } from "./requestGraph";
 
 /** A message can become visible after a newer one, so each poll repeats this much time. */
 const OVERLAP_MS = 10 * MINUTE_MS;

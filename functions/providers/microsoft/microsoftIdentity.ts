@@ -5,7 +5,7 @@ import {
   verifyIdToken,
   type Identity,
   type IdTokenResponse,
-} from "../oauth/idToken";
+} from "../idToken";
 import { getProviderSettings } from "../providerSettings";
 
 type MicrosoftClaims = {

@@ -1,5 +1,5 @@
 import type { ConnectionService } from "@ringnote/domains/connections/connection";
-import type { OAuthProvider } from "../oauth/oauthProvider";
+import type { OAuthProvider } from "../oauthProvider";
 import { getCallbackUrl, getProviderSettings } from "../providerSettings";
 
 export const MICROSOFT_SERVICE_SCOPES: Record<ConnectionService, string> = {

@@ -10,9 +10,9 @@ import type {
   OAuthProvider,
   OAuthTokens,
   TokenResponse,
-} from "./oauthProvider";
-import { getOAuthProvider } from "./providerRegistry";
+} from "../oauthProvider";
 import { getCallbackUrl } from "../providerSettings";
+import { getOAuthProvider } from "./providerRegistry";
 
 export const TOKEN_REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 

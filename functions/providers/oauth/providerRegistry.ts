@@ -1,9 +1,9 @@
 import type { OAuthProviderId } from "@ringnote/domains/connections/operations";
 import { googleOAuthProvider } from "../google/googleOAuthProvider";
 import { microsoftOAuthProvider } from "../microsoft/microsoftOAuthProvider";
+import type { OAuthProvider } from "../oauthProvider";
 import { salesforceOAuthProvider } from "../salesforce/salesforceOAuthProvider";
 import { slackOAuthProvider } from "../slack/slackOAuthProvider";
-import type { OAuthProvider } from "./oauthProvider";
 
 const OAUTH_PROVIDERS: Record<OAuthProviderId, OAuthProvider> = {
   google: googleOAuthProvider,

@@ -1,8 +1,8 @@
 import type { AccountProvider } from "@ringnote/domains/connections/connection";
 import type { ServerContext } from "../../core/context";
 import { verifyGoogleIdentity } from "../google/googleIdentity";
+import type { Identity, IdTokenResponse } from "../idToken";
 import { verifyMicrosoftIdentity } from "../microsoft/microsoftIdentity";
-import type { Identity, IdTokenResponse } from "./idToken";
 
 const IDENTITY_VERIFIERS = { google: verifyGoogleIdentity, microsoft: verifyMicrosoftIdentity };
 

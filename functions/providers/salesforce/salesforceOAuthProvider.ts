@@ -1,6 +1,6 @@
 import { parseLoginHost, PRODUCTION_LOGIN_HOST } from "@ringnote/domains/crmConnection/loginHost";
 import { OperationError } from "@ringnote/domains/shared/operation";
-import type { GrantMetadata, OAuthProvider } from "../oauth/oauthProvider";
+import type { GrantMetadata, OAuthProvider } from "../oauthProvider";
 import { getProviderSettings } from "../providerSettings";
 import type { SalesforceSession } from "./client";
 

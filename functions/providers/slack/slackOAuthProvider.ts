@@ -1,4 +1,4 @@
-import type { OAuthProvider } from "../oauth/oauthProvider";
+import type { OAuthProvider } from "../oauthProvider";
 import { getProviderSettings } from "../providerSettings";
 
 export const BOT_SCOPES = ["commands", "chat:write", "im:write", "users:read", "users:read.email"];

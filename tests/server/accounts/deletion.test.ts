@@ -7,7 +7,7 @@ import {
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { connectAccount } from "@ringnote/dev/seed/connectAccount";
 import { disconnectAccountOperation } from "@ringnote/domains/connections/operations";
-import { requestDataDeletion } from "@ringnote/functions/features/accounts/requestDeletion";
+import { requestDataDeletion } from "@ringnote/functions/features/deletion/requestDeletion";
 import { difference } from "es-toolkit";
 import type { CollectionReference } from "firebase-admin/firestore";
 import { describe, expect } from "vitest";

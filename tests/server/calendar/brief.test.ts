@@ -6,7 +6,7 @@ import { getBriefOperation } from "@ringnote/domains/briefings/operations";
 import { checkCrmSetupOperation } from "@ringnote/domains/crmConnection/operations";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { raiseAlert } from "@ringnote/functions/features/alerts/raiseAlert";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { expect } from "vitest";
 import { NOW, test as calendarTest } from "./calendarFixtures";
 

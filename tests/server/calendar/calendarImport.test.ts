@@ -7,7 +7,7 @@ import { getConnectionCollection, readRequiredDocument } from "@ringnote/functio
 import type { CalendarRun } from "@ringnote/functions/features/calendar/calendarCursor";
 import { syncCalendar } from "@ringnote/functions/features/calendar/syncCalendar";
 import { getCursorCollection } from "@ringnote/functions/features/connections/connectionDocuments";
-import { createSyncRun } from "@ringnote/functions/features/connections/createSyncRun";
+import { createSyncRun } from "@ringnote/functions/features/polling/createSyncRun";
 import { expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
 import { test, TOMORROW } from "./calendarFixtures";

@@ -9,7 +9,7 @@ import {
   getCaptureRuleReference,
   getWorkspaceCollection,
 } from "@ringnote/functions/core/documents";
-import { requestScheduledSyncs } from "@ringnote/functions/features/connections/requestSync";
+import { requestScheduledSyncs } from "@ringnote/functions/features/polling/requestSync";
 import { describe, expect } from "vitest";
 import { countFirestoreOperations } from "../../support/countFirestoreOperations";
 import { NOW, test, TOMORROW } from "./calendarFixtures";

@@ -1,7 +1,7 @@
 import { createTimedRange } from "@ringnote/dev/seed/meetings";
 import { registerDevice } from "@ringnote/dev/seed/registerDevice";
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { sendDueReminders } from "@ringnote/functions/features/briefings/sendReminders";
+import { sendDueReminders } from "@ringnote/functions/features/reminders/sendReminders";
 import { expect } from "vitest";
 import { test as calendarTest, TOMORROW } from "./calendarFixtures";
 

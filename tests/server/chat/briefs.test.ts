@@ -2,7 +2,7 @@ import { connectSlack } from "@ringnote/dev/seed/connectSlack";
 import { registerDevice } from "@ringnote/dev/seed/registerDevice";
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getMemberCollection } from "@ringnote/functions/core/documents";
-import { sendDueReminders } from "@ringnote/functions/features/briefings/sendReminders";
+import { sendDueReminders } from "@ringnote/functions/features/reminders/sendReminders";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
 import { storeMessage } from "../../support/storeMessage";

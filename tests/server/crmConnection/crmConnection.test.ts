@@ -18,8 +18,8 @@ import {
 } from "@ringnote/domains/crmConnection/operations";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { readMember, readWorkspace } from "@ringnote/functions/core/documents";
-import { getCrmOrgReference } from "@ringnote/functions/features/crmConnection/crmOrg";
-import { getSalesforceClient } from "@ringnote/functions/features/crmConnection/salesforceClient";
+import { getCrmOrgReference } from "@ringnote/functions/features/crmOrg/crmOrg";
+import { getSalesforceClient } from "@ringnote/functions/features/crmOrg/salesforceClient";
 import { describe, expect } from "vitest";
 import type { TestServer } from "../../support/createTestServer";
 import { test } from "../../support/serverFixtures";

@@ -1,6 +1,6 @@
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { describe, expect } from "vitest";
 import { test } from "../../support/syncFixtures";
 

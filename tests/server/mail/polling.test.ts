@@ -2,7 +2,7 @@ import { ACCOUNT_PROVIDERS } from "@ringnote/domains/connections/connection";
 import { syncNowOperation } from "@ringnote/domains/connections/operations";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getWorkspaceCollection } from "@ringnote/functions/core/documents";
-import { requestScheduledSyncs } from "@ringnote/functions/features/connections/requestSync";
+import { requestScheduledSyncs } from "@ringnote/functions/features/polling/requestSync";
 import { describe, expect } from "vitest";
 import { countFirestoreOperations } from "../../support/countFirestoreOperations";
 import type { TestServer } from "../../support/createTestServer";

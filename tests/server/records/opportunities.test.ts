@@ -3,7 +3,7 @@ import type { Team } from "@ringnote/dev/seed/createTeam";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getLocalDate } from "@ringnote/domains/shared/localTime";
 import { getOpportunityCollection } from "@ringnote/functions/core/documents";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { expect } from "vitest";
 import { countFirestoreOperations } from "../../support/countFirestoreOperations";
 import type { TestServer } from "../../support/createTestServer";

@@ -4,7 +4,7 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import { PERIOD_LENGTHS } from "@ringnote/domains/reports/period";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection, readDocuments } from "@ringnote/functions/core/documents";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { expect } from "vitest";
 import { createNaiveReport } from "./naiveReport";
 import { test } from "./reportFixtures";

@@ -11,7 +11,7 @@ import {
   getInteractionCollection,
   readDocuments,
 } from "@ringnote/functions/core/documents";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { buildLoggedInteraction } from "../../support/buildLoggedInteraction";
 import type { TestServer } from "../../support/createTestServer";
 import { test as serverTest } from "../../support/serverFixtures";

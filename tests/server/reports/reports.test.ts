@@ -3,7 +3,7 @@ import { listReportRowsOperation } from "@ringnote/domains/reports/operations";
 import { DAY_MS, HOUR_MS } from "@ringnote/domains/shared/durations";
 import { describe, expect } from "vitest";
 import { connectSalesforce } from "@ringnote/dev/seed/connectSalesforce";
-import { refreshCrmData } from "@ringnote/functions/features/crmRecords/refreshCrmData";
+import { refreshCrmData } from "@ringnote/functions/features/crmRefresh/refreshCrmData";
 import { test } from "./reportFixtures";
 
 /** 09:00 on a Wednesday in Los Angeles. */

@@ -9,7 +9,7 @@ import {
   getInteractionCollection,
   readDocuments,
 } from "@ringnote/functions/core/documents";
-import { getMentionCollection } from "@ringnote/functions/features/competitors/mentionStore";
+import { getMentionCollection } from "@ringnote/functions/features/signals/mentionStore";
 import { getDeviceCollection } from "@ringnote/functions/features/push/pushDocuments";
 import { analyzeInteractionTrigger } from "@ringnote/functions/features/signals/analyzeInteraction";
 import type { TestServer } from "../../support/createTestServer";

@@ -6,7 +6,7 @@ import {
   saveCompetitorOperation,
 } from "@ringnote/domains/competitors/operations";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
-import { getCompetitorSettingsReference } from "@ringnote/functions/features/competitors/competitorSettings";
+import { getCompetitorSettingsReference } from "@ringnote/functions/features/signals/competitorSettings";
 import { expect } from "vitest";
 import { test } from "./signalFixtures";
 

@@ -5,7 +5,7 @@ import { describeError } from "../../core/describeError";
 import type { DocumentTrigger } from "../../core/feature";
 import { runWithLease, type Lease } from "../../core/lease";
 import { CredentialRevokedError, ProviderThrottledError } from "../../providers/errors";
-import { getCursorCollection } from "./connectionDocuments";
+import { getCursorCollection } from "../connections/connectionDocuments";
 import { ConnectionReplacedError, createSyncRun, type ControlledSyncRun } from "./createSyncRun";
 import { SERVICE_SYNCS } from "./serviceSyncs";
 

@@ -1,10 +1,10 @@
 import type { OpportunitySnapshot } from "@ringnote/domains/crm/opportunity";
 import type { ServerContext } from "../../core/context";
 import { readMembers } from "../../core/documents";
+import { sendDailySummaries } from "../reports/dailySummary";
+import { refreshOpenLeads } from "../reports/leadStore";
+import { storePipelineSummary } from "../reports/pipelineStore";
 import { updateRiskAlerts } from "../risk/updateRiskAlerts";
-import { sendDailySummaries } from "./dailySummary";
-import { refreshOpenLeads } from "./leadStore";
-import { storePipelineSummary } from "./pipelineStore";
 
 /** Runs after each refresh of a workspace's open `opportunities`. */
 export const reviewPipeline = async (

@@ -1,14 +1,14 @@
 import { deleteDocuments } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getOpportunityCollection } from "../../core/documents";
-import { getSnapshotHashCollection } from "../opportunities/storeSnapshots";
 import {
   getAccountCollection,
   getAliasCollection,
   getIndexStateCollection,
   getRecordCollection,
-} from "./indexDocuments";
-import { getRecordKeyCollection } from "./recordKeys";
+} from "../crmRecords/indexDocuments";
+import { getRecordKeyCollection } from "../crmRecords/recordKeys";
+import { getSnapshotHashCollection } from "./storeSnapshots";
 
 /** Deletes the workspace's copy of Salesforce data and ends its refreshes. */
 export const deleteCrmData = async (context: ServerContext, workspaceId: string): Promise<void> => {

@@ -5,11 +5,11 @@ import {
 import { deleteDocuments, writeInBatches } from "../../core/batches";
 import { getInteractionCollection } from "../../core/documents";
 import type { MemberDataDeleter } from "../../core/feature";
-import { deleteCrmUnlink } from "../crmConnection/linkCrmUsers";
-import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { resetCalendarCursor } from "../calendar/resetCalendarCursor";
 import { deleteChatUnlink } from "../chat/linkChatUsers";
 import { deleteConnections } from "../connections/disconnectAccount";
+import { deleteCrmUnlink } from "../crmConnection/linkCrmUsers";
+import { deleteRecordRequests } from "../crmRecords/deleteRecordRequests";
 import { deleteDailySummaryDate } from "../reports/dailySummary";
 import { resetLedgers } from "../reports/resetLedgers";
 import { deleteSignalData } from "../signals/deleteSignalData";

@@ -1,7 +1,7 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { AuthorizationResult } from "@ringnote/domains/connections/operations";
 import type { ServerContext } from "../../core/context";
-import type { OAuthGrant } from "../../providers/oauth/oauthProvider";
+import type { OAuthGrant } from "../../providers/oauthProvider";
 
 /** The result of a consent. `nonce` is the value that its ID token must carry. */
 export type Consent = OAuthGrant & { nonce: string };

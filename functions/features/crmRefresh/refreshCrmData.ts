@@ -4,11 +4,11 @@ import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { readWorkspace } from "../../core/documents";
 import { waitForLease } from "../../core/lease";
-import { refreshOpportunities } from "../opportunities/refreshOpportunities";
-import { getIndexStateCollection, updateIndexState } from "./indexDocuments";
-import { INDEX_LEASE_NAME, pullIndex } from "./pullIndex";
+import { tryCrmRequest } from "../crmOrg/tryCrmRequest";
+import { getIndexStateCollection, updateIndexState } from "../crmRecords/indexDocuments";
+import { INDEX_LEASE_NAME, pullIndex } from "../crmRecords/pullIndex";
+import { refreshOpportunities } from "./refreshOpportunities";
 import { trackReadAccess } from "./trackReadAccess";
-import { tryCrmRequest } from "./tryCrmRequest";
 
 /** Just under five minutes, so that the fifth run of the one-minute schedule finds it due. */
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS - 10 * SECOND_MS;

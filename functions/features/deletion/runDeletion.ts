@@ -6,8 +6,8 @@ import { describeError } from "../../core/describeError";
 import { getMemberCollection, getWorkspaceCollection, readDocuments } from "../../core/documents";
 import { disconnectChat } from "../chat/disconnectChat";
 import { deleteCrmConnection } from "../crmConnection/disconnectCrm";
+import { getDeletionRequestCollection, type DeletionScope } from "../workspaces/deletionRequests";
 import { deleteInteractions } from "./deleteInteractions";
-import { getDeletionRequestCollection, type DeletionScope } from "./deletionRequests";
 import { MEMBER_DATA_DELETERS, MEMBERSHIP_DELETERS } from "./memberDataDeleters";
 
 const deleteMemberDocuments = async (

@@ -4,8 +4,8 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getAlertCollection, readDocument, readDocuments } from "../../core/documents";
-import { markMention } from "../competitors/markMention";
-import { getMentionCollection } from "../competitors/mentionStore";
+import { getMentionCollection } from "../signals/mentionStore";
+import { storeCorrection } from "./markMention";
 
 /** Returns `alert` and the alerts of the other members who share its message. */
 const readSharedAlerts = async (context: ServerContext, alert: Alert): Promise<Alert[]> => {
@@ -48,6 +48,6 @@ export const markAlert = async (
       .where("interactionId", "==", alert.interactionId)
       .where("competitorName", "==", alert.competitor),
   );
-  if (mention) await markMention(context, member.workspaceId, mention, isWrong);
+  if (mention) await storeCorrection(context, member.workspaceId, mention, isWrong);
   return null;
 };

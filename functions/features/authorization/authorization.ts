@@ -8,7 +8,7 @@ import type {
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import { getOAuthProvider } from "../../providers/oauth/providerRegistry";
-import type { Connector } from "./connector";
+import type { Connector } from "../credentials/connector";
 import { CONNECTORS } from "./connectorRegistry";
 import { completeConsentFlow, startConsentFlow } from "./consentFlow";
 

@@ -10,9 +10,9 @@ import {
   readWorkspace,
 } from "../../core/documents";
 import type { Lease } from "../../core/lease";
+import { getAccountCredentialKey, type ConnectionCursor } from "../connections/connectionDocuments";
+import type { CaptureSettings, SyncRun } from "../connections/syncRun";
 import { createCredentialCaller } from "../credentials/callWithCredential";
-import { getAccountCredentialKey, type ConnectionCursor } from "./connectionDocuments";
-import type { CaptureSettings, SyncRun } from "./syncRun";
 
 /** The member disconnected, reconnected or left the workspace during the poll. */
 export class ConnectionReplacedError extends Error {

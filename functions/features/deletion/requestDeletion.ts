@@ -3,10 +3,10 @@ import type { Member } from "@ringnote/domains/accounts/member";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ServerContext } from "../../core/context";
 import { getMemberCollection } from "../../core/documents";
-import { getInviteCodeQuery } from "../workspaces/inviteCodes";
-import { readMembersInTransaction } from "../workspaces/members";
+import { addDeletionRequest } from "../workspaces/deletionRequests";
+import { getInviteCodeQuery, replaceInviteCode } from "../workspaces/inviteCodes";
+import { getRequiredMember, readMembersInTransaction } from "../workspaces/members";
 import { assertNoMembership } from "../workspaces/newMember";
-import { addDeletionRequest } from "./deletionRequests";
 
 /** Writes `captureAfter` with the request, so that nothing deleted can be stored again. */
 export const requestDataDeletion = (context: ServerContext, member: Member): Promise<void> =>
@@ -45,4 +45,23 @@ export const requestAccountDeletion = (context: ServerContext, userId: string): 
       member,
       scopes: isLastMember ? ["membership", "workspace", "account"] : ["membership", "account"],
     });
+  });
+
+/**
+ * Access ends with the transaction: the rules and every operation read the Member document. The
+ * invite code is replaced, because the removed member could join again with it.
+ */
+export const requestMemberRemoval = (
+  context: ServerContext,
+  workspaceId: string,
+  memberId: string,
+): Promise<void> =>
+  context.firestore.runTransaction(async (transaction) => {
+    const members = await readMembersInTransaction(context, transaction, workspaceId);
+    const member = getRequiredMember(members, memberId);
+    if (isLastAdmin(members, member.id)) throw new OperationError("last_admin");
+
+    await replaceInviteCode(context, transaction, workspaceId);
+    transaction.delete(getMemberCollection(context).doc(member.id));
+    addDeletionRequest(context, transaction, { userId: member.id, member, scopes: ["membership"] });
   });

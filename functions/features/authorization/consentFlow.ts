@@ -7,16 +7,16 @@ import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
 import { defineRootCollection } from "../../core/documents";
 import { ProviderUnavailableError } from "../../providers/errors";
-import { InvalidIdTokenError } from "../../providers/oauth/idToken";
+import { InvalidIdTokenError } from "../../providers/idToken";
 import {
   buildAuthorizationUrl,
   exchangeCode,
   type CodeFlow,
 } from "../../providers/oauth/oauthClient";
-import type { GrantMetadata } from "../../providers/oauth/oauthProvider";
 import { getOAuthProvider } from "../../providers/oauth/providerRegistry";
+import type { GrantMetadata } from "../../providers/oauthProvider";
 import { getProviderSettings } from "../../providers/providerSettings";
-import type { Consent } from "./connector";
+import type { Consent } from "../credentials/connector";
 
 const FLOW_LIFETIME_MS = 15 * MINUTE_MS;
 const RANDOM_TOKEN_PATTERN = /^[0-9a-f]{64}$/;

@@ -1,5 +1,5 @@
 import { createRemoteJWKSet, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from "jose";
-import type { ServerContext } from "../../core/context";
+import type { ServerContext } from "../core/context";
 
 /** The person that a verified ID token names. */
 export type Identity = {

@@ -1,8 +1,8 @@
 import type { ConnectionService } from "@ringnote/domains/connections/connection";
 import type { ServerContext } from "../../core/context";
 import { syncCalendar } from "../calendar/syncCalendar";
+import type { SyncRun } from "../connections/syncRun";
 import { syncMail } from "../mail/syncMail";
-import type { SyncRun } from "./syncRun";
 
 /** Method syntax lets each service declare its own cursor type. */
 type RegisteredSync = { sync(context: ServerContext, run: SyncRun<unknown>): Promise<void> };

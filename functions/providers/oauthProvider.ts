@@ -1,4 +1,4 @@
-import type { ServerSettings } from "../../core/settings";
+import type { ServerSettings } from "../core/settings";
 
 /** Provider-specific values that stay with a grant, such as `loginHost` and `instanceUrl`. */
 export type GrantMetadata = Record<string, string>;

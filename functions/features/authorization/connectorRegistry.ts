@@ -1,8 +1,8 @@
 import type { OAuthProviderId } from "@ringnote/domains/connections/operations";
 import { slackConnector } from "../chat/slackConnector";
+import { createAccountConnector } from "../connections/accountConnector";
+import type { Connector } from "../credentials/connector";
 import { salesforceConnector } from "../crmConnection/salesforceConnector";
-import { createAccountConnector } from "./accountConnector";
-import type { Connector } from "./connector";
 
 export const CONNECTORS: Record<OAuthProviderId, Connector> = {
   google: createAccountConnector("google"),

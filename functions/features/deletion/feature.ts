@@ -1,14 +1,19 @@
 import {
   deleteAccountOperation,
   deleteMyDataOperation,
+  removeMemberOperation,
 } from "@ringnote/domains/accounts/operations";
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { deleteExpiredDocuments } from "./deleteExpiredDocuments";
-import { requestAccountDeletion, requestDataDeletion } from "./requestDeletion";
+import {
+  requestAccountDeletion,
+  requestDataDeletion,
+  requestMemberRemoval,
+} from "./requestDeletion";
 import { resumeDeletions, runDeletion } from "./runDeletion";
 
-export const accountsFeature: Feature = {
+export const deletionFeature: Feature = {
   operations: [
     implementOperation(deleteMyDataOperation, async (context, member) => {
       await requestDataDeletion(context, member);
@@ -19,6 +24,12 @@ export const accountsFeature: Feature = {
     implementOperation(deleteAccountOperation, async (context, user) => {
       await requestAccountDeletion(context, user.id);
       await runDeletion(context, user.id);
+      return null;
+    }),
+
+    implementOperation(removeMemberOperation, async (context, admin, { memberId }) => {
+      await requestMemberRemoval(context, admin.workspaceId, memberId);
+      await runDeletion(context, memberId);
       return null;
     }),
   ],

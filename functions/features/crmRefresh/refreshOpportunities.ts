@@ -7,9 +7,9 @@ import {
   queryPipeline,
   type CurrencySetup,
 } from "../../providers/salesforce/opportunities";
-import { getSalesforceClient } from "../crmConnection/salesforceClient";
+import { getSalesforceClient } from "../crmOrg/salesforceClient";
 import { readIndexState, updateIndexState } from "../crmRecords/indexDocuments";
-import { reviewPipeline } from "../reports/reviewPipeline";
+import { reviewPipeline } from "./reviewPipeline";
 import { storeSnapshots } from "./storeSnapshots";
 import { toSnapshot } from "./toSnapshot";
 
