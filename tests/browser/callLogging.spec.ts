@@ -85,7 +85,7 @@ test("acceptance check 6: without the call permission, a banner shows and manual
 }) => {
   await openEmptyActivity(phone, team.rep, { permissions: { calls: "blocked" } });
 
-  await expect(page.getByText("Calls aren’t being captured")).toBeVisible();
+  await expect(page.getByText("Call capture is off")).toBeVisible();
   await getButton(page, "Open settings").click();
   await fillManualCall(page, priya.name, SUMMARY);
   await getButton(page, "Save & log").click();

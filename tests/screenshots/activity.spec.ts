@@ -123,7 +123,7 @@ test("Activity's banners", async ({ phone, page, server, team, crm }) => {
   await phone.device.setForeground(true);
   await captureBanner("Calls are captured late", "stalled");
   await phone.launch({ permissions: { calls: "blocked" } });
-  await captureBanner("Calls aren’t being captured", "permission");
+  await captureBanner("Call capture is off", "permission");
   await getMemberCollection(server.context).doc(team.admin.id).update({ crmUserId: null });
   await captureBanner("No Salesforce user is linked", "unlinked-user");
   await workspace.update({ crmProblem: "external_id_missing" });

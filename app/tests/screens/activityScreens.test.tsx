@@ -8,6 +8,7 @@ import {
   createRow,
   flushUpdates,
   NOW,
+  pressButton,
   renderActivityScreens,
   toRowState,
 } from "./renderActivityScreens";
@@ -19,11 +20,6 @@ jest.mock("../../views/helpers/describeRow", () => {
 });
 
 jest.setTimeout(60_000);
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-};
 
 const openDetail = async (fields: Partial<ActivityRow> = {}) => {
   const runtime = await renderActivityScreens(toRowState([createRow("Priya", fields)]));
@@ -78,6 +74,14 @@ describe("Activity", () => {
 
     expect(screen.getByText("You’re offline")).toBeOnTheScreen();
     expect(screen.queryByText("Calls are captured late")).toBeNull();
+  });
+
+  test("does not claim that nothing was logged while offline", async () => {
+    const { connectivity } = await renderActivityScreens({});
+
+    act(() => connectivity.setState({ isOnline: false }));
+
+    expect(screen.queryByText("Nothing logged yet today")).toBeNull();
   });
 
   test("says when a call that needs a summary logs by itself", async () => {

@@ -3,7 +3,7 @@ import { DEFAULT_CAPTURE_RULE } from "@ringnote/domains/capture/captureRule";
 import { createInteraction } from "@ringnote/domains/interactions/interaction";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import { QueryClient } from "@tanstack/react-query";
-import { act, cleanup, render } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { createStore } from "zustand/vanilla";
 import type { ActivityRow, ActivityState } from "../../activity/activityTypes";
@@ -72,6 +72,11 @@ export const toRowState = (rows: ActivityRow[]) => ({
 /** Runs the timers and promises that a render or a press has started. */
 export const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(500));
 
+export const pressButton = async (name: string | RegExp) => {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await flushUpdates();
+};
+
 // On iOS, an unmounted sheet holds the modal queue until a timer ends its dismissal.
 afterEach(async () => {
   cleanup();
@@ -111,6 +116,7 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
     session: createStore(() => ({ status: "member", membership: MEMBERSHIP })),
     adapters: {
       getTime: () => NOW,
+      createUuid: () => "new-id",
       playHaptic: jest.fn(),
       permissions: { openSettings: jest.fn() },
     },

@@ -20,8 +20,8 @@ export type RootStackParamList = {
   /** With `interactionId`, a selection matches that interaction. Otherwise it opens the record. */
   RecordSearch: { interactionId?: string } | undefined;
   Record: { recordId: string };
-  /** With `interactionId`, the form is prefilled from that interaction. */
-  NewRecord: { interactionId?: string } | undefined;
+  /** The form is prefilled from the interaction and from the text of a search without results. */
+  NewRecord: { interactionId?: string; searchText?: string } | undefined;
 
   // Accounts
   SignIn: undefined;

@@ -4,7 +4,9 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { signInWithPassword } from "../../../accounts/authentication";
 import { t } from "../../../i18n";
+import { getReasonMessage } from "../../../i18n/getErrorMessage";
 import { Button } from "../../components/Button";
+import { InlineError } from "../../components/InlineError";
 import { TextButton } from "../../components/TextButton";
 import { useAuthMutation } from "../../hooks/useAuthMutation";
 import type { RootScreenProps } from "../../navigation/types";
@@ -16,14 +18,19 @@ import { SingleSignOnButtons } from "./SingleSignOnButtons";
 
 export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactElement => {
   const signIn = useAuthMutation(signInWithPassword);
-  const { control, handleSubmit, getValues, setFocus, setError } = useForm({
+  const { control, handleSubmit, getValues, setFocus, setError, formState } = useForm({
     resolver: yupResolver(signInFormSchema),
     defaultValues: { email: "", password: "" },
   });
 
+  const formErrorReason = formState.errors.root?.message;
+
   const submitForm = handleSubmit((form) =>
     signIn.mutate(form, {
-      onError: (error) => setError("password", { message: getSignInErrorReason(error) }),
+      onError: (error) =>
+        setError(error.reason === "credentials_invalid" ? "password" : "root", {
+          message: getSignInErrorReason(error),
+        }),
     }),
   );
 
@@ -48,6 +55,7 @@ export const SignInScreen = ({ navigation }: RootScreenProps<"SignIn">): ReactEl
           />
         }
       />
+      <InlineError message={formErrorReason && getReasonMessage(formErrorReason)} />
       <Button
         label={t("accounts.signIn.submit")}
         isLoading={signIn.isPending}

@@ -8,6 +8,7 @@ import { ChipGroup } from "../../components/ChipGroup";
 import { IconButton } from "../../components/IconButton";
 import { TabHeader } from "../../components/TabHeader";
 import { useActivity } from "../../hooks/useActivity";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
 import { RowSummarySheet } from "../summary/RowSummarySheet";
 import { useActivityBanner } from "./useActivityBanner";
@@ -22,7 +23,8 @@ export const ActivityHeader = ({ connections }: { connections: Connection[] }): 
   const { activity } = useRuntime();
   const filter = useActivity((state) => state.filter);
   const { count, isPartial } = useActivity((state) => state.loggedToday);
-  const isCountKnown = useActivity(({ status }) => status === "ready") || count > 0;
+  const isOffline = useIsOffline();
+  const isCountKnown = useActivity(({ status }) => status === "ready" && !isOffline) || count > 0;
   const [summaryRowId, setSummaryRowId] = useState<string | null>(null);
   const summaryRow = useActivity(({ rowsAwaitingSummary, prompt }) =>
     prompt ? undefined : rowsAwaitingSummary.find(({ id }) => id === summaryRowId),

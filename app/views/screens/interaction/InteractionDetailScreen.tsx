@@ -7,7 +7,9 @@ import { DetailScaffold } from "../../components/DetailScaffold";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { PersonSkeleton } from "../../components/records/PersonSkeleton";
+import { StatusBadge } from "../../components/records/StatusBadge";
 import { StackHeader } from "../../components/StackHeader";
+import { getRowStatus } from "../../helpers/describeRow";
 import { toSummaryInput } from "../../helpers/summaryInput";
 import { useActivityRow } from "../../hooks/useActivityRow";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -57,7 +59,12 @@ const OwnInteraction = ({ row }: RowProps): ReactElement => {
       header={
         <StackHeader
           title={t(`activity.kinds.${row.kind}`)}
-          action={<InteractionMenu row={row} />}
+          action={
+            <>
+              <StatusBadge status={getRowStatus(row)} />
+              <InteractionMenu row={row} />
+            </>
+          }
         />
       }
       footer={<InteractionFooter row={row} draft={draft} />}

@@ -1,7 +1,7 @@
 import type { ManualEntry } from "@ringnote/domains/capture/memberInput";
 import { parseDurationMinutes } from "@ringnote/domains/capture/parseDurationMinutes";
 import { toRecordReference } from "@ringnote/domains/crm/crmRecord";
-import type { Direction } from "@ringnote/domains/interactions/interaction";
+import type { Direction, Outcome } from "@ringnote/domains/interactions/interaction";
 import { MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { useEffect, useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
@@ -36,6 +36,11 @@ const KIND_OPTIONS = (["call", "text"] as const).map((value) => ({
 const DIRECTIONS_BY_KIND: Record<Kind, Direction[]> = {
   call: ["outbound", "inbound", "missed"],
   text: ["outbound", "inbound"],
+};
+
+const getDefaultOutcome = (kind: Kind, direction: Direction): Outcome | null => {
+  if (kind !== "call") return null;
+  return direction === "missed" ? "no_answer" : "connected";
 };
 
 export const LogInteractionScreen = ({
@@ -77,9 +82,10 @@ export const LogInteractionScreen = ({
   const updateValues = (changes: Partial<FormValues>): void => setValues({ ...values, ...changes });
 
   const selectKindAndDirection = (nextKind: Kind, nextDirection: Direction): void => {
-    const callOutcome = nextDirection === "missed" ? "no_answer" : "connected";
-    const defaultOutcome = nextKind === "call" ? callOutcome : null;
-    const outcome = values.outcome === "follow_up" ? values.outcome : defaultOutcome;
+    const keepsOutcome =
+      values.outcome === "follow_up" ||
+      (nextKind === kind && values.outcome !== getDefaultOutcome(kind, direction));
+    const outcome = keepsOutcome ? values.outcome : getDefaultOutcome(nextKind, nextDirection);
     updateValues({ kind: nextKind, direction: nextDirection, outcome });
   };
 

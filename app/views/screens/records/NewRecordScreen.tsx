@@ -7,8 +7,7 @@ import {
   newRecordSchema,
 } from "@ringnote/domains/crm/newRecord";
 import { crmCreateRecordOperation, crmSearchOperation } from "@ringnote/domains/crm/operations";
-import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
-import type { CountryCode } from "libphonenumber-js";
+import { prefillLead } from "@ringnote/domains/crm/prefillLead";
 import { useEffect, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { ActivityRow } from "../../../activity/activityTypes";
@@ -32,20 +31,9 @@ import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { DuplicateSheet } from "./DuplicateSheet";
 
-const getInitialValues = (row: ActivityRow | null, region: CountryCode): NewRecord => {
-  const nameParts = (row?.counterpartName ?? row?.deviceLabel ?? "").trim().split(/\s+/);
-  return {
-    type: "lead",
-    firstName: nameParts.slice(0, -1).join(" "),
-    lastName: nameParts.at(-1) ?? "",
-    company: "",
-    accountId: null,
-    email: row?.counterpartEmail ?? "",
-    phone: row?.counterpartE164 ? formatPhoneNumber(row.counterpartE164, region) : "",
-  };
-};
+type NewRecordFormProps = { row: ActivityRow | null; searchText?: string };
 
-const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
+const NewRecordForm = ({ row, searchText = "" }: NewRecordFormProps): ReactElement => {
   const navigation = useNavigation<RootScreenProps<"NewRecord">["navigation"]>();
   const { activity, adapters } = useRuntime();
   const { region } = useMembership().member;
@@ -53,10 +41,15 @@ const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
   const creation = useOperationMutation(crmCreateRecordOperation, [crmSearchOperation]);
   const [requestId] = useState(adapters.createUuid);
   const [savedRecordId, setSavedRecordId] = useState<string | null>(null);
+  const counterpart = {
+    name: row?.counterpartName ?? row?.deviceLabel,
+    email: row?.counterpartEmail,
+    phoneE164: row?.counterpartE164,
+  };
   const form = useForm<NewRecord>({
     mode: "onTouched",
     resolver: yupResolver(newRecordSchema),
-    defaultValues: getInitialValues(row, region),
+    defaultValues: prefillLead(counterpart, searchText, region),
   });
   const { isValid, isDirty, isSubmitting } = form.formState;
   const values = useWatch({ control: form.control });
@@ -128,7 +121,7 @@ const NewRecordForm = ({ row }: { row: ActivityRow | null }): ReactElement => {
 
 export const NewRecordScreen = ({ route }: RootScreenProps<"NewRecord">): ReactElement => {
   const row = useActivityRow(route.params?.interactionId);
-  if (row !== undefined) return <NewRecordForm row={row} />;
+  if (row !== undefined) return <NewRecordForm row={row} searchText={route.params?.searchText} />;
   return (
     <DetailScaffold header={<StackHeader title={t("records.create.titles.lead")} />}>
       <SkeletonCards />

@@ -52,7 +52,8 @@ export const RecordSearchScreen = ({
 
   const createAction = {
     label: t("activity.detail.createRecord"),
-    onPress: () => navigation.navigate("NewRecord", { interactionId }),
+    onPress: () =>
+      navigation.navigate("NewRecord", { interactionId, searchText: isEmpty ? text : undefined }),
   };
 
   return (
