@@ -1,6 +1,7 @@
 import { boolean, number, object, string } from "yup";
 import { reportScopeSchema, type ReportScope } from "../reports/period";
-import { idSchema } from "../shared/fields";
+import type { DateRange } from "../shared/dateRange";
+import { dateSchema, idSchema } from "../shared/fields";
 import type { NoInput, Operation } from "../shared/operation";
 import type { CompetitorNames } from "../signals/signal";
 import { competitorNamesSchema } from "./competitor";
@@ -11,8 +12,16 @@ export const MAX_QUOTE_COUNT = 5000;
 
 export type CompetitorScope = ReportScope & { competitorId: string };
 
-/** A null `side` selects both. */
-export type QuoteQuery = CompetitorScope & { side: MentionSide | null; limit: number };
+export type QuoteFilter = CompetitorScope & {
+  /** Null selects both sides. */
+  side: MentionSide | null;
+  /** The `id` of one of the detail's `accounts`. */
+  accountKey?: string;
+  /** Some days of the period. */
+  dates?: DateRange;
+};
+
+export type QuoteQuery = QuoteFilter & { limit: number };
 
 const competitorScopeSchema = reportScopeSchema.shape({ competitorId: idSchema });
 
@@ -37,6 +46,8 @@ export const listQuotesOperation: Operation<QuoteQuery, { quotes: Quote[]; total
       .oneOf(["customer", "team"] as const)
       .nullable()
       .defined(),
+    accountKey: string().max(255),
+    dates: object({ firstDate: dateSchema, lastDate: dateSchema }).optional().default(undefined),
     limit: number().integer().min(1).max(MAX_QUOTE_COUNT).required(),
   }),
 };

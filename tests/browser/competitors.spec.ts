@@ -21,15 +21,22 @@ const receiveMention = async (
   await expect.poll(async () => (await mentions.get()).size).toBe(1);
 };
 
-test("marking a quote wrong corrects the ranking", async ({ server, team, phone, page }) => {
+test("marking an account's quote wrong corrects the ranking", async ({
+  server,
+  team,
+  phone,
+  page,
+}) => {
   await seedCompetitors(server, team);
   await receiveMention(server, team.rep, "Brightpath quoted 15% less.");
   await receiveMention(server, team.secondRep, "We left Brightpath.", { customer: "mei" });
   await phone.signIn(team.manager, { path: "competitors" });
   await page.getByRole("button", { name: /^Brightpath · 2/ }).click();
 
+  await getButton(page, "Halden Foods · 1").click();
   await getButton(page, "Actions for the quote from Halden Foods").click();
   await page.getByRole("button", { name: /^Mark wrong/ }).click();
+  await getButton(page, "Back to Brightpath").click();
   await expect(page.getByTestId("quote-row")).toHaveText([/Brightpath quoted 15% less/]);
 
   await getButton(page, "Back").click();

@@ -21,7 +21,7 @@ test("competitors", async ({ server, team, crm, phone, page }) => {
   await page.getByText("Customers raised 9").click();
   await expect(page.getByTestId("quote-row").first()).toBeVisible();
   await phone.capture("competitors/detail");
-  await getButton(page, "Show more quotes").evaluate((button) =>
+  await getButton(page, "See all 9 quotes").evaluate((button) =>
     button.scrollIntoView({ block: "end" }),
   );
   await phone.capture("competitors/detail-quotes");
@@ -30,7 +30,10 @@ test("competitors", async ({ server, team, crm, phone, page }) => {
     .last()
     .evaluate((title) => title.scrollIntoView());
   await phone.capture("competitors/detail-breakdown");
-  await getButton(page, "Actions for the quote from Halden Foods").click();
+  await getButton(page, "Halden Foods · 2").click();
+  await expect(page.getByText("2 in total")).toBeVisible();
+  await phone.capture("competitors/account-quotes");
+  await getButton(page, "Actions for the quote from Halden Foods").first().click();
   await phone.capture("competitors/quote-actions");
 
   await phone.launch({ path: "competitors/dealwright?periodDays=7" });

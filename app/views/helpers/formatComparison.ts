@@ -22,6 +22,10 @@ export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
 export const formatBarLabel = ({ lastDate }: DateRange, periodDays: number): string =>
   periodDays === 7 ? formatWeekday(lastDate) : formatDate(lastDate, parseISO(lastDate).getTime());
 
+/** The weeks end on the period's last day, so the first bar has the remaining days. */
+export const describeWeeklyBars = (periodDays: number): string =>
+  t("reports.weeklyBars", { count: periodDays % 7 });
+
 /** "↑ 6", "↓ 2", "New", or null without a change. */
 export const formatChange = (value: number, previousValue: number): string | null => {
   if (value === previousValue) return null;

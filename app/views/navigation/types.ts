@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { QuoteFilter } from "@ringnote/domains/competitors/operations";
 import type { ReportRowsQuery } from "@ringnote/domains/reports/operations";
 import type { PeriodDays } from "@ringnote/domains/reports/period";
 
@@ -59,6 +60,7 @@ export type RootStackParamList = {
   HandledAlerts: undefined;
   Competitors: { periodDays?: number; memberId?: string } | undefined;
   CompetitorDetail: { competitorId: string; periodDays?: number; memberId?: string };
+  CompetitorQuotes: { filter: QuoteFilter; competitorName: string; filterLabel?: string };
   TrackedCompetitors: undefined;
   /** Without `competitorId`, the form adds a competitor. */
   CompetitorForm: { competitorId?: string } | undefined;

@@ -8,6 +8,7 @@ import {
   type Quote,
 } from "@ringnote/domains/competitors/competitorReport";
 import { getCompetitor } from "@ringnote/domains/competitors/editCompetitors";
+import type { MentionEntry } from "@ringnote/domains/competitors/mention";
 import type { CompetitorScope, QuoteQuery } from "@ringnote/domains/competitors/operations";
 import { splitRange } from "@ringnote/domains/shared/dateRange";
 import { compareAmounts, sumAmounts } from "@ringnote/domains/shared/money";
@@ -19,6 +20,9 @@ import { getMentionCollection } from "../signals/mentionStore";
 import { readPeriodEntries, selectCompetitor, selectRange } from "./periodEntries";
 
 const DAYS_PER_WEEK = 7;
+
+/** A lead has no account, so its company name identifies it. */
+const getAccountKey = ({ accountId, company }: MentionEntry): string => accountId ?? company ?? "";
 
 const readMemberNames = async (
   context: ServerContext,
@@ -78,8 +82,8 @@ export const readCompetitorDetail = async (
       count: selectRange(raised, bucket, caller.timezone).length,
     })),
     accounts: rankItems(
-      raised.flatMap(({ accountId, company }) =>
-        company === null ? [] : { id: accountId ?? company, name: company },
+      raised.flatMap((entry) =>
+        entry.company === null ? [] : { id: getAccountKey(entry), name: entry.company },
       ),
     ),
     members: rankItems(
@@ -104,8 +108,12 @@ export const listQuotes = async (
     readPeriodEntries(context, caller, query),
     readMemberNames(context, caller),
   ]);
-  const { current } = selectCompetitor(entries, query.competitorId);
-  const selected = query.side ? selectSide(current, query.side) : removeSharedDuplicates(current);
+  const { side, accountKey, dates } = query;
+  const { range, current } = selectCompetitor(entries, query.competitorId);
+  const counted = side ? selectSide(current, side) : removeSharedDuplicates(current);
+  const selected = selectRange(counted, dates ?? range, caller.timezone).filter(
+    (entry) => accountKey === undefined || getAccountKey(entry) === accountKey,
+  );
   const mentions = await readDocumentsById(
     getMentionCollection(context, caller.workspaceId),
     selected.slice(0, query.limit).map(({ id }) => id),

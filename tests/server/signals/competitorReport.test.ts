@@ -12,6 +12,7 @@ import { countFirestoreOperations } from "../../support/countFirestoreOperations
 import { test } from "./signalFixtures";
 
 const BRIGHTPATH_SCOPE = { competitorId: "brightpath", periodDays: 30, memberId: null } as const;
+const CUSTOMER_QUOTES = { ...BRIGHTPATH_SCOPE, side: "customer", limit: 10 } as const;
 
 test("customers' mentions rank above the team's", async ({ signals }) => {
   await signals.receive("Corvane quoted less. Corvane is faster.");
@@ -62,6 +63,39 @@ test("a rep gets only their own quotes", async ({ server, team, signals }) => {
   const query = { ...BRIGHTPATH_SCOPE, side: null, limit: 10 };
   const { quotes } = await server.call(listQuotesOperation, team.rep, query);
   expect(quotes).toMatchObject([{ excerpt: "Brightpath called us.", memberName: "Sam Rivera" }]);
+});
+
+test("each account of the detail selects its own quotes, a lead's company included", async ({
+  server,
+  team,
+  signals,
+}) => {
+  await signals.receive("Brightpath called.", { accountId: "001000000000001AAA" });
+  await signals.receive("Brightpath wrote.", { customer: "omar", accountId: null });
+  const detail = await server.call(getCompetitorDetailOperation, team.manager, BRIGHTPATH_SCOPE);
+  const results = await Promise.all(
+    detail.accounts.map(({ id }) =>
+      server.call(listQuotesOperation, team.manager, { ...CUSTOMER_QUOTES, accountKey: id }),
+    ),
+  );
+  expect(results).toMatchObject([
+    { totalCount: 1, quotes: [{ company: "Brindle Bank" }] },
+    { totalCount: 1, quotes: [{ company: "Larkfield Logistics" }] },
+  ]);
+});
+
+test("dates select the quotes of those days in the caller's time zone", async ({
+  server,
+  team,
+  signals,
+}) => {
+  server.setTime(Date.parse("2027-03-10T12:00-08:00"));
+  await signals.receive("Brightpath called.", { startedAt: Date.parse("2027-03-03T23:59-08:00") });
+  await signals.receive("Brightpath wrote.", { startedAt: Date.parse("2027-03-04T00:00-08:00") });
+  const dates = { firstDate: "2027-02-25", lastDate: "2027-03-03" };
+  const query = { ...CUSTOMER_QUOTES, dates };
+  const { quotes } = await server.call(listQuotesOperation, team.manager, query);
+  expect(quotes).toMatchObject([{ excerpt: "Brightpath called." }]);
 });
 
 test("the detail sums each exposed opportunity once", async ({ server, team, crm, signals }) => {

@@ -43,8 +43,8 @@ export const BarChart = ({ bars, series }: BarChartProps): ReactElement => {
   );
   const hasWideBars = bars.length <= MAX_WIDE_BAR_COUNT;
   const labelInterval = hasWideBars ? 1 : Math.ceil(bars.length / SPARSE_LABEL_COUNT);
-  const isLabelled = (index: number): boolean =>
-    index % labelInterval === Math.floor(labelInterval / 4);
+  // Counted from the end, so that the latest bar always has its date.
+  const isLabelled = (index: number): boolean => (bars.length - 1 - index) % labelInterval === 0;
 
   return (
     <View style={styles.chart}>

@@ -3,21 +3,23 @@ import type { PeriodDays } from "@ringnote/domains/reports/period";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatCompactMoney, formatNumber } from "../../../i18n/formatters";
+import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
-import { formatBarLabel, formatDateRange, type Comparison } from "../../helpers/formatComparison";
+import {
+  describeWeeklyBars,
+  formatBarLabel,
+  formatDateRange,
+  type Comparison,
+} from "../../helpers/formatComparison";
+import type { OpenQuotes } from "./openQuotes";
 
-type CompetitorOverviewProps = { detail: CompetitorDetail; periodDays: PeriodDays };
-
-const toChartBar = (
-  bucket: CompetitorDetail["trend"][number],
-  periodDays: PeriodDays,
-): ChartBar => ({
-  label: formatBarLabel(bucket, periodDays),
-  values: [bucket.count],
-  description: t("competitors.detail.bar", { range: formatDateRange(bucket), count: bucket.count }),
-});
+type CompetitorOverviewProps = {
+  detail: CompetitorDetail;
+  periodDays: PeriodDays;
+  openQuotes: OpenQuotes;
+};
 
 /** More mentions of a competitor are a warning. */
 const compareMentions = (detail: CompetitorDetail, count: PeriodDays): Comparison => {
@@ -35,9 +37,17 @@ const compareMentions = (detail: CompetitorDetail, count: PeriodDays): Compariso
 export const CompetitorOverview = ({
   detail,
   periodDays,
+  openQuotes,
 }: CompetitorOverviewProps): ReactElement => {
   const { pipeline, trend } = detail;
   const isDaily = trend.length === periodDays;
+  const bars = trend.map(({ count, ...dates }): ChartBar => ({
+    label: formatBarLabel(dates, periodDays),
+    values: [count],
+    description: t("competitors.detail.bar", { range: formatDateRange(dates), count }),
+    onPress: count > 0 ? () => openQuotes({ dates }) : undefined,
+  }));
+
   return (
     <>
       <StatCardRow>
@@ -62,8 +72,9 @@ export const CompetitorOverview = ({
         <Card title={t(isDaily ? "competitors.detail.perDay" : "competitors.detail.perWeek")}>
           <BarChart
             series={[{ label: t("competitors.detail.series"), color: "tertiary" }]}
-            bars={trend.map((bucket) => toChartBar(bucket, periodDays))}
+            bars={bars}
           />
+          {!isDaily && <AppText variant="caption">{describeWeeklyBars(periodDays)}</AppText>}
         </Card>
       )}
     </>

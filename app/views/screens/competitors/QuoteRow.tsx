@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Quote } from "@ringnote/domains/competitors/competitorReport";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
@@ -11,7 +12,7 @@ import { IconButton } from "../../components/IconButton";
 import { Touchable } from "../../components/Touchable";
 import { SPACING } from "../../theme/metrics";
 
-type QuoteRowProps = { quote: Quote; onPress: () => void; onShowActions: () => void };
+type QuoteRowProps = { quote: Quote; onShowActions: () => void };
 
 export const getQuoteTitle = ({ company, recordName }: Quote): string =>
   company ?? recordName ?? t("alerts.unknownCustomer");
@@ -21,35 +22,41 @@ const describeSpeaker = ({ side, isReported, recordName, memberName }: Quote): s
   return isReported ? t("competitors.detail.reportedBy", { name: memberName }) : (recordName ?? "");
 };
 
-export const QuoteRow = ({ quote, onPress, onShowActions }: QuoteRowProps): ReactElement => (
-  <View testID="quote-row">
-    <Touchable onPress={onPress} style={styles.row}>
-      <Avatar name={quote.side === "team" ? quote.memberName : quote.recordName} size={40} />
-      <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
-          {getQuoteTitle(quote)}
-        </AppText>
-        <Excerpt
-          variant="secondary"
-          excerpt={quote.excerpt}
-          keyPhrase={quote.keyPhrase}
-          isReported={quote.isReported}
+export const QuoteRow = ({ quote, onShowActions }: QuoteRowProps): ReactElement => {
+  const navigation = useNavigation();
+  const openSource = (): void =>
+    navigation.navigate("InteractionDetail", { interactionId: quote.interactionId });
+
+  return (
+    <View testID="quote-row">
+      <Touchable onPress={openSource} style={styles.row}>
+        <Avatar name={quote.side === "team" ? quote.memberName : quote.recordName} size={40} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {getQuoteTitle(quote)}
+          </AppText>
+          <Excerpt
+            variant="secondary"
+            excerpt={quote.excerpt}
+            keyPhrase={quote.keyPhrase}
+            isReported={quote.isReported}
+          />
+          <AppText variant="caption" numberOfLines={1} style={styles.caption}>
+            {joinDetails(formatDay(quote.startedAt), describeSpeaker(quote))}
+          </AppText>
+        </View>
+      </Touchable>
+      <View style={styles.actions}>
+        <IconButton
+          icon="dots-horizontal"
+          color="onSurfaceVariant"
+          label={t("competitors.detail.quoteActions", { name: getQuoteTitle(quote) })}
+          onPress={onShowActions}
         />
-        <AppText variant="caption" numberOfLines={1} style={styles.caption}>
-          {joinDetails(formatDay(quote.startedAt), describeSpeaker(quote))}
-        </AppText>
       </View>
-    </Touchable>
-    <View style={styles.actions}>
-      <IconButton
-        icon="dots-horizontal"
-        color="onSurfaceVariant"
-        label={t("competitors.detail.quoteActions", { name: getQuoteTitle(quote) })}
-        onPress={onShowActions}
-      />
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

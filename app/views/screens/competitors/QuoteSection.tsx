@@ -1,15 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import type { CompetitorDetail, Quote } from "@ringnote/domains/competitors/competitorReport";
 import type { MentionSide } from "@ringnote/domains/competitors/mention";
 import {
   listQuotesOperation,
-  markMentionOperation,
-  MAX_QUOTE_COUNT,
   type CompetitorScope,
 } from "@ringnote/domains/competitors/operations";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
-import { ActionSheet, type SheetAction } from "../../components/ActionSheet";
+import { formatNumber } from "../../../i18n/formatters";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -18,55 +15,27 @@ import { ErrorState } from "../../components/ErrorState";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
-import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
-import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { COUNT_OPERATIONS } from "../../helpers/countOperations";
-import { getQuoteTitle, QuoteRow } from "./QuoteRow";
+import type { OpenQuotes } from "./openQuotes";
+import { QuoteActionSheet } from "./QuoteActionSheet";
+import { QuoteRow } from "./QuoteRow";
 
-const FIRST_PAGE_SIZE = 5;
-const PAGE_SIZE = 25;
+const QUOTE_COUNT = 5;
 
-type QuoteSectionProps = { detail: CompetitorDetail; scope: CompetitorScope };
+type QuoteSectionProps = {
+  detail: CompetitorDetail;
+  scope: CompetitorScope;
+  openQuotes: OpenQuotes;
+};
 
-export const QuoteSection = ({ detail, scope }: QuoteSectionProps): ReactElement => {
-  const navigation = useNavigation();
+export const QuoteSection = ({ detail, scope, openQuotes }: QuoteSectionProps): ReactElement => {
   const [side, setSide] = useState<MentionSide>("customer");
-  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const [selected, setSelected] = useState<Quote | null>(null);
-  const isFirstPage = limit === FIRST_PAGE_SIZE;
-  const { data, error, refetch, isPlaceholderData } = useOperationQuery(
+  const { data, error, refetch } = useOperationQuery(
     listQuotesOperation,
-    { ...scope, side, limit },
-    { keepPrevious: !isFirstPage, keepOffline: isFirstPage },
+    { ...scope, side, limit: QUOTE_COUNT },
+    { keepOffline: true },
   );
-  const { mutateAsync: markMention } = useOperationMutation(markMentionOperation, COUNT_OPERATIONS);
-
-  const openSource = ({ interactionId }: Quote): void =>
-    navigation.navigate("InteractionDetail", { interactionId });
-
-  const markWrong = ({ id: mentionId }: Quote): void => {
-    const onUndo = (): void =>
-      void markMention({ mentionId, isWrong: false }).catch(showErrorSnackbar);
-    markMention({ mentionId, isWrong: true }).then(
-      () => showSnackbar(t("competitors.detail.markedWrong"), { onUndo }),
-      showErrorSnackbar,
-    );
-  };
-
-  const listActions = (quote: Quote): SheetAction[] => [
-    {
-      icon: "message-text-outline",
-      title: t("competitors.detail.openSource"),
-      onPress: () => openSource(quote),
-    },
-    {
-      icon: "thumb-down-outline",
-      title: t("competitors.detail.markWrong"),
-      subtitle: t("competitors.detail.markWrongHint", { name: detail.name }),
-      onPress: () => markWrong(quote),
-    },
-  ];
 
   const renderQuotes = (): ReactElement => {
     if (!data) {
@@ -84,12 +53,7 @@ export const QuoteSection = ({ detail, scope }: QuoteSectionProps): ReactElement
     return (
       <RowGroup>
         {data.quotes.map((quote) => (
-          <QuoteRow
-            key={quote.id}
-            quote={quote}
-            onPress={() => openSource(quote)}
-            onShowActions={() => setSelected(quote)}
-          />
+          <QuoteRow key={quote.id} quote={quote} onShowActions={() => setSelected(quote)} />
         ))}
       </RowGroup>
     );
@@ -108,26 +72,17 @@ export const QuoteSection = ({ detail, scope }: QuoteSectionProps): ReactElement
           { value: "team", label: t("competitors.detail.teamSide", { count: detail.teamCount }) },
         ]}
         value={side}
-        onChange={(nextSide) => {
-          setSide(nextSide);
-          setLimit(FIRST_PAGE_SIZE);
-        }}
+        onChange={setSide}
       />
       {renderQuotes()}
       {data && data.totalCount > data.quotes.length && (
         <Button
           variant="secondary"
-          label={t("competitors.detail.moreQuotes")}
-          isLoading={isPlaceholderData}
-          onPress={() => setLimit(Math.min(limit + PAGE_SIZE, MAX_QUOTE_COUNT))}
+          label={t("competitors.detail.allQuotes", { total: formatNumber(data.totalCount) })}
+          onPress={() => openQuotes({ side }, t(`competitors.detail.quotes.${side}`))}
         />
       )}
-      <ActionSheet
-        isVisible={selected !== null}
-        title={selected ? getQuoteTitle(selected) : undefined}
-        actions={selected ? listActions(selected) : []}
-        onDismiss={() => setSelected(null)}
-      />
+      <QuoteActionSheet quote={selected} onDismiss={() => setSelected(null)} />
     </>
   );
 };

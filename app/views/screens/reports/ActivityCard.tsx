@@ -5,7 +5,11 @@ import { t } from "../../../i18n";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";
 import type { ColorName } from "../../theme/colors";
 import { FigureCard } from "./FigureCard";
-import { formatBarLabel, formatDateRange } from "../../helpers/formatComparison";
+import {
+  describeWeeklyBars,
+  formatBarLabel,
+  formatDateRange,
+} from "../../helpers/formatComparison";
 import { groupDays, hasWeeklyBars } from "./groupDays";
 import type { ReportCardProps } from "./reportCard";
 
@@ -34,10 +38,14 @@ export const ActivityCard = ({ report, periodDays, openRows }: ReportCardProps):
     };
   });
 
+  const definition = t("reports.activity.definition");
+
   return (
     <FigureCard
       title={t(hasWeeklyBars(report) ? "reports.activity.perWeek" : "reports.activity.perDay")}
-      definition={t("reports.activity.definition")}
+      definition={
+        hasWeeklyBars(report) ? `${definition} ${describeWeeklyBars(periodDays)}` : definition
+      }
       emptyMessage={report.activity.count === 0 && t("reports.activity.empty")}
       onSeeAll={() => openRows({ list: "activities" })}
     >
