@@ -13,14 +13,20 @@ import type { ColorName } from "../theme/colors";
 
 export type Comparison = { detail: string; detailColor?: ColorName };
 
+/** "Jan 11". A report covers at most the last 90 days, so its dates need no year. */
+const formatReportDate = (date: string): string => formatDate(date, parseISO(date).getTime());
+
 export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
   firstDate === lastDate
-    ? formatDate(firstDate)
-    : t("reports.dateRange", { first: formatDate(firstDate), last: formatDate(lastDate) });
+    ? formatReportDate(firstDate)
+    : t("reports.dateRange", {
+        first: formatReportDate(firstDate),
+        last: formatReportDate(lastDate),
+      });
 
-/** The last day of a bar: "Tue" in a period of a week, else "Jan 11". A year would not fit. */
+/** The last day of a bar: "Tue" in a period of a week, else "Jan 11". */
 export const formatBarLabel = ({ lastDate }: DateRange, periodDays: number): string =>
-  periodDays === 7 ? formatWeekday(lastDate) : formatDate(lastDate, parseISO(lastDate).getTime());
+  periodDays === 7 ? formatWeekday(lastDate) : formatReportDate(lastDate);
 
 /** The weeks end on the period's last day, so the first bar has the remaining days. */
 export const describeWeeklyBars = (periodDays: number): string =>

@@ -11,6 +11,7 @@ import type { Option } from "../../components/option";
 import { OptionList } from "../../components/OptionList";
 import { SkeletonRows } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
+import { useMemberName } from "../../hooks/useMemberName";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import type { RootScreenProps } from "../../navigation/types";
@@ -33,6 +34,7 @@ export const SlackUserScreen = ({
   route,
 }: RootScreenProps<"SlackUser">): ReactElement => {
   const { memberId } = route.params;
+  const memberName = useMemberName(memberId);
   const { data: users, error, refetch } = useOperationQuery(listChatUsersOperation, {});
   const link = useOperationMutation(linkChatUserOperation, [listChatUsersOperation]);
   const linkedUserId = users?.find(({ linkedMemberId }) => linkedMemberId === memberId)?.id ?? null;
@@ -46,7 +48,7 @@ export const SlackUserScreen = ({
   const loadingState = error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
   return (
     <OptionList
-      title={t("chat.user.title")}
+      title={joinDetails(t("chat.user.title"), memberName)}
       searchLabel={t("chat.user.search")}
       options={users ? toOptions(users, memberId) : []}
       value={link.isPending ? link.variables.chatUserId : linkedUserId}

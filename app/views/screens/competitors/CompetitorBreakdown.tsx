@@ -106,7 +106,7 @@ export const CompetitorBreakdown = ({
     {hasMemberRanking && (
       <ExpandableCard
         title={t("competitors.detail.members")}
-        rows={renderRanking(members, ({ id, name }) => openQuotes({ memberId: id }, name))}
+        rows={renderRanking(members, ({ id }) => openQuotes({ memberId: id }))}
       />
     )}
   </>

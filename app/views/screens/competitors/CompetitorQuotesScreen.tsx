@@ -1,3 +1,4 @@
+import { canViewTeam } from "@ringnote/domains/accounts/member";
 import type { Quote } from "@ringnote/domains/competitors/competitorReport";
 import { listQuotesOperation, MAX_QUOTE_COUNT } from "@ringnote/domains/competitors/operations";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
@@ -12,7 +13,9 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { formatDateRange } from "../../helpers/formatComparison";
+import { useMemberName } from "../../hooks/useMemberName";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { useMembership } from "../../hooks/useSession";
 import type { RootScreenProps } from "../../navigation/types";
 import { QuoteActionSheet } from "./QuoteActionSheet";
 import { QuoteRow } from "./QuoteRow";
@@ -34,6 +37,7 @@ export const CompetitorQuotesScreen = ({
     { keepPrevious: true },
   );
   const { quotes = [], totalCount = 0 } = data ?? {};
+  const memberName = useMemberName(canViewTeam(useMembership().member) ? filter.memberId : null);
 
   // Each request returns the list from its start, so doubling keeps the total reads linear.
   const loadOlder = (): void => {
@@ -43,6 +47,7 @@ export const CompetitorQuotesScreen = ({
 
   const description = joinDetails(
     filterLabel,
+    memberName,
     filter.dates
       ? formatDateRange(filter.dates)
       : t("reports.lastDays", { count: filter.periodDays }),

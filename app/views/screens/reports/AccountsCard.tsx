@@ -7,7 +7,7 @@ import { formatChange } from "../../helpers/formatComparison";
 import type { ReportCardProps } from "./reportCard";
 
 export const AccountsCard = ({
-  report: { topAccounts },
+  report: { activity, topAccounts },
   openRows,
 }: ReportCardProps): ReactElement => (
   <FigureCard
@@ -21,7 +21,7 @@ export const AccountsCard = ({
         key={accountId}
         label={name}
         value={formatNumber(score)}
-        detail={formatChange(score, previousScore)}
+        detail={activity.previousCount > 0 ? formatChange(score, previousScore) : null}
         fraction={score / (topAccounts[0]?.score ?? 1)}
         color="success"
         onPress={() => openRows({ list: "activities", accountId, title: name })}

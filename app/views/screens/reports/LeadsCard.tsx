@@ -26,7 +26,6 @@ export const LeadsCard = ({ report: { leads }, openRows }: ReportCardProps): Rea
         label={displayName}
         value={formatNumber(untouchedCount)}
         fraction={untouchedCount / leads.openCount}
-        color="warning"
         onPress={() => openRows({ list: "untouchedLeads", memberId, title: displayName })}
       />
     ))}

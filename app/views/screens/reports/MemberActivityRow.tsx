@@ -39,14 +39,13 @@ export const MemberActivityRow = ({
 }: MemberActivityRowProps): ReactElement => {
   const { colors } = useAppTheme();
   const average = Math.round((member.count / member.dailyCounts.length) * 10) / 10;
-  const detail = joinDetails(
-    t("reports.members.perDay", { average: formatNumber(average) }),
-    report.activity.previousCount > 0 && formatChange(member.count, member.previousCount),
-  );
+  const detail = t("reports.members.perDay", { average: formatNumber(average) });
+  const change =
+    report.activity.previousCount > 0 && formatChange(member.count, member.previousCount);
 
   return (
     <Touchable
-      aria-label={joinDetails(member.displayName, formatNumber(member.count), detail)}
+      aria-label={joinDetails(member.displayName, formatNumber(member.count), change, detail)}
       onPress={onPress}
       style={styles.row}
     >
@@ -64,9 +63,10 @@ export const MemberActivityRow = ({
           height={PLOT_HEIGHT}
         />
       </View>
-      <AppText variant="rowTitle" style={styles.count}>
-        {formatNumber(member.count)}
-      </AppText>
+      <View style={styles.total}>
+        <AppText variant="rowTitle">{formatNumber(member.count)}</AppText>
+        {change ? <AppText variant="caption">{change}</AppText> : null}
+      </View>
     </Touchable>
   );
 };
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   names: { flex: 1 },
   plot: { width: "38%", borderBottomWidth: 1 },
-  count: { minWidth: 44, textAlign: "right" },
+  total: { minWidth: 44, alignItems: "flex-end" },
 });

@@ -18,7 +18,10 @@ import { getInteractionIcon } from "../../helpers/describeRow";
 import { useOpenInCrm } from "../../hooks/useOpenInCrm";
 import { formatChange, formatResponseTime } from "../../helpers/formatComparison";
 
-const getFigures = (row: ReportRow): { value: string; detail: string | null } => {
+const getFigures = (
+  row: ReportRow,
+  hasPreviousScores: boolean,
+): { value: string; detail: string | null } => {
   switch (row.type) {
     case "activity":
       return { value: formatDay(row.startedAt), detail: formatTime(row.startedAt) };
@@ -41,16 +44,28 @@ const getFigures = (row: ReportRow): { value: string; detail: string | null } =>
         detail: t("reports.rows.closes", { date: formatDate(row.closeDate) }),
       };
     case "account":
-      return { value: formatNumber(row.score), detail: formatChange(row.score, row.previousScore) };
+      return {
+        value: formatNumber(row.score),
+        detail: hasPreviousScores ? formatChange(row.score, row.previousScore) : null,
+      };
   }
 };
 
-type ReportRowItemProps = { row: ReportRow; scope: ReportScope };
+type ReportRowItemProps = {
+  row: ReportRow;
+  scope: ReportScope;
+  /** False when no account has a score in the previous period, which would mark them all "New". */
+  hasPreviousScores: boolean;
+};
 
-export const ReportRowItem = ({ row, scope }: ReportRowItemProps): ReactElement => {
+export const ReportRowItem = ({
+  row,
+  scope,
+  hasPreviousScores,
+}: ReportRowItemProps): ReactElement => {
   const navigation = useNavigation();
   const openInCrm = useOpenInCrm();
-  const { value, detail } = getFigures(row);
+  const { value, detail } = getFigures(row, hasPreviousScores);
   const subtitle =
     row.type === "account"
       ? null
@@ -69,6 +84,7 @@ export const ReportRowItem = ({ row, scope }: ReportRowItemProps): ReactElement 
     <Row
       title={row.name}
       subtitle={subtitle}
+      subtitleLineCount={2}
       accessibilityLabel={joinDetails(row.name, subtitle, value, detail)}
       leading={
         <Avatar

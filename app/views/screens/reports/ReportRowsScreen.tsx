@@ -1,3 +1,4 @@
+import { canViewTeam } from "@ringnote/domains/accounts/member";
 import { listReportRowsOperation } from "@ringnote/domains/reports/operations";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { ReactElement } from "react";
@@ -11,7 +12,9 @@ import { RowGroupItem } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
+import { useMemberName } from "../../hooks/useMemberName";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
+import { useMembership } from "../../hooks/useSession";
 import { useShareCsv } from "../../hooks/useShareCsv";
 import type { RootScreenProps } from "../../navigation/types";
 import { toRowsTable } from "./reportCsv";
@@ -30,6 +33,8 @@ export const ReportRowsScreen = ({
   const shareCsv = useShareCsv();
   const { data, error, refetch } = useOperationQuery(listReportRowsOperation, query);
   const { rows = [], totalCount = 0 } = data ?? {};
+  const hasPreviousScores = rows.some((row) => row.type === "account" && row.previousScore > 0);
+  const memberName = useMemberName(canViewTeam(useMembership().member) ? query.memberId : null);
 
   const counts = { shown: formatNumber(rows.length), total: formatNumber(totalCount) };
   const countLabel = t(
@@ -67,7 +72,12 @@ export const ReportRowsScreen = ({
         rows.length > 0 ? (
           <SectionTitle
             isInList
-            title={joinDetails(title !== listName && listName, periodLabel, countLabel)}
+            title={joinDetails(
+              title !== listName && listName,
+              title !== memberName && memberName,
+              periodLabel,
+              countLabel,
+            )}
           />
         ) : null
       }
@@ -76,6 +86,7 @@ export const ReportRowsScreen = ({
         <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
           <ReportRowItem
             row={item}
+            hasPreviousScores={hasPreviousScores}
             scope={{ periodDays: query.periodDays, memberId: query.memberId }}
           />
         </RowGroupItem>

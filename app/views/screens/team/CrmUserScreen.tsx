@@ -11,6 +11,7 @@ import type { Option } from "../../components/option";
 import { OptionList } from "../../components/OptionList";
 import { SkeletonRows } from "../../components/Skeleton";
 import { showErrorSnackbar, showSnackbar } from "../../components/Snackbar";
+import { useMemberName } from "../../hooks/useMemberName";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import type { RootScreenProps } from "../../navigation/types";
@@ -29,6 +30,7 @@ const toOptions = (users: CrmUser[], memberId: string): Option<string | null>[] 
 
 export const CrmUserScreen = ({ navigation, route }: RootScreenProps<"CrmUser">): ReactElement => {
   const { memberId } = route.params;
+  const memberName = useMemberName(memberId);
   const { data: users, error, refetch } = useOperationQuery(listCrmUsersOperation, {});
   const link = useOperationMutation(linkCrmUserOperation, [listCrmUsersOperation]);
   const linkedUserId = users?.find(({ linkedMemberId }) => linkedMemberId === memberId)?.id ?? null;
@@ -48,7 +50,7 @@ export const CrmUserScreen = ({ navigation, route }: RootScreenProps<"CrmUser">)
   const loadingState = error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
   return (
     <OptionList
-      title={t("team.crmUser.title")}
+      title={joinDetails(t("team.crmUser.title"), memberName)}
       searchLabel={t("team.crmUser.search")}
       options={users ? toOptions(users, memberId) : []}
       value={link.isPending ? link.variables.crmUserId : linkedUserId}

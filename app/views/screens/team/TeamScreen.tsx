@@ -4,31 +4,47 @@ import { getAnalyzerOperation } from "@ringnote/domains/signals/operations";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Avatar } from "../../components/Avatar";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
+import { SlackStatusRow } from "../../components/connections/SlackStatusRow";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { Footnote } from "../../components/Footnote";
 import { NameSheet } from "../../components/NameSheet";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { RoleBadge } from "../../components/RoleBadge";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { TextButton } from "../../components/TextButton";
+import { useCompetitorSettings } from "../../hooks/useCompetitorSettings";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useMembership } from "../../hooks/useSession";
-import type { RootScreenProps } from "../../navigation/types";
-import { SlackStatusRow } from "../../components/connections/SlackStatusRow";
-import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
-import { RoleBadge } from "../../components/RoleBadge";
 import { useTeamMembers } from "../../hooks/useTeamMembers";
+import type { RootScreenProps } from "../../navigation/types";
+
+/** Shown before its text has loaded, so that the rows below it do not move. */
+const AnalyzerRow = (): ReactElement => {
+  const analyzer = useOperationQuery(getAnalyzerOperation, {}).data;
+  const description = analyzer?.modelName
+    ? t("team.analyzer.model", { modelName: analyzer.modelName })
+    : t("team.analyzer.builtIn");
+  return (
+    <Row
+      leading={<Avatar icon="text-search" tone="tertiary" />}
+      title={t("team.analyzer.title")}
+      subtitle={analyzer && description}
+    />
+  );
+};
 
 export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElement => {
   const { callOperation } = useRuntime();
   const { member: viewer, workspace } = useMembership();
   const members = useTeamMembers();
-  const analyzer = useOperationQuery(getAnalyzerOperation, {}).data;
+  const competitors = useCompetitorSettings()?.competitors;
   const isOffline = useIsOffline();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -40,17 +56,7 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
       <RowGroup>
         <CrmStatusRow onPress={() => navigation.navigate("Salesforce")} />
         <SlackStatusRow onPress={() => navigation.navigate("Slack")} />
-        {analyzer && (
-          <Row
-            leading={<Avatar icon="text-search" tone="tertiary" />}
-            title={t("team.analyzer.title")}
-            subtitle={
-              analyzer.modelName === null
-                ? t("team.analyzer.builtIn")
-                : t("team.analyzer.model", { modelName: analyzer.modelName })
-            }
-          />
-        )}
+        <AnalyzerRow />
       </RowGroup>
 
       <SectionTitle title={t("team.sections.workspace")} />
@@ -69,6 +75,7 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
         <Row
           icon="sword-cross"
           title={t("team.competitors")}
+          value={competitors && t("team.competitorCount", { count: competitors.length })}
           onPress={() => navigation.navigate("TrackedCompetitors")}
         />
         <Row
@@ -97,7 +104,7 @@ export const TeamScreen = ({ navigation }: RootScreenProps<"Team">): ReactElemen
               leading={<Avatar name={displayName} />}
               title={id === viewer.id ? t("team.you", { name: displayName }) : displayName}
               subtitle={workspace.crmConnected && !crmUserId ? t("team.notLinked") : email}
-              trailing={<RoleBadge role={role} />}
+              badge={<RoleBadge role={role} />}
               onPress={() => navigation.navigate("TeamMember", { memberId: id })}
             />
           ))}
