@@ -35,6 +35,8 @@ export type MemberSyncHealth = {
   memberId: string;
   pendingCount: number;
   failedCount: number;
+  /** The `lastError` of one of the failed interactions. */
+  lastError: string | null;
   lastCapturedAt: number | null;
 };
 

@@ -16,12 +16,20 @@ const readMemberHealth = async (
   const pending = own
     .where("syncState", "==", "pending")
     .where("matchState", "in", ["matched", "unresolved"]);
-  const [pendingCount, failedCount, [latest]] = await Promise.all([
+  const failed = own.where("syncState", "==", "failed");
+  const [pendingCount, failedCount, [failure], [latest]] = await Promise.all([
     countDocuments(pending),
-    countDocuments(own.where("syncState", "==", "failed")),
+    countDocuments(failed),
+    readDocuments(failed.limit(1)),
     readDocuments(own.orderBy("capturedAt", "desc").limit(1)),
   ]);
-  return { memberId, pendingCount, failedCount, lastCapturedAt: latest?.capturedAt ?? null };
+  return {
+    memberId,
+    pendingCount,
+    failedCount,
+    lastError: failure?.lastError ?? null,
+    lastCapturedAt: latest?.capturedAt ?? null,
+  };
 };
 
 export const readSyncHealth = async (

@@ -93,6 +93,7 @@ describe("errors", () => {
       memberId: team.rep.id,
       pendingCount: 1,
       failedCount: 1,
+      lastError: "crm_unavailable",
       lastCapturedAt: held?.capturedAt,
     });
   });

@@ -3,17 +3,10 @@ import type { ActivityRow } from "../../../activity/activityTypes";
 import { t } from "../../../i18n";
 import { Banner } from "../../components/Banner";
 import { OfflineBanner } from "../../components/OfflineBanner";
+import { describeSyncError } from "../../helpers/describeSyncError";
 import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
-
-/** `lastError` is one of Ringnote's codes, or Salesforce's own message. */
-const describeSyncError = (lastError: string): string =>
-  /^[a-z_]+$/.test(lastError)
-    ? t([`activity.detail.errors.${lastError}`, `errors.${lastError}`], {
-        defaultValue: t("errors.unexpected"),
-      })
-    : lastError;
 
 export const InteractionBanner = ({ row }: { row: ActivityRow }): ReactElement | null => {
   const { activity } = useRuntime();

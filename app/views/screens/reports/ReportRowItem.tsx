@@ -83,15 +83,17 @@ export const ReportRowItem = ({
   return (
     <Row
       title={row.name}
+      titleLineCount={2}
       subtitle={subtitle}
       subtitleLineCount={2}
       accessibilityLabel={joinDetails(row.name, subtitle, value, detail)}
       leading={
-        <Avatar
-          name={row.type === "opportunity" ? null : row.name}
-          icon={row.type === "opportunity" ? "briefcase-outline" : undefined}
-          cornerIcon={"kind" in row ? getInteractionIcon(row.kind, row.direction) : undefined}
-        />
+        row.type !== "opportunity" && (
+          <Avatar
+            name={row.name}
+            cornerIcon={"kind" in row ? getInteractionIcon(row.kind, row.direction) : undefined}
+          />
+        )
       }
       trailing={
         <>

@@ -1,4 +1,4 @@
-import type { MemberSyncHealth } from "@ringnote/domains/crmConnection/crmStatus";
+import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import {
   getCrmStatusOperation,
   getSyncHealthOperation,
@@ -7,15 +7,13 @@ import {
 import { sumBy } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
-import { formatNumber, formatRelativeTime } from "../../../i18n/formatters";
-import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
+import { formatNumber } from "../../../i18n/formatters";
 import { Button } from "../../components/Button";
 import { StatCard, StatCardRow } from "../../components/charts/StatCard";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { OfflineBanner } from "../../components/OfflineBanner";
 import { QueryContent } from "../../components/QueryContent";
-import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
@@ -24,41 +22,15 @@ import { StackHeader } from "../../components/StackHeader";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
-import { ApiUsageCard } from "./ApiUsageCard";
+import { useMembership } from "../../hooks/useSession";
 import { useTeamMembers } from "../../hooks/useTeamMembers";
+import type { RootScreenProps } from "../../navigation/types";
+import { ApiUsageCard } from "./ApiUsageCard";
+import { MemberHealthRow } from "./MemberHealthRow";
 
-type MemberHealthRowProps = { name: string; health: MemberSyncHealth };
-
-const MemberHealthRow = ({ name, health }: MemberHealthRowProps): ReactElement => {
-  const { pendingCount, failedCount, lastCapturedAt } = health;
-  return (
-    <Row
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={
-        lastCapturedAt === null
-          ? t("team.health.noCapture")
-          : t("team.health.lastCapture", { time: formatRelativeTime(lastCapturedAt) })
-      }
-      trailing={
-        <>
-          {failedCount > 0 && (
-            <Badge tone="error" label={t("team.health.failedCount", { count: failedCount })} />
-          )}
-          {pendingCount > 0 && (
-            <Badge tone="warning" label={t("team.health.pendingCount", { count: pendingCount })} />
-          )}
-          {failedCount + pendingCount === 0 && lastCapturedAt !== null && (
-            <Badge tone="success" icon="check" label={t("team.health.upToDate")} />
-          )}
-        </>
-      }
-    />
-  );
-};
-
-export const SyncHealthScreen = (): ReactElement => {
+export const SyncHealthScreen = ({ navigation }: RootScreenProps<"SyncHealth">): ReactElement => {
   const members = useTeamMembers();
+  const isCrmReady = getCrmState(useMembership().workspace) === "connected";
   const isOffline = useIsOffline();
   const health = useOperationQuery(getSyncHealthOperation, {});
   const crmStatus = useOperationQuery(getCrmStatusOperation, {});
@@ -92,6 +64,11 @@ export const SyncHealthScreen = (): ReactElement => {
         {(rows) => (
           <>
             {isOffline && <OfflineBanner />}
+            {!isCrmReady && (
+              <RowGroup>
+                <CrmStatusRow onPress={() => navigation.navigate("Salesforce")} />
+              </RowGroup>
+            )}
             <StatCardRow>
               <StatCard
                 label={t("team.health.pending")}
@@ -107,9 +84,9 @@ export const SyncHealthScreen = (): ReactElement => {
             {crmStatus.data?.apiUsage && <ApiUsageCard usage={crmStatus.data.apiUsage} />}
             <SectionTitle title={t("team.health.byMember")} />
             <RowGroup>
-              {members?.map(({ id, displayName }) => {
-                const row = rows.find(({ memberId }) => memberId === id);
-                return row && <MemberHealthRow key={id} name={displayName} health={row} />;
+              {members?.map((member) => {
+                const row = rows.find(({ memberId }) => memberId === member.id);
+                return row && <MemberHealthRow key={member.id} member={member} health={row} />;
               })}
             </RowGroup>
           </>

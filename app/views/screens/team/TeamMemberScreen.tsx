@@ -27,9 +27,9 @@ import { StackHeader } from "../../components/StackHeader";
 import { useOperationMutation } from "../../hooks/useOperationMutation";
 import { useOperationQuery } from "../../hooks/useOperationQuery";
 import { useMembership } from "../../hooks/useSession";
+import { useTeamMembers } from "../../hooks/useTeamMembers";
 import type { RootScreenProps } from "../../navigation/types";
 import { SPACING } from "../../theme/metrics";
-import { useTeamMembers } from "../../hooks/useTeamMembers";
 
 const RoleRow = ({ member }: { member: Member }): ReactElement => {
   const isViewer = useMembership().member.id === member.id;
@@ -78,7 +78,7 @@ const RoleRow = ({ member }: { member: Member }): ReactElement => {
 
 const MemberDetails = ({ member }: { member: Member }): ReactElement => {
   const navigation = useNavigation();
-  const { crmConnected } = useMembership().workspace;
+  const { crmConnected, chatConnected } = useMembership().workspace;
   const crmUsers = useOperationQuery(listCrmUsersOperation, {}, { enabled: crmConnected });
   const crmUserName = crmUsers.data?.find(({ id }) => id === member.crmUserId)?.name;
   const crmUserHint = t(
@@ -114,6 +114,16 @@ const MemberDetails = ({ member }: { member: Member }): ReactElement => {
         />
       </RowGroup>
       <Footnote text={crmConnected ? crmUserHint : t("team.member.crmUserNeedsConnection")} />
+      {chatConnected && (
+        <RowGroup>
+          <Row
+            icon="slack"
+            title={t("chat.user.title")}
+            value={t(member.chatUserId ? "chat.status.linked" : "chat.status.notLinked")}
+            onPress={() => navigation.navigate("SlackUser", { memberId: member.id })}
+          />
+        </RowGroup>
+      )}
     </>
   );
 };
