@@ -2,7 +2,7 @@ import { countBy, sortBy } from "es-toolkit";
 import { DAY_MS, WEEK_MS } from "../shared/durations";
 import { addOneBusinessDay } from "./businessDays";
 import { selectNeglectedNewLeads, type OpenLead } from "./leads";
-import { getLastContactTimes, type LedgerEntry } from "./ledger";
+import { getLastContactTimes, selectEntriesSince, type LedgerEntry } from "./ledger";
 import type { AttentionFigures } from "./report";
 import { toReportMember, type ReportInput } from "./reportInput";
 import { MAX_WAIT_MS, type ResponseHistory } from "./responses";
@@ -25,7 +25,9 @@ export const selectWaitingMessages = (
   { unansweredByRecord }: ResponseHistory,
 ): LedgerEntry[] => {
   const timezones = new Map(members.map(({ id, timezone }) => [id, timezone]));
-  const lastConversationTimes = getLastContactTimes(entries.filter(isConversation));
+  const lastConversationTimes = getLastContactTimes(
+    selectEntriesSince(entries, now - MAX_WAIT_MS).filter(isConversation),
+  );
 
   const isOverdue = ({ memberId, startedAt }: LedgerEntry): boolean => {
     const timezone = timezones.get(memberId);
@@ -52,7 +54,7 @@ const selectSlowMembers = ({
 }: ReportInput): AttentionFigures["slowMembers"] => {
   const countBetween = (start: number, end: number): Record<string, number> =>
     countBy(
-      entries.filter(({ startedAt }) => startedAt > start && startedAt <= end),
+      selectEntriesSince(entries, start + 1).filter(({ startedAt }) => startedAt <= end),
       ({ memberId }) => memberId,
     );
   const weekStart = now - WEEK_MS;

@@ -1,6 +1,7 @@
 import { countBy, orderBy } from "es-toolkit";
+import { getEarliestStart } from "../shared/dateRange";
 import { DAY_MS } from "../shared/durations";
-import { getLastContactTimes } from "./ledger";
+import { getLastContactTimes, selectEntriesSince } from "./ledger";
 import type { LeadFigures } from "./report";
 import { createRangeTest, toReportMember, type ReportInput } from "./reportInput";
 
@@ -20,7 +21,9 @@ const NEW_LEAD_MAX_AGE_MS = 30 * DAY_MS;
 
 /** Returns the leads without activity in the period, by any member or in Salesforce. */
 export const selectUntouchedLeads = (input: ReportInput, leads: OpenLead[]): OpenLead[] => {
-  const lastContactTimes = getLastContactTimes(input.entries);
+  const lastContactTimes = getLastContactTimes(
+    selectEntriesSince(input.entries, getEarliestStart(input.period.current)),
+  );
   const isInPeriod = createRangeTest(input.members, input.period.current);
   return leads.filter(
     ({ id, memberId, lastActivityDate }) =>
@@ -34,12 +37,13 @@ export const selectNeglectedNewLeads = (
   { now, entries }: ReportInput,
   leads: OpenLead[],
 ): OpenLead[] => {
-  const lastContactTimes = getLastContactTimes(entries);
-  return leads.filter(({ id, createdAt, lastActivityDate }) => {
+  const newLeads = leads.filter(({ createdAt, lastActivityDate }) => {
     const ageMs = now - createdAt;
-    const isNew = ageMs >= NEW_LEAD_GRACE_MS && ageMs <= NEW_LEAD_MAX_AGE_MS;
-    return isNew && lastActivityDate === null && !lastContactTimes.has(id);
+    return ageMs >= NEW_LEAD_GRACE_MS && ageMs <= NEW_LEAD_MAX_AGE_MS && lastActivityDate === null;
   });
+  const neglectedIds = new Set(newLeads.map(({ id }) => id));
+  for (const { party } of entries) party.recordIds.forEach((id) => neglectedIds.delete(id));
+  return newLeads.filter(({ id }) => neglectedIds.has(id));
 };
 
 export const computeLeadFigures = (input: ReportInput, leads: OpenLead[]): LeadFigures => {

@@ -1,7 +1,11 @@
 import { isValid } from "date-fns/isValid";
+import { range, takeRightWhile, uniq } from "es-toolkit";
 import type { Interaction } from "../interactions/interaction";
 import { getActivityKey } from "../interactions/interactionId";
 import { getEndedAt } from "../interactions/getEndedAt";
+import { DAY_MS } from "../shared/durations";
+
+const SHORTEST_MONTH_MS = 28 * DAY_MS;
 
 /** Who an interaction was with. Many entries share one. */
 export type Party = {
@@ -51,6 +55,18 @@ export const toLedgerEntry = (interaction: Interaction): LedgerEntry | null => {
 /** Returns the `yyyy-MM` month in UTC, so that a change of time zone moves no entry. */
 export const getLedgerMonth = (instant: number): string =>
   new Date(instant).toISOString().slice(0, 7);
+
+/** Returns the months from that of `since` to that of `until`. */
+export const listLedgerMonths = (since: number, until: number): string[] =>
+  uniq([...range(since, until, SHORTEST_MONTH_MS), until].map(getLedgerMonth));
+
+/** Sorts `entries` in place, oldest first. */
+export const sortEntries = (entries: LedgerEntry[]): LedgerEntry[] =>
+  entries.sort((first, second) => first.startedAt - second.startedAt);
+
+/** Returns the entries that started at `since` or later. `entries` is oldest first. */
+export const selectEntriesSince = (entries: LedgerEntry[], since: number): LedgerEntry[] =>
+  takeRightWhile(entries, ({ startedAt }) => startedAt >= since);
 
 /** Returns the latest `startedAt` by record id. `entries` is oldest first. */
 export const getLastContactTimes = (entries: LedgerEntry[]): Map<string, number> => {

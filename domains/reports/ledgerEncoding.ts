@@ -18,7 +18,7 @@ type EncodedEntry = [
 
 type EncodedLedger = { parties: Party[]; entries: EncodedEntry[] };
 
-/** Returns one member's entries as JSON with each party once: about 100 bytes an entry. */
+/** Returns one member's entries as JSON with each party once: 100 to 220 bytes an entry. */
 export const encodeLedger = (entries: LedgerEntry[]): string => {
   const ledger: EncodedLedger = { parties: [], entries: [] };
   const partyIndexes = new Map<string, number>();

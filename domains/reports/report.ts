@@ -86,6 +86,7 @@ export type ReportRow =
   | (RowParty & {
       type: "opportunity";
       opportunityId: string;
+      stage: string;
       amount: string | null;
       currencyCode: string;
       closeDate: string;

@@ -1,4 +1,4 @@
-import { orderBy, sortBy, uniqBy } from "es-toolkit";
+import { orderBy, pick, sortBy, uniqBy } from "es-toolkit";
 import type { OpportunitySnapshot } from "../crm/opportunity";
 import { compareAmounts } from "../shared/money";
 import { selectWaitingMessages } from "./attention";
@@ -84,13 +84,16 @@ export const listOpportunityRows = (
 ): ReportRow[] =>
   [...opportunities]
     .sort((first, second) => compareAmounts(second.corporateAmount, first.corporateAmount))
-    .flatMap(
-      ({ id, name, accountName, ownerCrmUserId, amount, currencyCode, closeDate }): ReportRow[] => {
-        const owner = members.find(({ crmUserId }) => crmUserId === ownerCrmUserId);
-        if (!owner) return [];
-        const party = { name, company: accountName, memberName: owner.displayName };
-        return [
-          { type: "opportunity", opportunityId: id, ...party, amount, currencyCode, closeDate },
-        ];
-      },
-    );
+    .flatMap((opportunity): ReportRow[] => {
+      const owner = members.find(({ crmUserId }) => crmUserId === opportunity.ownerCrmUserId);
+      if (!owner) return [];
+      return [
+        {
+          type: "opportunity",
+          opportunityId: opportunity.id,
+          company: opportunity.accountName,
+          memberName: owner.displayName,
+          ...pick(opportunity, ["name", "stage", "amount", "currencyCode", "closeDate"]),
+        },
+      ];
+    });

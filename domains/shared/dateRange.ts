@@ -1,3 +1,4 @@
+import { DAY_MS } from "./durations";
 import { addDaysToDate, countDaysBetween, getStartOfDate } from "./localTime";
 
 /** Inclusive `yyyy-MM-dd` dates. */
@@ -11,6 +12,10 @@ export const toTimeRange = ({ firstDate, lastDate }: DateRange, timezone: string
   startAt: getStartOfDate(firstDate, timezone),
   endAt: getStartOfDate(addDaysToDate(lastDate, 1), timezone),
 });
+
+/** Returns an instant that precedes the start of `range` in every time zone. */
+export const getEarliestStart = ({ firstDate }: DateRange): number =>
+  Date.parse(firstDate) - DAY_MS;
 
 export const isDateInRange = (date: string, range: DateRange): boolean =>
   date >= range.firstDate && date <= range.lastDate;

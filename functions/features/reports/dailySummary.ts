@@ -13,7 +13,7 @@ import { getDailySummaryPushText } from "../push/pushStrings";
 import { sendPush } from "../push/sendPush";
 import { describeAttention } from "./describeAttention";
 import { readOpenLeads } from "./leadStore";
-import { readLedgerEntries } from "./ledgerStore";
+import { readLedgerEntries } from "./readLedgerEntries";
 
 const EARLIEST_TIME = "08:00";
 const LATEST_TIME = "12:00";

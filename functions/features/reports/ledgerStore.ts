@@ -1,13 +1,11 @@
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { getLedgerMonth, toLedgerEntry, type LedgerEntry } from "@ringnote/domains/reports/ledger";
-import { decodeLedger } from "@ringnote/domains/reports/ledgerEncoding";
 import { isEqual } from "es-toolkit";
 import { FieldValue, type QueryDocumentSnapshot, type Timestamp } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
 import {
   defineWorkspaceCollection,
   getInteractionCollection,
-  readDocuments,
   readDocumentsById,
 } from "../../core/documents";
 import type { DocumentChange } from "../../core/feature";
@@ -63,31 +61,4 @@ export const readChangedEntries = async (
     changes.map(({ id }) => id),
   );
   return interactions.flatMap((interaction) => toLedgerEntry(interaction) ?? []);
-};
-
-/** Returns the team's interactions that started at `since` or later and have happened, oldest first. */
-export const readLedgerEntries = async (
-  context: ServerContext,
-  workspaceId: string,
-  since: number,
-): Promise<LedgerEntry[]> => {
-  const now = context.getTime();
-  // Marks are read first: one that is deleted in between is then already in its ledger.
-  const { docs: changes } = await getLedgerChangeCollection(context, workspaceId).get();
-  const [changedEntries, ledgers] = await Promise.all([
-    readChangedEntries(context, workspaceId, changes),
-    readDocuments(
-      getLedgerCollection(context, workspaceId)
-        .where("month", ">=", getLedgerMonth(since))
-        .where("month", "<=", getLedgerMonth(now)),
-    ),
-  ]);
-
-  const changedIds = new Set(changes.map(({ id }) => id));
-  return ledgers
-    .flatMap(({ memberId, entries }) => decodeLedger(memberId, entries))
-    .filter(({ id }) => !changedIds.has(id))
-    .concat(changedEntries)
-    .filter(({ startedAt, countsFrom }) => startedAt >= since && countsFrom <= now)
-    .sort((first, second) => first.startedAt - second.startedAt);
 };

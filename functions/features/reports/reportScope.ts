@@ -4,10 +4,10 @@ import { getPeriod, type Period, type ReportScope } from "@ringnote/domains/repo
 import type { ReportInput } from "@ringnote/domains/reports/reportInput";
 import { MAX_WAIT_MS } from "@ringnote/domains/reports/responses";
 import { resolveReportMemberId } from "@ringnote/domains/reports/resolveReportMemberId";
-import { DAY_MS } from "@ringnote/domains/shared/durations";
+import { getEarliestStart } from "@ringnote/domains/shared/dateRange";
 import type { ServerContext } from "../../core/context";
 import { readMembers } from "../../core/documents";
-import { readLedgerEntries } from "./ledgerStore";
+import { readLedgerEntries } from "./readLedgerEntries";
 
 /** Returns the members whose figures `caller` asked for and may see. */
 export const readScopeMembers = async (
@@ -22,10 +22,8 @@ export const readScopeMembers = async (
 };
 
 /** A reply on the previous period's first day can answer a message from `MAX_WAIT_MS` before it. */
-const getHistoryStart = (period: Period, now: number): number => {
-  const firstDayInAnyTimezone = Date.parse(period.previous.firstDate) - DAY_MS;
-  return Math.min(firstDayInAnyTimezone - MAX_WAIT_MS, now - ATTENTION_HISTORY_MS);
-};
+const getHistoryStart = (period: Period, now: number): number =>
+  Math.min(getEarliestStart(period.previous) - MAX_WAIT_MS, now - ATTENTION_HISTORY_MS);
 
 export const readReportInput = async (
   context: ServerContext,

@@ -10,7 +10,7 @@ import type { RiskFinding } from "@ringnote/domains/risk/riskChanges";
 import { getLocalDate } from "@ringnote/domains/shared/localTime";
 import { groupBy } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
-import { readLedgerEntries } from "../reports/ledgerStore";
+import { readLedgerEntries } from "../reports/readLedgerEntries";
 
 export type OpportunityFinding = { opportunity: OpportunitySnapshot; finding: RiskFinding };
 
