@@ -9,6 +9,7 @@ import {
   reload,
   sendEmailVerification,
   sendPasswordResetEmail,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   updateProfile,
   type Auth,
@@ -39,6 +40,11 @@ const throwOperationError = (error: unknown): never => {
 
 export const signInWithPassword = async (auth: Auth, form: SignInForm): Promise<void> => {
   await signInWithEmailAndPassword(auth, form.email, form.password).catch(throwOperationError);
+};
+
+/** `customToken` is the result of single sign-on. */
+export const signInWithToken = async (auth: Auth, customToken: string): Promise<void> => {
+  await signInWithCustomToken(auth, customToken).catch(throwOperationError);
 };
 
 export const sendVerificationEmail = async ({ currentUser }: Auth): Promise<void> => {

@@ -2,7 +2,8 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { isEqual } from "es-toolkit/predicate";
 import { onSnapshot, type Query } from "firebase/firestore";
 import type { Unsubscribe } from "../adapters/adapters";
-import { listenWithRetry, type ConnectivityStore } from "../runtime/connectivity";
+import type { ConnectivityStore } from "../runtime/connectivity";
+import { listenWithRetry } from "../runtime/listenWithRetry";
 
 /** The union of several listeners' results. An unchanged document keeps its identity. */
 export type DocumentSources = {

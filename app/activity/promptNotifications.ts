@@ -1,4 +1,5 @@
-import { getNextEndOfDay, isHeld, isPromptDue } from "@ringnote/domains/capture/summaryPrompt";
+import { isHeld, isPromptDue } from "@ringnote/domains/capture/summaryPrompt";
+import { getNextOccurrence } from "@ringnote/domains/shared/localTime";
 import { formatPhoneNumber } from "@ringnote/domains/phone/formatPhoneNumber";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { Mutex } from "async-mutex";
@@ -47,7 +48,7 @@ export const createPromptNotifications = (
     if (heldRows.length === 0) return null;
     const { member, captureRule } = context.getMembership();
     const lastHeldAt = Math.max(...heldRows.map(({ updatedAt }) => updatedAt));
-    const showAt = getNextEndOfDay(lastHeldAt, captureRule.hoursEnd, member.timezone);
+    const showAt = getNextOccurrence(lastHeldAt, captureRule.hoursEnd, member.timezone);
     if (showAt <= getTime()) return null;
     return {
       id: REMINDER_ID,

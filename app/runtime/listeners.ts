@@ -1,6 +1,7 @@
 import { doc, onSnapshot, type Firestore, type Query } from "firebase/firestore";
 import type { Unsubscribe } from "../adapters/adapters";
-import { listenWithRetry, type ConnectivityStore } from "./connectivity";
+import type { ConnectivityStore } from "./connectivity";
+import { listenWithRetry } from "./listenWithRetry";
 
 /** Reports the document at `path`, or null once the server has confirmed that it is absent. */
 export const listenToDocument = <Document>(

@@ -1,6 +1,7 @@
 import { memberSchema, type Member } from "@ringnote/domains/accounts/member";
 import { workspaceSchema, type Workspace } from "@ringnote/domains/accounts/workspace";
 import { captureRuleSchema, type CaptureRule } from "@ringnote/domains/capture/captureRule";
+import { isValidTimezone } from "@ringnote/domains/shared/localTime";
 import {
   getCaptureRulePath,
   getMemberPath,
@@ -22,6 +23,20 @@ export const MEMBERSHIP_FORMAT: StoredFormat<Membership> = {
     workspace: workspaceSchema,
     captureRule: captureRuleSchema,
   }),
+};
+
+/**
+ * Hermes knows only the time zones of the phone's system, and the member can have chosen theirs on
+ * a newer phone. Every local date computed from an unknown zone would throw.
+ */
+export const replaceUnknownTimezone = (
+  membership: Membership,
+  deviceTimezone: string,
+): Membership => {
+  const { member } = membership;
+  if (isValidTimezone(member.timezone)) return membership;
+  const timezone = isValidTimezone(deviceTimezone) ? deviceTimezone : "UTC";
+  return { ...membership, member: { ...member, timezone } };
 };
 
 /** Reports the user's membership once its three documents are loaded, or null without one. */

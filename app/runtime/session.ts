@@ -4,7 +4,12 @@ import type { Adapters, Unsubscribe } from "../adapters/adapters";
 import { logError } from "../adapters/logger";
 import { createStoredValue, getMemberKey } from "../storage/storedValue";
 import type { ConnectivityStore } from "./connectivity";
-import { listenToMembership, MEMBERSHIP_FORMAT, type Membership } from "./membership";
+import {
+  listenToMembership,
+  MEMBERSHIP_FORMAT,
+  replaceUnknownTimezone,
+  type Membership,
+} from "./membership";
 
 export type SessionUser = {
   id: string;
@@ -33,23 +38,28 @@ export const createSessionStore = (): SessionStore =>
 
 /** Shows the stored membership until the server's arrives, so that the app opens offline. */
 const followMembership = (
-  { storage, firebase }: Adapters,
+  { storage, firebase, getDeviceTimezone }: Adapters,
   connectivity: ConnectivityStore,
   session: SessionStore,
   userId: string,
 ): Unsubscribe => {
   const stored = createStoredValue(storage, getMemberKey(userId, "membership"), MEMBERSHIP_FORMAT);
   const logStorageError = (error: unknown): void => logError("Membership storage failed", error);
+  const showMembership = (membership: Membership | null): void =>
+    session.setState({
+      status: membership ? "member" : "signedIn",
+      membership: membership && replaceUnknownTimezone(membership, getDeviceTimezone()),
+    });
 
   stored.read().then((membership) => {
     const { status, user } = session.getState();
     if (membership && status === "loading" && user?.id === userId) {
-      session.setState({ status: "member", membership });
+      showMembership(membership);
     }
   }, logStorageError);
 
   return listenToMembership(connectivity, firebase.firestore, userId, (membership) => {
-    session.setState({ status: membership ? "member" : "signedIn", membership });
+    showMembership(membership);
     (membership ? stored.write(membership) : stored.remove()).catch(logStorageError);
   });
 };

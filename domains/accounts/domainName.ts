@@ -1,4 +1,6 @@
-const DOMAIN_PATTERN = /^(?=.{1,253}$)([a-z0-9-]+\.)+[a-z][a-z0-9-]+$/;
+import { MAX_DOMAIN_LENGTH } from "../shared/fields";
+
+const DOMAIN_PATTERN = /^([a-z0-9-]+\.)+[a-z][a-z0-9-]+$/;
 
 /** Returns the lower-case domain of `Acme.com`, `@acme.com` or `https://www.acme.com/`, or null. */
 export const normalizeDomain = (text: string): string | null => {
@@ -7,7 +9,7 @@ export const normalizeDomain = (text: string): string | null => {
     .toLowerCase()
     .replace(/^(https?:\/\/|\*?@)?(www\.)?/, "")
     .replace(/\/.*$/, "");
-  return DOMAIN_PATTERN.test(domain) ? domain : null;
+  return domain.length <= MAX_DOMAIN_LENGTH && DOMAIN_PATTERN.test(domain) ? domain : null;
 };
 
 /** Returns the distinct domains of a typed list, or null when one of its items is not a domain. */

@@ -2,6 +2,7 @@ import { isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
 import { boolean, mixed, object, string, type InferType } from "yup";
 import { DEFAULT_CAPTURE_RULE } from "../capture/captureRule";
 import { MAX_EMAIL_LENGTH } from "../shared/fields";
+import { isValidTimezone } from "../shared/localTime";
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from "./inviteCode";
 
 export const MAX_NAME_LENGTH = 80;
@@ -10,17 +11,7 @@ const MAX_PASSWORD_LENGTH = 128;
 const MAX_INVITE_TEXT_LENGTH = 1000;
 const MAX_TIMEZONE_LENGTH = 64;
 
-/** False also for a new zone that the system's time zone database does not have yet. */
-export const isValidTimezone = (timezone: string): boolean => {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone: timezone });
-    return true;
-  } catch {
-    return false;
-  }
-};
-
-export const emailSchema = string()
+const emailSchema = string()
   .trim()
   .lowercase()
   .required("email_required")

@@ -1,4 +1,5 @@
 import { array, boolean, number, object, string, type InferType } from "yup";
+import { MAX_DOMAIN_LENGTH } from "../shared/fields";
 
 const timeOfDaySchema = string()
   .required()
@@ -17,7 +18,7 @@ export const captureRuleSchema = object({
   /** When true, a number without a CRM match never opens the post-call prompt. */
   ignorePersonalNumbers: boolean().required(),
   /** Lower-case domains of the team's own email addresses. */
-  internalDomains: array(string().required().max(253)).max(50).required(),
+  internalDomains: array(string().required().max(MAX_DOMAIN_LENGTH)).max(50).required(),
 });
 export type CaptureRule = InferType<typeof captureRuleSchema>;
 

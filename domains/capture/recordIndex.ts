@@ -1,5 +1,5 @@
 import type { CrmRecord } from "../crm/crmRecord";
-import { foldLetters, foldSearchText, getSearchDigits } from "../crm/searchText";
+import { foldLetters, foldSearchText, getSearchDigits } from "../shared/searchText";
 
 const MAX_RESULT_COUNT = 25;
 

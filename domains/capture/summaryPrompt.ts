@@ -1,11 +1,10 @@
-import { TZDate } from "@date-fns/tz";
 import type { Interaction } from "../interactions/interaction";
 import { MINUTE_MS } from "../shared/durations";
 import type { CaptureRule } from "./captureRule";
 import { getEndedAt } from "../interactions/getEndedAt";
 
 /** How long after its end a call or a meeting prompts for a summary. */
-const PROMPT_TIMEOUT_MS = 30 * MINUTE_MS;
+export const PROMPT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Returns until when a captured item waits for a summary, or null when it logs at once. */
 export const getSyncDeferral = (
@@ -41,12 +40,3 @@ export const isPromptDue = (interaction: Interaction, rule: CaptureRule, now: nu
 /** True for a call whose prompt was answered with Later. */
 export const isHeld = (interaction: Interaction): boolean =>
   interaction.isHeldForSummary && interaction.syncState !== "ignored";
-
-/** Returns the first end of the working day, `hoursEnd` in `timezone`, that follows `instant`. */
-export const getNextEndOfDay = (instant: number, hoursEnd: string, timezone: string): number => {
-  const [hours = 0, minutes = 0] = hoursEnd.split(":").map(Number);
-  const date = new TZDate(instant, timezone);
-  date.setHours(hours, minutes, 0, 0);
-  if (date.getTime() <= instant) date.setDate(date.getDate() + 1);
-  return date.getTime();
-};

@@ -1,8 +1,8 @@
 import { deriveCompanyName } from "../crm/companyDomain";
 import type { CrmRecordType } from "../crm/crmRecord";
 import type { NewRecord } from "../crm/newRecord";
-import { foldCompactText } from "../crm/searchText";
-import { isFreeMailAddress } from "../email/address";
+import { foldCompactText } from "../shared/searchText";
+import { isFreeMailAddress } from "../email/freeMail";
 import { derivePersonName } from "../suggestions/personName";
 
 /** The values of the chat form. A contact's `company` is the name of an account. */

@@ -1,5 +1,5 @@
 import { array, object, string, type InferType, type ValidationError } from "yup";
-import { foldSearchText } from "../crm/searchText";
+import { foldSearchText } from "../shared/searchText";
 import type { CompetitorNames } from "../signals/signal";
 
 export const MAX_COMPETITOR_NAME_LENGTH = 60;

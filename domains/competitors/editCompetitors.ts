@@ -1,5 +1,5 @@
 import { uniqBy, xorBy } from "es-toolkit/array";
-import { foldSearchText } from "../crm/searchText";
+import { foldSearchText } from "../shared/searchText";
 import { OperationError } from "../shared/operation";
 import {
   findCompetitor,

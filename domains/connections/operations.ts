@@ -1,4 +1,5 @@
 import { array, object, string } from "yup";
+import { MAX_DOMAIN_LENGTH } from "../shared/fields";
 import type { NoInput, Operation } from "../shared/operation";
 import {
   ACCOUNT_PROVIDERS,
@@ -45,7 +46,7 @@ export const startAuthorizationOperation: Operation<AuthorizationInput, ConsentP
   access: "member",
   inputSchema: object({
     provider: string().oneOf(OAUTH_PROVIDER_IDS).required(),
-    loginHost: string().max(253),
+    loginHost: string().max(MAX_DOMAIN_LENGTH),
   }),
 };
 

@@ -1,4 +1,5 @@
 import { object, string, type InferType } from "yup";
+import { ADDRESS_PATTERN } from "../email/address";
 import { CRM_ID_PATTERN } from "../shared/fields";
 import { CRM_RECORD_TYPES } from "./crmRecord";
 
@@ -11,7 +12,6 @@ export const NEW_RECORD_MAX_LENGTHS = {
   phone: 40,
 } as const;
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 const PHONE_PATTERN = /^\D*(\d\D*){3,}$/;
 
 /** The new contact or lead form. A blank optional field is `""`. */
@@ -33,7 +33,7 @@ export const newRecordSchema = object({
     .trim()
     .lowercase()
     .max(NEW_RECORD_MAX_LENGTHS.email, "text_too_long")
-    .matches(EMAIL_PATTERN, { message: "email_invalid", excludeEmptyString: true })
+    .matches(ADDRESS_PATTERN, { message: "email_invalid", excludeEmptyString: true })
     .defined(),
   phone: string()
     .trim()

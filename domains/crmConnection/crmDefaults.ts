@@ -1,3 +1,5 @@
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import { type InferType, mixed, object } from "yup";
 import { dateSchema } from "../shared/fields";
 
@@ -36,5 +38,5 @@ export const NUMERIC_FIELD_TYPES = ["int", "double", "currency", "percent"];
 export const isValidFieldValue = ({ type, options }: RequiredCrmField, value: string): boolean => {
   if (options.length > 0) return options.some((option) => option.value === value);
   if (NUMERIC_FIELD_TYPES.includes(type)) return /^-?\d+(\.\d+)?$/.test(value);
-  return type !== "date" || dateSchema.isValidSync(value);
+  return type !== "date" || (dateSchema.isValidSync(value) && isValid(parseISO(value)));
 };

@@ -1,14 +1,13 @@
 import type { Member } from "../accounts/member";
 import type { Workspace } from "../accounts/workspace";
+import { PROMPT_TIMEOUT_MS } from "../capture/summaryPrompt";
 import { getNextAttemptAt } from "../interactions/backoff";
 import { DUE_IMMEDIATELY, type Interaction, type PendingReason } from "../interactions/interaction";
-import { DAY_MS, MINUTE_MS } from "../shared/durations";
+import { DAY_MS } from "../shared/durations";
 import { getPendingReason, getWorkspacePendingReason, isDiscarded, isFromPhone } from "./syncRules";
 
 /** The fields to store on an interaction after a sync attempt, or its deletion. */
 export type SyncResult = Partial<Interaction> | "delete";
-
-const MAX_DEFERRAL_MS = 30 * MINUTE_MS;
 
 /** The phone reclaims an unmatched call or text. One that it does not reclaim is deleted after this. */
 export const UNMATCHED_RETENTION_MS = DAY_MS;
@@ -70,7 +69,7 @@ const getSummaryWaitResult = (interaction: Interaction, now: number): SyncResult
   if (!isFromPhone(interaction) || interaction.crmActivityId) return null;
   if (interaction.isHeldForSummary) return WAITING;
   if (interaction.syncDeferredUntil === null || interaction.syncDeferredUntil <= now) return null;
-  const syncDeferredUntil = Math.min(interaction.syncDeferredUntil, now + MAX_DEFERRAL_MS);
+  const syncDeferredUntil = Math.min(interaction.syncDeferredUntil, now + PROMPT_TIMEOUT_MS);
   return { ...WAITING, syncDeferredUntil, nextAttemptAt: syncDeferredUntil };
 };
 

@@ -3,9 +3,9 @@ import {
   getEmailDomain,
   isAutomatedAddress,
   isExcludedAddress,
-  isFreeMailAddress,
   isInternalAddress,
 } from "./address";
+import { isFreeMailAddress } from "./freeMail";
 
 /** What decides, for one member, who counts as a participant of an email or a meeting. */
 export type AddressRules = {

@@ -26,7 +26,7 @@ const ATTRIBUTION_END = /([:：]|[^-]---+)$/;
 const ADDRESS = /[\w.+-]@[\w-]/;
 const TIME_OF_DAY = /\d[:.]\d\d/;
 const YEAR = /(19|20)\d\d|\d[./]\d\d?[./]\d\d/;
-export const POSTSCRIPT = /^p\.? ?[sd]\b/i;
+const POSTSCRIPT = /^p\.? ?[sd]\b/i;
 
 const convertHtmlToText = compile({
   wordwrap: false,
@@ -130,16 +130,19 @@ const removeHistory = (lines: string[]): string[] => {
   return newLines.slice(0, lastTextIndex + 1);
 };
 
+/** Returns the lines of `signatureLines` from the first "P.S." on. */
+export const selectPostscript = (signatureLines: string[]): string[] => {
+  const postscriptIndex = signatureLines.findIndex((line) => POSTSCRIPT.test(line));
+  return postscriptIndex === -1 ? [] : signatureLines.slice(postscriptIndex);
+};
+
 /** Removes the signature and keeps a postscript below it. The first line is never a signature. */
 const removeSignature = (lines: string[]): string[] => {
   const signatureIndex = lines.findIndex(
     (line, index) => index > 0 && classifyLine(line) === "signature",
   );
   if (signatureIndex === -1) return lines;
-  const signature = lines.slice(signatureIndex);
-  const postscriptIndex = signature.findIndex((line) => POSTSCRIPT.test(line));
-  const postscript = postscriptIndex === -1 ? [] : signature.slice(postscriptIndex);
-  return [...lines.slice(0, signatureIndex), ...postscript];
+  return [...lines.slice(0, signatureIndex), ...selectPostscript(lines.slice(signatureIndex))];
 };
 
 const splitLines = (text: string): string[] => text.split(/\r?\n/).map((line) => line.trim());

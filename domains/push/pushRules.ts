@@ -1,11 +1,11 @@
-import { TZDate } from "@date-fns/tz";
 import type { Member, NotificationKind } from "../accounts/member";
+import { getLocalTime, getNextOccurrence, isTimeInRange } from "../shared/localTime";
 
 /** The Android notification channel that the app creates and the server names in each push. */
 export const ALERT_CHANNEL_ID = "alerts";
 
-const QUIET_START_HOUR = 21;
-const QUIET_END_HOUR = 7;
+const QUIET_START_TIME = "21:00";
+const QUIET_END_TIME = "07:00";
 
 type PushPreferences = Pick<Member, "mutedNotifications" | "quietHoursEnabled" | "timezone">;
 
@@ -21,13 +21,9 @@ export const getPushTime = (
   if (member.mutedNotifications.includes(kind)) return null;
   if (kind === "meeting_brief" || !member.quietHoursEnabled) return now;
 
-  const localTime = new TZDate(now, member.timezone);
-  const hour = localTime.getHours();
-  const isQuiet = hour >= QUIET_START_HOUR || hour < QUIET_END_HOUR;
-  if (!isQuiet) return now;
-  if (kind === "meeting_summary") return null;
-
-  const day = localTime.getDate() + (hour >= QUIET_START_HOUR ? 1 : 0);
-  const [year, month] = [localTime.getFullYear(), localTime.getMonth()];
-  return new TZDate(year, month, day, QUIET_END_HOUR, member.timezone).getTime();
+  const localTime = getLocalTime(now, member.timezone);
+  if (!isTimeInRange(localTime, QUIET_START_TIME, QUIET_END_TIME)) return now;
+  return kind === "meeting_summary"
+    ? null
+    : getNextOccurrence(now, QUIET_END_TIME, member.timezone);
 };

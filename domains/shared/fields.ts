@@ -8,6 +8,7 @@ export const idSchema = string()
 export const CRM_ID_PATTERN = /^\w{15,18}$/;
 
 export const MAX_EMAIL_LENGTH = 254;
+export const MAX_DOMAIN_LENGTH = 253;
 
 /** Epoch milliseconds, the format of every stored instant. */
 export const instantSchema = number().integer().required();

@@ -2,6 +2,16 @@ import { TZDate } from "@date-fns/tz";
 import { lightFormat } from "date-fns/lightFormat";
 import { DAY_MS } from "./durations";
 
+/** False also for a new zone that the system's time zone database does not have yet. */
+export const isValidTimezone = (timezone: string): boolean => {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone: timezone });
+    return true;
+  } catch {
+    return false;
+  }
+};
+
 /** Returns the `yyyy-MM-dd` date of `instant` in the IANA zone `timezone`. */
 export const getLocalDate = (instant: number, timezone: string): string =>
   lightFormat(new TZDate(instant, timezone), "yyyy-MM-dd");
@@ -16,6 +26,15 @@ export const getLocalTime = (instant: number, timezone: string): string =>
 /** Tests `start <= time < end` for `HH:mm` values. A range with `end <= start` spans midnight. */
 export const isTimeInRange = (time: string, start: string, end: string): boolean =>
   start < end ? time >= start && time < end : time >= start || time < end;
+
+/** Returns the first instant after `instant` at which the time in `timezone` is the `HH:mm` `time`. */
+export const getNextOccurrence = (instant: number, time: string, timezone: string): number => {
+  const [hours = 0, minutes = 0] = time.split(":").map(Number);
+  const date = new TZDate(instant, timezone);
+  date.setHours(hours, minutes, 0, 0);
+  if (date.getTime() <= instant) date.setDate(date.getDate() + 1);
+  return date.getTime();
+};
 
 /** Adds `dayCount` to a `yyyy-MM-dd` date. */
 export const addDaysToDate = (date: string, dayCount: number): string =>

@@ -1,4 +1,4 @@
-import { POSTSCRIPT } from "../email/replyText";
+import { selectPostscript } from "../email/replyText";
 import { compilePhrases, matchAny, normalizeCharacters, skipWords } from "./patterns";
 import type { Message } from "./signal";
 
@@ -80,10 +80,9 @@ const removeClosing = (text: string): string => {
       ? lines.findIndex((_, index) => startsNameBlock(lines, index))
       : closingIndex;
   if (startIndex === -1) return text;
-  const signature = lines.slice(startIndex);
-  const postscriptIndex = signature.findIndex((line) => POSTSCRIPT.test(line));
-  const postscript = postscriptIndex === -1 ? [] : ["", ...signature.slice(postscriptIndex)];
-  return [...lines.slice(0, startIndex), ...postscript].join("\n");
+  return [...lines.slice(0, startIndex), "", ...selectPostscript(lines.slice(startIndex))].join(
+    "\n",
+  );
 };
 
 const removeInstructions = (sentences: string[]): string[] => {

@@ -3,7 +3,7 @@ import {
   findCompetitor,
   listSpellings,
 } from "../competitors/competitor";
-import { foldSearchText } from "../crm/searchText";
+import { foldSearchText } from "../shared/searchText";
 import { quoteSentence } from "./excerpt";
 import type { CompetitorNames, MessageDirection, MessageSignal } from "./signal";
 

@@ -3,12 +3,8 @@ import { deriveCompanyName } from "../crm/companyDomain";
 import { NEW_RECORD_MAX_LENGTHS, type NewRecord } from "../crm/newRecord";
 import type { CrmAccountReference } from "../crm/operations";
 import { isLoggable } from "../crmSync/syncRules";
-import {
-  isExcludedAddress,
-  isFreeMailAddress,
-  isInternalAddress,
-  isRoleAddress,
-} from "../email/address";
+import { isExcludedAddress, isInternalAddress, isRoleAddress } from "../email/address";
+import { isFreeMailAddress } from "../email/freeMail";
 import type { Interaction } from "../interactions/interaction";
 import { derivePersonName } from "./personName";
 import type { SuggestionReason } from "./suggestion";

@@ -1,4 +1,4 @@
-import { isValidTimezone } from "@ringnote/domains/accounts/forms";
+import { isValidTimezone } from "@ringnote/domains/shared/localTime";
 import type { Member } from "@ringnote/domains/accounts/member";
 import { memoize } from "es-toolkit";
 import type { FirestoreDataConverter } from "firebase-admin/firestore";

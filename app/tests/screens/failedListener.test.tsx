@@ -1,9 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import {
-  createConnectivityStore,
-  listenWithRetry,
-  type ConnectivityStore,
-} from "../../runtime/connectivity";
+import { createConnectivityStore, type ConnectivityStore } from "../../runtime/connectivity";
+import { listenWithRetry } from "../../runtime/listenWithRetry";
 import { renderActivityScreens } from "./renderActivityScreens";
 
 jest.mock("../../adapters/logger");

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../theme/metrics";
 import { AppText } from "./AppText";
+import { InlineError } from "./InlineError";
 
 export type FieldProps = {
   label: string;
@@ -33,11 +34,7 @@ export const Field = ({
       </View>
     )}
     {children}
-    {error ? (
-      <AppText variant="secondary" color="error" role="alert" aria-live="polite">
-        {error}
-      </AppText>
-    ) : null}
+    <InlineError message={error} />
     {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
   </View>
 );

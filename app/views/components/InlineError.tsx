@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { AppText } from "./AppText";
 
-/** The error of a form or an action as a whole. A field shows its own. */
+/** The error of a field, a form or an action. Screen readers announce it. */
 export const InlineError = ({
   message,
 }: {

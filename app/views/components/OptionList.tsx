@@ -1,4 +1,4 @@
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText } from "@ringnote/domains/shared/searchText";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { useState, type ReactElement } from "react";
 import { t } from "../../i18n";

@@ -4,9 +4,9 @@ import {
   startSingleSignOnOperation,
   type ConsentRefusal,
 } from "@ringnote/domains/connections/operations";
-import { OperationError } from "@ringnote/domains/shared/operation";
+import type { OperationError } from "@ringnote/domains/shared/operation";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { AuthErrorCodes, signInWithCustomToken, type AuthError } from "firebase/auth";
+import { signInWithToken } from "../../accounts/authentication";
 import { useRuntime } from "./useRuntime";
 
 export type SingleSignOnOutcome = { status: "signed_in" | "cancelled" } | ConsentRefusal;
@@ -29,12 +29,7 @@ export const useSingleSignOn = (): UseMutationResult<
       const result = await callOperation(completeSingleSignOnOperation, { callbackUrl, appSecret });
       if (result.status !== "authenticated") return result;
 
-      await signInWithCustomToken(adapters.firebase.auth, result.customToken).catch(
-        ({ code }: AuthError) => {
-          const isOffline = code === AuthErrorCodes.NETWORK_REQUEST_FAILED;
-          throw new OperationError(isOffline ? "offline" : "authorization_failed");
-        },
-      );
+      await signInWithToken(adapters.firebase.auth, result.customToken);
       return { status: "signed_in" };
     },
   });

@@ -2,7 +2,8 @@ import { describe, expect, test } from "vitest";
 import { DEFAULT_CAPTURE_RULE } from "../../capture/captureRule";
 import { isSameCall } from "../../capture/isSameCall";
 import { getScanStart, isInCaptureScope } from "../../capture/scanWindow";
-import { getNextEndOfDay, getSyncDeferral, isPromptDue } from "../../capture/summaryPrompt";
+import { getSyncDeferral, isPromptDue } from "../../capture/summaryPrompt";
+import { getNextOccurrence } from "../../shared/localTime";
 import { createInteraction, type Interaction } from "../../interactions/interaction";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../shared/durations";
 
@@ -76,7 +77,7 @@ describe("prompt", () => {
     ["2027-03-13T20:00:00Z", "2027-03-13T23:00:00Z"],
     ["2027-03-14T00:00:00Z", "2027-03-14T22:00:00Z"],
   ])("the end of the day after %s is %s", (time, expectedTime) => {
-    expect(getNextEndOfDay(Date.parse(time), "18:00", "America/New_York")).toBe(
+    expect(getNextOccurrence(Date.parse(time), "18:00", "America/New_York")).toBe(
       Date.parse(expectedTime),
     );
   });

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import {
   isExcludedAddress,
-  isFreeMailAddress,
   isInternalAddress,
   isRoleAddress,
   normalizeEmailAddress,
 } from "../../email/address";
+import { isFreeMailAddress } from "../../email/freeMail";
 
 test("an address is trimmed and lower-cased", () => {
   expect(normalizeEmailAddress(" JOHN.DOE@Acme.example ")).toBe("john.doe@acme.example");

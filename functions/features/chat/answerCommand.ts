@@ -7,7 +7,7 @@ import {
 import { toAgendaMeeting } from "@ringnote/domains/briefings/brief";
 import type { QueryCommand, ReportCommand } from "@ringnote/domains/chat/command";
 import { getRecordName } from "@ringnote/domains/crm/crmRecord";
-import { preferExactMatches } from "@ringnote/domains/crm/searchText";
+import { preferExactMatches } from "@ringnote/domains/shared/searchText";
 import { DAY_MS } from "@ringnote/domains/shared/durations";
 import type { ServerContext } from "../../core/context";
 import { getInteractionCollection, readDocuments, readWorkspace } from "../../core/documents";

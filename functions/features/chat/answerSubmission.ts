@@ -1,7 +1,7 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { RecordFormValues } from "@ringnote/domains/chat/personText";
 import { newRecordSchema } from "@ringnote/domains/crm/newRecord";
-import { preferExactMatches } from "@ringnote/domains/crm/searchText";
+import { preferExactMatches } from "@ringnote/domains/shared/searchText";
 import { deriveId } from "@ringnote/domains/interactions/interactionId";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { ModalView } from "@slack/types";

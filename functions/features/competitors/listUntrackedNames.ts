@@ -5,7 +5,7 @@ import {
   removeSharedDuplicates,
   type RankedItem,
 } from "@ringnote/domains/competitors/competitorReport";
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText } from "@ringnote/domains/shared/searchText";
 import type { ServerContext } from "../../core/context";
 import { readCompetitorSettings } from "../signals/competitorSettings";
 import { readPeriodEntries, selectCompetitor } from "./periodEntries";

@@ -1,6 +1,6 @@
 import type { Recount, TrackedCompetitor } from "@ringnote/domains/competitors/competitor";
 import { listAffectedSpellings } from "@ringnote/domains/competitors/editCompetitors";
-import { foldCompactText } from "@ringnote/domains/crm/searchText";
+import { foldCompactText } from "@ringnote/domains/shared/searchText";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";

@@ -1,4 +1,4 @@
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText } from "@ringnote/domains/shared/searchText";
 import { getCountries, type CountryCode } from "libphonenumber-js/max";
 
 const NAME_LOCALES = ["de", "es", "fr", "it", "ja", "nl", "pl", "pt", "sv", "zh", "en"];

@@ -1,4 +1,4 @@
-import { foldSearchText, getSearchDigits } from "@ringnote/domains/crm/searchText";
+import { foldSearchText, getSearchDigits } from "@ringnote/domains/shared/searchText";
 import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 
 /** As long as an E.164 number. A longer word is found by its start. */

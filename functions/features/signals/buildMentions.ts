@@ -1,6 +1,6 @@
 import { findCompetitor, type TrackedCompetitor } from "@ringnote/domains/competitors/competitor";
 import type { Mention } from "@ringnote/domains/competitors/mention";
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText } from "@ringnote/domains/shared/searchText";
 import { deriveId, getActivityKey } from "@ringnote/domains/interactions/interactionId";
 import { getInteractionMessage } from "@ringnote/domains/signals/interactionMessage";
 import { isSameCompetitor, type Analysis, type AnalyzedInteraction } from "./analysis";

@@ -2,7 +2,8 @@ import type { NewWorkspaceForm } from "@ringnote/domains/accounts/forms";
 import type { Member } from "@ringnote/domains/accounts/member";
 import type { Workspace } from "@ringnote/domains/accounts/workspace";
 import { DEFAULT_CAPTURE_RULE } from "@ringnote/domains/capture/captureRule";
-import { getEmailDomain, isFreeMailAddress } from "@ringnote/domains/email/address";
+import { getEmailDomain } from "@ringnote/domains/email/address";
+import { isFreeMailAddress } from "@ringnote/domains/email/freeMail";
 import type { ServerContext } from "../../core/context";
 import {
   getCaptureRuleReference,

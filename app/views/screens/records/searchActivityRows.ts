@@ -1,4 +1,4 @@
-import { foldSearchText } from "@ringnote/domains/crm/searchText";
+import { foldSearchText } from "@ringnote/domains/shared/searchText";
 import type { ActivityRow } from "../../../activity/activityTypes";
 import { getPersonName } from "../../helpers/describeRow";
 

@@ -1,4 +1,4 @@
-import { isValidTimezone } from "@ringnote/domains/accounts/forms";
+import { isValidTimezone } from "@ringnote/domains/shared/localTime";
 import { useMemo, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { OptionList } from "../../components/OptionList";
