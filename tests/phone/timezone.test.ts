@@ -1,18 +1,12 @@
-import { getMemberPath } from "@ringnote/domains/shared/paths";
-import { expect, vi } from "vitest";
-import { test } from "./phoneFixtures";
+import { expect, test } from "vitest";
+import { replaceUnknownTimezone, type Membership } from "../../app/runtime/membership";
 
-test("a time zone that the phone does not know is replaced by the phone's own", async ({
-  server,
-  team,
-  phone,
-}) => {
-  await server.context.firestore
-    .doc(getMemberPath(team.rep.id))
-    .update({ timezone: "Europe/Newly_Named", displayName: "Changed" });
+test.each([
+  ["Europe/Oslo", "Asia/Tokyo", "Europe/Oslo"],
+  ["Europe/Unknown", "Asia/Tokyo", "Asia/Tokyo"],
+  ["Europe/Unknown", "GMT+unknown", "UTC"],
+])("a member in %s with a phone in %s uses %s", (timezone, deviceTimezone, expected) => {
+  const membership = { member: { timezone } } as Membership;
 
-  const getMember = () => phone.runtime.session.getState().membership?.member;
-  await vi.waitUntil(() => getMember()?.displayName === "Changed", { timeout: 30_000 });
-
-  expect(getMember()?.timezone).toBe(phone.device.adapters.getDeviceTimezone());
+  expect(replaceUnknownTimezone(membership, deviceTimezone).member.timezone).toBe(expected);
 });
