@@ -1,4 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { formatAmount } from "@ringnote/domains/shared/money";
+import { roundDuration } from "@ringnote/domains/shared/roundDuration";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
@@ -51,11 +53,8 @@ export const formatDayAndTime = (instant: number, now: number = Date.now()): str
 
 /** The largest unit of `durationMs`, at least one minute: "25 min", "6 h", "3 days". */
 export const formatRoundedDuration = (durationMs: number): string => {
-  const minutes = Math.max(1, Math.round(durationMs / MINUTE_MS));
-  if (minutes < 60) return t("common.time.minutes", { count: minutes });
-  const hours = Math.round(durationMs / HOUR_MS);
-  if (hours < 24) return t("common.time.hours", { count: hours });
-  return t("common.time.days", { count: Math.round(durationMs / DAY_MS) });
+  const { unit, count } = roundDuration(durationMs);
+  return t(`common.time.${unit}`, { count });
 };
 
 /** "just now", "25 min ago", "in 2 h" */
@@ -79,17 +78,9 @@ export const formatDuration = (durationSec: number): string => {
 
 export const formatNumber = (value: number): string => numberFormat.format(value);
 
-const formatCurrency = (value: number, currency: string, maximumFractionDigits: number): string =>
-  value.toLocaleString(undefined, {
-    style: "currency",
-    currency,
-    minimumFractionDigits: 0,
-    maximumFractionDigits,
-  });
-
 /** "$48,000". `amount` is a number or a decimal string. */
 export const formatMoney = (amount: number | string, currencyCode: string): string =>
-  formatCurrency(Number(amount), currencyCode, 0);
+  formatAmount(amount, currencyCode);
 
 /** "$212k", "$1.4M". Hermes has no compact notation, so the suffix follows the last digit. */
 export const formatCompactMoney = (amount: number | string, currencyCode: string): string => {
@@ -97,8 +88,7 @@ export const formatCompactMoney = (amount: number | string, currencyCode: string
   const magnitude = MAGNITUDES.find(({ divisor }) => Math.abs(value) >= divisor);
   if (!magnitude) return formatMoney(value, currencyCode);
   const suffix = t(`common.magnitudes.${magnitude.name}`);
-  return formatCurrency(value / magnitude.divisor, currencyCode, 1).replace(
-    /\d(?=\D*$)/,
-    (lastDigit) => lastDigit + suffix,
-  );
+  return formatAmount(value / magnitude.divisor, currencyCode, {
+    maximumFractionDigits: 1,
+  }).replace(/\d(?=\D*$)/, (lastDigit) => lastDigit + suffix);
 };

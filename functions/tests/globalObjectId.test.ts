@@ -1,22 +1,46 @@
 import { expect, test } from "vitest";
 import { parseOccurrenceKey } from "../providers/microsoft/globalObjectId";
 
-const BYTE_ARRAY_ID = "040000008200E00074C5B7101A82E008";
-const EXCHANGE_SUFFIX =
-  "5025D461E473C801000000000000000010000000" + "2A5844B3A444F74A9C246C60886F116B";
-/** 16 zero bytes, the data size, and "vCal-Uid", 01 00 00 00, "abc@google.com", 00. */
-const THIRD_PARTY_SUFFIX =
-  "00".repeat(16) + "1B000000" + "7643616C2D55696401000000" + "61626340676F6F676C652E636F6D00";
+/** Lays out the fields of [MS-OXOCAL] section 2.2.1.27. `date` is YH, YL, M and D in hex. */
+const buildId = (date: string, data: Buffer) => {
+  const size = Buffer.alloc(4);
+  size.writeUInt32LE(data.length);
+  const byteArrayId = "040000008200E00074C5B7101A82E008";
+  const creationTime = "0102030405060708";
+  const reserved = "00".repeat(8);
+  return [byteArrayId, date, creationTime, reserved, size.toString("hex"), data.toString("hex")]
+    .join("")
+    .toUpperCase();
+};
+
+const NO_DATE = "00000000";
+const MARCH_25_2027 = "07EB0319";
+const EXCHANGE_DATA = Buffer.alloc(16, 0xab);
+
+const wrapUid = (uid: string) => Buffer.from(`vCal-Uid\x01\x00\x00\x00${uid}`);
+
+test("a single Exchange meeting has its whole id as the UID", () => {
+  const id = buildId(NO_DATE, EXCHANGE_DATA);
+
+  expect(parseOccurrenceKey(id)).toBe(`${id.toLowerCase()}/`);
+});
 
 test("an occurrence of an Exchange series has the series' UID and its original date", () => {
-  expect(parseOccurrenceKey(`${BYTE_ARRAY_ID}07D80319${EXCHANGE_SUFFIX}`)).toBe(
-    `${BYTE_ARRAY_ID}00000000${EXCHANGE_SUFFIX}/2008-03-25`.toLowerCase(),
+  expect(parseOccurrenceKey(buildId(MARCH_25_2027, EXCHANGE_DATA))).toBe(
+    `${buildId(NO_DATE, EXCHANGE_DATA).toLowerCase()}/2027-03-25`,
   );
 });
 
-test("an invitation from Google has Google's UID", () => {
-  expect(parseOccurrenceKey(`${BYTE_ARRAY_ID}00000000${THIRD_PARTY_SUFFIX}`)).toBe(
-    "abc@google.com/",
+test.for([
+  { form: "with", uid: "abc@google.com\0" },
+  { form: "without", uid: "abc@google.com" },
+])("an invitation from Google has Google's UID, $form a terminating zero", ({ uid }) => {
+  expect(parseOccurrenceKey(buildId(NO_DATE, wrapUid(uid)))).toBe("abc@google.com/");
+});
+
+test("an occurrence of a Google series has Google's UID and its original date", () => {
+  expect(parseOccurrenceKey(buildId(MARCH_25_2027, wrapUid("abc@google.com\0")))).toBe(
+    "abc@google.com/2027-03-25",
   );
 });
 

@@ -1,5 +1,6 @@
 import type { DateRange } from "@ringnote/domains/shared/dateRange";
 import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
+import { getPercentChange } from "@ringnote/domains/shared/getPercentChange";
 import { parseISO } from "date-fns/parseISO";
 import { t } from "../../i18n";
 import {
@@ -46,8 +47,8 @@ export const compareWithPrevious = (
   previousValue: number | null,
   periodDays: number,
 ): Comparison => {
-  if (!previousValue) return { detail: t("reports.comparison.none") };
-  const percentage = Math.round((value / previousValue - 1) * 100);
+  const percentage = getPercentChange(value, previousValue);
+  if (percentage === null) return { detail: t("reports.comparison.none") };
   if (percentage === 0) return { detail: t("reports.comparison.same", { count: periodDays }) };
   const change = t(percentage > 0 ? "reports.change.up" : "reports.change.down", {
     value: t("reports.change.percent", { value: formatNumber(Math.abs(percentage)) }),

@@ -1,26 +1,33 @@
-import type { Button, KnownBlock, TextObject } from "@slack/types";
+import type {
+  Button,
+  KnownBlock,
+  RichTextBlockElement,
+  RichTextEmoji,
+  RichTextLink,
+  RichTextText,
+  TextObject,
+} from "@slack/types";
 import escapeHtml from "escape-html";
+
+type Span = RichTextText | RichTextLink | RichTextEmoji;
 
 const EMOJI: Record<string, string> = { warning: "⚠️", white_check_mark: "✅" };
 
-/** Renders `<url|label>` as a link, and any other control sequence, such as a mention, highlighted. */
-const renderControlSequence = (content: string): string => {
-  const [url = "", label] = content.split("|");
-  return /^https?:/.test(url)
-    ? `<a href="${url.replaceAll('"', "%22")}">${label ?? url}</a>`
-    : `<mark>@${content}</mark>`;
+/** Of mrkdwn, only bold is rendered. */
+const renderMarkdown = (text: string): string =>
+  escapeHtml(text).replace(/\*([^*\n]+)\*/g, "<b>$1</b>");
+
+const renderSpan = (span: Span): string => {
+  if (span.type === "emoji") return EMOJI[span.name] ?? `:${span.name}:`;
+  const tag = span.style?.code ? "code" : span.style?.bold ? "b" : "span";
+  const html = `<${tag}>${escapeHtml(span.text ?? "")}</${tag}>`;
+  return span.type === "link" ? `<a href="${escapeHtml(span.url)}">${html}</a>` : html;
 };
 
-/** mrkdwn has HTML's entities, so they pass through. */
-const renderMarkdown = (text: string): string =>
-  text
-    .replace(/<([^<>]*)>|</g, (_match, content?: string) =>
-      content ? renderControlSequence(content) : "&lt;",
-    )
-    .replace(/^>(.*)\n?/gm, "<blockquote>$1</blockquote>")
-    .replace(/`([^`\n]+)`/g, "<code>$1</code>")
-    .replace(/\*([^*\n]+)\*/g, "<b>$1</b>")
-    .replace(/:(\w+):/g, (match, name: string) => EMOJI[name] ?? match);
+const renderParagraph = ({ type, elements }: RichTextBlockElement): string => {
+  const tag = type === "rich_text_quote" ? "blockquote" : "div";
+  return `<${tag}>${(elements as Span[]).map(renderSpan).join("")}</${tag}>`;
+};
 
 const renderText = ({ type, text }: TextObject): string =>
   `<div class="text">${type === "mrkdwn" ? renderMarkdown(text) : escapeHtml(text)}</div>`;
@@ -37,6 +44,8 @@ export const renderBlock = (block: KnownBlock): string => {
       return block.text
         ? `<div class="block">${renderText(block.text)}${block.accessory ? renderButton(block.accessory as Button) : ""}</div>`
         : `<div class="fields">${block.fields?.map(renderText).join("")}</div>`;
+    case "rich_text":
+      return `<div class="block"><div class="text">${block.elements.map(renderParagraph).join("")}</div></div>`;
     case "context":
       return `<small>${(block.elements as TextObject[]).map(renderText).join("")}</small>`;
     case "actions":

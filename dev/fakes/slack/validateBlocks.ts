@@ -1,4 +1,12 @@
-import type { Button, InputBlock, KnownBlock, ModalView, TextObject } from "@slack/types";
+import type {
+  Button,
+  InputBlock,
+  KnownBlock,
+  ModalView,
+  RichTextBlockElement,
+  RichTextElement,
+  TextObject,
+} from "@slack/types";
 import { SlackApiError } from "./teamState";
 
 const MAX_MESSAGE_BLOCK_COUNT = 50;
@@ -39,6 +47,27 @@ const validateInput = ({ label, hint, element }: InputBlock): void => {
   validateLength("initial_value", element.initial_value?.length, element.max_length ?? 3000);
 };
 
+const validateSpan = (span: RichTextElement): void => {
+  switch (span.type) {
+    case "text":
+      return assertValid(span.text !== "", "rich text is empty");
+    case "link":
+      return assertValid(URL.canParse(span.url) && span.text !== "", "link is not valid");
+    case "emoji":
+      return assertValid(/^[\w+-]+$/.test(span.name), "emoji name is not valid");
+    default:
+      return assertValid(false, `rich text type "${span.type}" is not supported`);
+  }
+};
+
+const validateParagraph = (paragraph: RichTextBlockElement): void => {
+  if (paragraph.type !== "rich_text_section" && paragraph.type !== "rich_text_quote") {
+    return assertValid(false, `rich text type "${paragraph.type}" is not supported`);
+  }
+  assertValid(paragraph.elements.length > 0, `${paragraph.type} has no elements`);
+  paragraph.elements.forEach(validateSpan);
+};
+
 const validateBlock = (block: KnownBlock): void => {
   switch (block.type) {
     case "divider":
@@ -51,6 +80,9 @@ const validateBlock = (block: KnownBlock): void => {
       validateLength("section fields", block.fields?.length, 10);
       block.fields?.forEach(({ text }) => validateLength("field text", text.length, 2000));
       return block.accessory && validateButton(block.accessory as Button);
+    case "rich_text":
+      assertValid(block.elements.length > 0, "rich_text has no elements");
+      return block.elements.forEach(validateParagraph);
     case "context":
       validateLength("context elements", block.elements.length, 10);
       return block.elements.forEach((element) =>

@@ -10,7 +10,7 @@ import { createCrmRecord } from "../crmRecords/createCrmRecord";
 import { searchAccounts } from "../crmRecords/searchCrmRecords";
 import { readRecipient } from "./answerCommand";
 import type { SubmissionTask } from "./chatDocuments";
-import { formatRecord } from "./messages/format";
+import { buildRecordLine } from "./messages/format";
 import { buildCreatedView, buildRecordForm } from "./messages/recordForm";
 
 /** Returns the one account that a contact's `company` names, or null when it is blank. */
@@ -45,8 +45,8 @@ export const answerSubmission = async (
   });
   const recipient = await readRecipient(context, member);
   return result.status === "created"
-    ? buildCreatedView(values, formatRecord(result.record, recipient))
+    ? buildCreatedView(values, buildRecordLine(result.record, recipient))
     : buildRecordForm(values, {
-        duplicates: result.records.map((record) => formatRecord(record, recipient)),
+        duplicates: result.records.map((record) => buildRecordLine(record, recipient)),
       });
 };

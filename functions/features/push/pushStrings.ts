@@ -1,6 +1,7 @@
 import type { Alert, AlertKind } from "@ringnote/domains/alerts/alert";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
+import { formatCount } from "../../core/formatCount";
 import type { PushMessage } from "./pushDocuments";
 
 /** A lock screen can show this text, so it never quotes a message or a summary. */
@@ -38,10 +39,7 @@ export const getSummaryPromptPushText = (meeting: Interaction): PushText => ({
 });
 
 export const getRiskSummaryPushText = (opportunityCount: number): PushText => ({
-  title:
-    opportunityCount === 1
-      ? "1 opportunity is at risk"
-      : `${opportunityCount} opportunities are at risk`,
+  title: `${formatCount(opportunityCount, "opportunity is", "opportunities are")} at risk`,
   body: "Ringnote has checked your open pipeline in Salesforce.",
 });
 

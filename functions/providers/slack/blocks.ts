@@ -1,4 +1,3 @@
-import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type {
   ActionsBlock,
   Button,
@@ -6,55 +5,44 @@ import type {
   DividerBlock,
   HeaderBlock,
   KnownBlock,
-  MrkdwnElement,
   PlainTextElement,
   SectionBlock,
 } from "@slack/types";
 
-/** `text` is what a notification and a screen reader show. */
+/** `text` is the plain text that a notification and a screen reader show. */
 export type SlackMessage = { text: string; blocks: KnownBlock[] };
-
-const MAX_SECTION_LENGTH = 3000;
-const DEFAULT_MAX_TEXT_LENGTH = 80;
 
 export const DIVIDER: DividerBlock = { type: "divider" };
 
-/** Returns users' `text` as one line of at most `maxLength` characters, without mentions or links. */
-export const escapeText = (text: string, maxLength = DEFAULT_MAX_TEXT_LENGTH): string =>
-  truncateText(text.replace(/\s+/g, " ").trim(), maxLength)
-    .replaceAll("&", "&amp;")
-    .replaceAll("<", "&lt;")
-    .replaceAll(">", "&gt;");
-
-export const formatLink = (url: string, label: string): string =>
-  `<${escapeText(url, Infinity).replaceAll("|", "%7C")}|${escapeText(label)}>`;
-
-export const buildPlainText = (text: string): PlainTextElement => ({ type: "plain_text", text });
-
-/** Without `verbatim`, Slack turns a bare `@channel` into a mention. */
-const buildMarkdown = (text: string): MrkdwnElement => ({ type: "mrkdwn", text, verbatim: true });
+/** Without `emoji: false`, Slack shows a name such as `:x:` as an emoji. */
+export const buildPlainText = (text: string): PlainTextElement => ({
+  type: "plain_text",
+  text,
+  emoji: false,
+});
 
 export const buildHeader = (text: string): HeaderBlock => ({
   type: "header",
   text: buildPlainText(text),
 });
 
-/** Omits the last of `lines` until the rest fit, so that no entity or link is cut. */
-export const buildSection = (...lines: string[]): SectionBlock => {
-  const text = lines.filter(Boolean).join("\n");
-  return text.length > MAX_SECTION_LENGTH
-    ? buildSection(...lines.slice(0, -1))
-    : { type: "section", text: buildMarkdown(text) };
-};
-
-export const buildFields = (fields: string[]): SectionBlock => ({
+export const buildSection = (text: string): SectionBlock => ({
   type: "section",
-  fields: fields.map(buildMarkdown),
+  text: buildPlainText(text),
+});
+
+/** Only mrkdwn can make a field's label bold, and it has no escape: pass no users' text. */
+export const buildFields = (valuesByLabel: Record<string, string>): SectionBlock => ({
+  type: "section",
+  fields: Object.entries(valuesByLabel).map(([label, value]) => ({
+    type: "mrkdwn",
+    text: `*${label}*\n${value}`,
+  })),
 });
 
 export const buildContext = (text: string): ContextBlock => ({
   type: "context",
-  elements: [buildMarkdown(text)],
+  elements: [buildPlainText(text)],
 });
 
 /** Pressing the button runs `commandText` as if it followed the slash command. */
@@ -73,4 +61,14 @@ export const buildActions = (buttons: Button[]): ActionsBlock => ({
 export const buildTextMessage = (text: string): SlackMessage => ({
   text,
   blocks: [buildSection(text)],
+});
+
+/** Returns `message` as Slack receives it. Unescaped, `<!channel>` in `text` would be a mention. */
+export const encodeMessage = ({
+  text,
+  blocks,
+}: SlackMessage): SlackMessage & { mrkdwn: false } => ({
+  text: text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;"),
+  mrkdwn: false,
+  blocks,
 });

@@ -15,7 +15,7 @@ import {
   ProviderUnavailableError,
   ResourceNotFoundError,
 } from "../errors";
-import type { SlackMessage } from "./blocks";
+import { encodeMessage, type SlackMessage } from "./blocks";
 
 export const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 const USER_PAGE_SIZE = 500;
@@ -96,7 +96,11 @@ export const createSlackClient = (
     sendDirectMessage: async (users, message) => {
       const { channel } = await api.conversations.open({ users }).catch(throwProviderError);
       return api.chat
-        .postMessage({ ...message, channel: String(channel?.id), unfurl_links: false })
+        .postMessage({
+          ...encodeMessage(message),
+          channel: String(channel?.id),
+          unfurl_links: false,
+        })
         .catch(throwProviderError);
     },
   };

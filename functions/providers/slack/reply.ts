@@ -1,5 +1,5 @@
 import { ProviderUnavailableError } from "../errors";
-import type { SlackMessage } from "./blocks";
+import { encodeMessage, type SlackMessage } from "./blocks";
 import { DEFAULT_TIMEOUT_MS } from "./client";
 import type { CommandRequest } from "./parseRequest";
 
@@ -7,7 +7,7 @@ export type ReplyTarget = Pick<CommandRequest, "responseUrl" | "isButton">;
 
 /** Returns the body of a reply that only the caller sees. */
 export const toPrivateReply = (message: SlackMessage): object => ({
-  ...message,
+  ...encodeMessage(message),
   response_type: "ephemeral",
 });
 

@@ -6,10 +6,14 @@ import { getChatRequestCollection } from "@ringnote/functions/features/chat/chat
 import type { TestServer } from "../../support/createTestServer";
 import { test as serverTest } from "../../support/serverFixtures";
 
-/** Returns every `text` in Block Kit `blocks`, one on each line. */
+/** Returns the text of Block Kit `blocks`, with a line for each text object and paragraph. */
 const getBlockText = (blocks: unknown): string => {
   const texts: string[] = [];
   JSON.stringify(blocks, (key, value) => {
+    if (value?.type === "rich_text_section" || value?.type === "rich_text_quote") {
+      texts.push(value.elements.map(({ text }: { text?: string }) => text ?? "").join(""));
+      return undefined;
+    }
     if (key === "text" && typeof value === "string") texts.push(value);
     return value;
   });

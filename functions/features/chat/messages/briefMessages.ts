@@ -14,71 +14,99 @@ import {
   buildCommandButton,
   buildContext,
   buildSection,
-  buildTextMessage,
   DIVIDER,
-  escapeText,
-  formatLink,
   type SlackMessage,
 } from "../../../providers/slack/blocks";
+import {
+  buildBold,
+  buildCode,
+  buildLines,
+  buildLink,
+  buildParagraph,
+  buildQuote,
+  buildRichText,
+  type Line,
+} from "../../../providers/slack/richText";
 import { ALERT_TITLES } from "../../push/pushStrings";
 import {
+  buildCrmLine,
   buildList,
-  formatCrmLink,
+  buildRecordLine,
   formatDate,
   formatDay,
   formatMoney,
-  formatRecord,
   formatRecordDetails,
   formatTime,
+  shortenText,
   type Recipient,
 } from "./format";
+
+type QuotedItem = { heading: string; quote: string };
 
 const MAX_LISTED_PERSON_COUNT = 8;
 const MAX_OPPORTUNITY_COUNT = 5;
 const MAX_SUMMARY_LENGTH = 200;
 
-export const NO_MEETING_MESSAGE = buildTextMessage(
-  "You have no customer meetings in the next 24 hours. To look someone up, use `/ringnote brief` with their name.",
-);
+const NO_MEETING_TEXT = "You have no customer meetings in the next 24 hours.";
 
-const formatOpportunity = (opportunity: OpportunitySnapshot, recipient: Recipient): string => {
+export const NO_MEETING_MESSAGE: SlackMessage = {
+  text: NO_MEETING_TEXT,
+  blocks: [
+    buildLines([
+      `${NO_MEETING_TEXT} To look someone up, use `,
+      buildCode("/ringnote brief"),
+      " with their name.",
+    ]),
+  ],
+};
+
+/** Returns no block for an empty list. */
+const buildQuotedList = (title: string, items: QuotedItem[]): KnownBlock[] => {
+  const paragraphs = items.flatMap(({ heading, quote }) => [
+    buildParagraph(heading),
+    buildQuote(quote),
+  ]);
+  return items.length > 0 ? [buildRichText(buildParagraph([buildBold(title)]), ...paragraphs)] : [];
+};
+
+const buildOpportunityLine = (opportunity: OpportunitySnapshot, recipient: Recipient): Line => {
   const { id, name, amount, currencyCode, stage, closeDate } = opportunity;
-  return joinDetails(
-    formatCrmLink(id, name, recipient),
+  const details = joinDetails(
     amount !== null && formatMoney(amount, currencyCode),
-    escapeText(stage),
+    shortenText(stage),
     `closes ${formatDate(closeDate)}`,
   );
+  return buildCrmLine({ recordId: id, name, details }, recipient);
 };
 
-const formatHistoryEntry = (entry: HistoryEntry, recipient: Recipient): string => {
-  const { kind, direction, occurredAt, ownerName, subject, summary } = entry;
-  const heading = joinDetails(
+const describeHistoryEntry = (
+  { kind, direction, occurredAt, ownerName, subject, summary }: HistoryEntry,
+  recipient: Recipient,
+): QuotedItem => ({
+  heading: joinDetails(
     capitalize(direction === "missed" ? "missed call" : kind),
     formatDay(occurredAt, recipient),
-    ownerName && escapeText(ownerName),
-  );
-  const text = escapeText(
-    (kind === "email" ? subject : summary) || subject || "",
-    MAX_SUMMARY_LENGTH,
-  );
-  return text ? `${heading}\n>${text}` : heading;
-};
+    shortenText(ownerName),
+  ),
+  quote: shortenText(kind === "email" ? subject : summary || subject, MAX_SUMMARY_LENGTH),
+});
 
-const formatAlert = (alert: Alert, recipient: Recipient): string => {
-  const subject = alert.risk ? alert.opportunityName : alert.recordName;
-  const heading = joinDetails(
+const describeAlert = (alert: Alert, recipient: Recipient): QuotedItem => ({
+  heading: joinDetails(
     ALERT_TITLES[alert.kind],
-    subject && escapeText(subject),
+    shortenText(alert.risk ? alert.opportunityName : alert.recordName),
     formatDay(alert.createdAt, recipient),
-  );
-  return alert.excerpt ? `${heading}\n>${escapeText(alert.excerpt, MAX_EXCERPT_LENGTH)}` : heading;
-};
+  ),
+  quote: shortenText(alert.excerpt, MAX_EXCERPT_LENGTH),
+});
 
-const formatAttendee = ({ name, record, recordId }: BriefAttendee, recipient: Recipient): string =>
+const buildAttendeeLine = (
+  { name, record, recordId }: BriefAttendee,
+  recipient: Recipient,
+): Line =>
   record
-    ? formatRecord(record, recipient)
-    : joinDetails(escapeText(name), !recordId && "Not in Salesforce");
+    ? buildRecordLine(record, recipient)
+    : joinDetails(shortenText(name), !recordId && "Not in Salesforce");
 
 const formatMeetingTime = (meeting: AgendaMeeting, recipient: Recipient): string => {
   const day = formatDay(meeting.startedAt, recipient);
@@ -93,15 +121,18 @@ const buildBackground = (
 ): KnownBlock[] => {
   const entries = history
     .slice(0, MAX_HISTORY_COUNT)
-    .map((entry) => formatHistoryEntry(entry, recipient));
+    .map((entry) => describeHistoryEntry(entry, recipient));
   return [
     ...buildList(
       "Open opportunities",
       opportunities
         .slice(0, MAX_OPPORTUNITY_COUNT)
-        .map((item) => formatOpportunity(item, recipient)),
+        .map((item) => buildOpportunityLine(item, recipient)),
     ),
-    ...buildList("Last interactions", entries.length > 0 ? entries : ["None yet."]),
+    ...buildQuotedList(
+      "Last interactions",
+      entries.length > 0 ? entries : [{ heading: "None yet.", quote: "" }],
+    ),
     ...(isHistoryComplete
       ? []
       : [buildContext("Salesforce isn’t answering, so activity entered there is missing.")]),
@@ -110,26 +141,26 @@ const buildBackground = (
 
 export const buildMeetingBrief = (brief: Brief, recipient: Recipient): SlackMessage => {
   const { meeting, attendees, alerts } = brief;
-  const title = escapeText(meeting.subject || "Meeting");
+  const title = shortenText(meeting.subject) || "Meeting";
   const time = formatMeetingTime(meeting, recipient);
-  const location = meeting.joinUrl
-    ? formatLink(meeting.joinUrl, "Join")
-    : escapeText(meeting.location ?? "");
+  const timeAndLocation = meeting.joinUrl
+    ? [`${time} · `, buildLink(meeting.joinUrl, "Join")]
+    : joinDetails(time, shortenText(meeting.location));
   const unlistedCount = attendees.length - MAX_LISTED_PERSON_COUNT;
   return {
     text: `Your meeting brief: ${time}`,
     blocks: [
-      buildSection(`*${title}*`, joinDetails(time, location)),
+      buildLines([buildBold(title)], timeAndLocation),
       DIVIDER,
       ...buildList("Who you’re meeting", [
         ...attendees
           .slice(0, MAX_LISTED_PERSON_COUNT)
-          .map((attendee) => formatAttendee(attendee, recipient)),
+          .map((attendee) => buildAttendeeLine(attendee, recipient)),
         ...(unlistedCount > 0 ? [`and ${formatCount(unlistedCount, "other")}`] : []),
       ]),
-      ...buildList(
+      ...buildQuotedList(
         "Recent alerts",
-        alerts.map((alert) => formatAlert(alert, recipient)),
+        alerts.map((alert) => describeAlert(alert, recipient)),
       ),
       ...buildBackground(brief, recipient),
     ],
@@ -139,13 +170,13 @@ export const buildMeetingBrief = (brief: Brief, recipient: Recipient): SlackMess
 export const buildRecordBrief = (detail: RecordDetail, recipient: Recipient): SlackMessage => {
   const { record } = detail;
   const contactDetails = [
-    ...record.emails.map((email) => escapeText(email)),
+    ...record.emails.map((email) => shortenText(email)),
     ...record.phonesE164.map((phone) => formatPhoneNumber(phone, recipient.member.region)),
   ];
   return {
-    text: `Brief on ${escapeText(getRecordName(record))}`,
+    text: `Brief on ${shortenText(getRecordName(record))}`,
     blocks: [
-      buildSection(formatRecord(record, recipient), joinDetails(...contactDetails)),
+      buildLines(buildRecordLine(record, recipient), joinDetails(...contactDetails)),
       DIVIDER,
       ...buildBackground(detail, recipient),
     ],
@@ -153,11 +184,11 @@ export const buildRecordBrief = (detail: RecordDetail, recipient: Recipient): Sl
 };
 
 export const buildSearchResults = (searchText: string, records: CrmRecord[]): SlackMessage => {
-  const quotedText = `“${escapeText(searchText)}”`;
+  const quotedText = `“${shortenText(searchText)}”`;
   if (records.length === 0) {
-    return buildTextMessage(
-      `No contact or lead that you can see matches ${quotedText}. Check the spelling, or add them with \`/ringnote add lead\`.`,
-    );
+    const text = `No contact or lead that you can see matches ${quotedText}.`;
+    const advice = [" Check the spelling, or add them with ", buildCode("/ringnote add lead"), "."];
+    return { text, blocks: [buildLines([text, ...advice])] };
   }
   const text = `Several people match ${quotedText}. Who do you mean?`;
   return {
@@ -165,7 +196,7 @@ export const buildSearchResults = (searchText: string, records: CrmRecord[]): Sl
     blocks: [
       buildSection(text),
       ...records.slice(0, MAX_LISTED_PERSON_COUNT).map((record) => ({
-        ...buildSection(`*${escapeText(getRecordName(record))}*`, formatRecordDetails(record)),
+        ...buildSection(`${shortenText(getRecordName(record))}\n${formatRecordDetails(record)}`),
         accessory: buildCommandButton("Brief me", `record ${record.id}`),
       })),
       ...(records.length > MAX_LISTED_PERSON_COUNT

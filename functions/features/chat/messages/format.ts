@@ -1,17 +1,19 @@
 import type { Member } from "@ringnote/domains/accounts/member";
 import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { countDaysBetween, getLocalDate } from "@ringnote/domains/shared/localTime";
+import { formatAmount } from "@ringnote/domains/shared/money";
+import { roundDuration } from "@ringnote/domains/shared/roundDuration";
+import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { KnownBlock } from "@slack/types";
 import { capitalize } from "es-toolkit";
-import { formatCount } from "../../../core/formatCount";
-import { buildSection, escapeText, formatLink } from "../../../providers/slack/blocks";
+import { formatCount, MESSAGE_LOCALE } from "../../../core/formatCount";
+import { buildBold, buildLines, buildLink, type Line } from "../../../providers/slack/richText";
 
 /** Who a message is for, and when. */
 export type Recipient = { member: Member; crmInstanceUrl: string | null; now: number };
 
-const LOCALE = "en-US";
+const MAX_NAME_LENGTH = 80;
 
 const DAY_NAMES = new Map([
   [-1, "Yesterday"],
@@ -19,14 +21,20 @@ const DAY_NAMES = new Map([
   [1, "Tomorrow"],
 ]);
 
-export const formatNumber = (value: number): string => value.toLocaleString(LOCALE);
+/** Returns users' `text` as one line of at most `maxLength` characters. */
+export const shortenText = (text: string | null, maxLength = MAX_NAME_LENGTH): string =>
+  truncateText((text ?? "").replace(/\s+/g, " ").trim(), maxLength);
 
-export const formatMoney = (amount: string, currency: string): string =>
-  Number(amount).toLocaleString(LOCALE, { style: "currency", currency, maximumFractionDigits: 0 });
+export const formatMoney = (amount: string, currencyCode: string): string =>
+  formatAmount(amount, currencyCode, { locale: MESSAGE_LOCALE });
 
 /** Formats a `yyyy-MM-dd` date as "Jan 22". */
 export const formatDate = (date: string): string =>
-  new Date(date).toLocaleDateString(LOCALE, { month: "short", day: "numeric", timeZone: "UTC" });
+  new Date(date).toLocaleDateString(MESSAGE_LOCALE, {
+    month: "short",
+    day: "numeric",
+    timeZone: "UTC",
+  });
 
 /** "Today", "Jan 22", or "Jan 22, 2026" in another year. */
 export const formatDay = (instant: number, { member, now }: Recipient): string => {
@@ -38,33 +46,38 @@ export const formatDay = (instant: number, { member, now }: Recipient): string =
 };
 
 export const formatTime = (instant: number, { member }: Recipient): string =>
-  new Date(instant).toLocaleTimeString(LOCALE, { timeStyle: "short", timeZone: member.timezone });
+  new Date(instant).toLocaleTimeString(MESSAGE_LOCALE, {
+    timeStyle: "short",
+    timeZone: member.timezone,
+  });
 
 /** The largest unit of `durationMs`: "25 min", "6 h", "3 days". */
 export const formatDuration = (durationMs: number): string => {
-  const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
-  if (minuteCount < 60) return `${minuteCount} min`;
-  const hourCount = Math.round(durationMs / HOUR_MS);
-  return hourCount < 24 ? `${hourCount} h` : formatCount(Math.round(durationMs / DAY_MS), "day");
+  const { unit, count } = roundDuration(durationMs);
+  if (unit === "days") return formatCount(count, "day");
+  return `${count} ${unit === "hours" ? "h" : "min"}`;
 };
 
-/** Links `name` to the Salesforce record `recordId`. */
-export const formatCrmLink = (
-  recordId: string,
-  name: string,
+/** Returns the bold `name`, linked to the Salesforce record `recordId`, and then `details`. */
+export const buildCrmLine = (
+  { recordId, name, details }: { recordId: string; name: string; details: string },
   { crmInstanceUrl }: Recipient,
-): string =>
-  crmInstanceUrl ? formatLink(`${crmInstanceUrl}/${recordId}`, name) : escapeText(name);
+): Line => [
+  crmInstanceUrl
+    ? buildLink(`${crmInstanceUrl}/${recordId}`, shortenText(name), { bold: true })
+    : buildBold(shortenText(name)),
+  ` · ${details}`,
+];
 
 export const formatRecordDetails = ({ type, title, company }: CrmRecord): string =>
-  joinDetails(title && escapeText(title), company && escapeText(company), capitalize(type));
+  joinDetails(shortenText(title), shortenText(company), capitalize(type));
 
-export const formatRecord = (record: CrmRecord, recipient: Recipient): string =>
-  joinDetails(
-    `*${formatCrmLink(record.id, getRecordName(record), recipient)}*`,
-    formatRecordDetails(record),
+export const buildRecordLine = (record: CrmRecord, recipient: Recipient): Line =>
+  buildCrmLine(
+    { recordId: record.id, name: getRecordName(record), details: formatRecordDetails(record) },
+    recipient,
   );
 
 /** Returns no block for an empty list. */
-export const buildList = (title: string, lines: string[]): KnownBlock[] =>
-  lines.length > 0 ? [buildSection(`*${title}*`, ...lines)] : [];
+export const buildList = (title: string, lines: Line[]): KnownBlock[] =>
+  lines.length > 0 ? [buildLines([buildBold(title)], ...lines)] : [];

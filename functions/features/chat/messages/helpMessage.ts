@@ -4,9 +4,9 @@ import {
   buildActions,
   buildCommandButton,
   buildContext,
-  buildSection,
   type SlackMessage,
 } from "../../../providers/slack/blocks";
+import { buildBold, buildCode, buildLines } from "../../../providers/slack/richText";
 
 const PROBLEM_TEXTS: Record<UsageProblem, string> = {
   unknown_command: "That isn’t a Ringnote command. Try one of these.",
@@ -19,21 +19,28 @@ export const buildHelpMessage = (problem: UsageProblem | null): SlackMessage => 
   return {
     text,
     blocks: [
-      buildSection(`*${text}*`),
-      buildSection(
-        "`/ringnote add lead` or `add contact`",
-        "Adds a person to Salesforce. Anything you type after it fills in the form: `add lead Jo Doe at Acme, jo@acme.com`",
+      buildLines([buildBold(text)]),
+      buildLines(
+        [buildCode("/ringnote add lead"), " or ", buildCode("add contact")],
+        [
+          "Adds a person to Salesforce. Anything you type after it fills in the form: ",
+          buildCode("add lead Jo Doe at Acme, jo@acme.com"),
+        ],
       ),
-      buildSection(
-        "`/ringnote brief [name]`",
+      buildLines(
+        [buildCode("/ringnote brief [name]")],
         "Briefs you on a person, or without a name, on your next meeting.",
       ),
-      buildSection(
-        "`/ringnote report [7|30|90]`",
-        "Activity, response time, pipeline and leads. Managers get the team’s figures, or their own with `report me`.",
+      buildLines(
+        [buildCode("/ringnote report [7|30|90]")],
+        [
+          "Activity, response time, pipeline and leads. Managers get the team’s figures, or their own with ",
+          buildCode("report me"),
+          ".",
+        ],
       ),
-      buildSection(
-        "`/ringnote competitors [7|30|90]`",
+      buildLines(
+        [buildCode("/ringnote competitors [7|30|90]")],
         "The competitors that customers bring up most.",
       ),
       buildActions([

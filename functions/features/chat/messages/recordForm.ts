@@ -6,14 +6,10 @@ import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { InputBlock, KnownBlock, ModalView } from "@slack/types";
 import { ValidationError } from "yup";
-import {
-  buildContext,
-  buildPlainText,
-  buildSection,
-  escapeText,
-  type SlackMessage,
-} from "../../../providers/slack/blocks";
+import { buildContext, buildPlainText, type SlackMessage } from "../../../providers/slack/blocks";
 import type { SubmissionRequest } from "../../../providers/slack/parseRequest";
+import { buildBold, buildEmoji, buildLines, type Line } from "../../../providers/slack/richText";
+import { shortenText } from "./format";
 
 const FIELD_NAMES = ["firstName", "lastName", "company", "email", "phone"] as const;
 type FieldName = (typeof FIELD_NAMES)[number];
@@ -21,8 +17,8 @@ type FieldName = (typeof FIELD_NAMES)[number];
 /** `duplicateKey` identifies the values for which the form has shown duplicates. */
 type FormMetadata = { type: CrmRecordType; duplicateKey: string | null };
 
-/** Why the form is shown again. Both hold escaped text. */
-type FormNotice = { problem?: string; duplicates?: string[] };
+/** Why the form is shown again. */
+type FormNotice = { problem?: string; duplicates?: Line[] };
 
 const FIELD_LABELS: Record<FieldName, string> = {
   firstName: "First name",
@@ -79,10 +75,11 @@ const buildView = (
 });
 
 const buildNotice = ({ problem, duplicates }: FormNotice): KnownBlock[] => {
-  if (problem) return [buildSection(`:warning: ${problem}`)];
+  if (problem) return [buildLines([buildEmoji("warning"), ` ${problem}`])];
   if (!duplicates) return [];
   const lines = duplicates.length > 0 ? duplicates : ["The existing record isn’t shared with you."];
-  return [buildSection(":warning: *This person may already be in Salesforce.*", ...lines)];
+  const title = buildBold(" This person may already be in Salesforce.");
+  return [buildLines([buildEmoji("warning"), title], ...lines)];
 };
 
 export const buildRecordForm = (values: RecordFormValues, notice: FormNotice = {}): ModalView => {
@@ -126,21 +123,23 @@ export const validateRecordForm = (values: RecordFormValues): Record<string, str
 
 export const buildProgressView = (values: RecordFormValues): ModalView =>
   buildView(values, "Close", [
-    buildSection(`Adding *${escapeText(getRecordName(values))}* to Salesforce…`),
+    buildLines(["Adding ", buildBold(shortenText(getRecordName(values))), " to Salesforce…"]),
     buildContext("If you close this, Ringnote sends you the result in a direct message."),
   ]);
 
-export const buildCreatedView = (values: RecordFormValues, recordText: string): ModalView =>
-  buildView(values, "Done", [buildSection(":white_check_mark: *Added to Salesforce*", recordText)]);
+export const buildCreatedView = (values: RecordFormValues, recordLine: Line): ModalView =>
+  buildView(values, "Done", [
+    buildLines([buildEmoji("white_check_mark"), buildBold(" Added to Salesforce")], recordLine),
+  ]);
 
 /** Returns the text of `view` for a member who closed it. A form's values are kept, to paste again. */
 export const buildClosedFormMessage = (values: RecordFormValues, view: ModalView): SlackMessage => {
-  const name = escapeText(getRecordName(values));
+  const name = shortenText(getRecordName(values));
   const blocks = view.blocks.filter(({ type }) => type !== "input") as KnownBlock[];
   if (!view.submit) return { text: `${name} was added to Salesforce`, blocks };
   const text = `${name} wasn’t added to Salesforce.`;
   const details = joinDetails(
-    ...[values.company, values.email, values.phone].map((value) => escapeText(value)),
+    ...[values.company, values.email, values.phone].map((value) => shortenText(value)),
   );
-  return { text, blocks: [buildSection(`*${text}*`, details), ...blocks] };
+  return { text, blocks: [buildLines([buildBold(text)], details), ...blocks] };
 };

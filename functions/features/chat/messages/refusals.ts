@@ -1,5 +1,5 @@
 import type { OperationError } from "@ringnote/domains/shared/operation";
-import { escapeText } from "../../../providers/slack/blocks";
+import { shortenText } from "./format";
 
 const MAX_MESSAGE_LENGTH = 400;
 
@@ -14,7 +14,7 @@ const REFUSAL_TEXTS: Record<string, string> = {
     "Ringnote isn’t connected to this Slack workspace. An admin can connect it in the Ringnote app, under More › Team › Slack.",
   chat_unavailable: "Slack didn’t answer Ringnote in time. Try again.",
   chat_user_unlinked:
-    "*Your Slack account isn’t linked to Ringnote yet.*\nJoin your team in the Ringnote app with the email address that you use in Slack, then try again. If the addresses differ, an admin can link you under More › Team.",
+    "Your Slack account isn’t linked to Ringnote yet.\nJoin your team in the Ringnote app with the email address that you use in Slack, then try again. If the addresses differ, an admin can link you under More › Team.",
   crm_api_disabled:
     "Salesforce doesn’t allow API access for this org. Ask your Salesforce admin to turn on API Enabled.",
   crm_disconnected:
@@ -33,5 +33,5 @@ const REFUSAL_TEXTS: Record<string, string> = {
 
 export const getRefusalText = ({ reason, values: { message } }: OperationError): string => {
   const text = REFUSAL_TEXTS[reason] ?? UNEXPECTED_ERROR_TEXT;
-  return typeof message === "string" ? `${text} ${escapeText(message, MAX_MESSAGE_LENGTH)}` : text;
+  return typeof message === "string" ? `${text} ${shortenText(message, MAX_MESSAGE_LENGTH)}` : text;
 };

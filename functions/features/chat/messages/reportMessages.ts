@@ -6,9 +6,10 @@ import type {
 import { PERIOD_LENGTHS } from "@ringnote/domains/reports/period";
 import type { Report } from "@ringnote/domains/reports/report";
 import type { DateRange } from "@ringnote/domains/shared/dateRange";
+import { getPercentChange } from "@ringnote/domains/shared/getPercentChange";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import type { KnownBlock } from "@slack/types";
-import { formatCount } from "../../../core/formatCount";
+import { formatCount, formatNumber } from "../../../core/formatCount";
 import {
   buildActions,
   buildCommandButton,
@@ -16,11 +17,11 @@ import {
   buildFields,
   buildHeader,
   buildSection,
-  escapeText,
   type SlackMessage,
 } from "../../../providers/slack/blocks";
+import { buildBold, buildLines, type Line } from "../../../providers/slack/richText";
 import { describeAttention } from "../../reports/describeAttention";
-import { buildList, formatDate, formatDuration, formatMoney, formatNumber } from "./format";
+import { buildList, formatDate, formatDuration, formatMoney, shortenText } from "./format";
 
 const MAX_ROW_COUNT = 10;
 const FULL_BAR_LENGTH = 10;
@@ -29,8 +30,8 @@ type ReportOptions = { command: ReportCommand; isTeamReport: boolean; recipientI
 
 /** "▲ 12%", or "" without a previous value to compare with. */
 const formatChange = (value: number, previousValue: number): string => {
-  if (previousValue === 0) return "";
-  const percent = Math.round(((value - previousValue) / previousValue) * 100);
+  const percent = getPercentChange(value, previousValue);
+  if (percent === null) return "";
   return percent === 0
     ? "no change"
     : `${percent > 0 ? "▲" : "▼"} ${formatNumber(Math.abs(percent))}%`;
@@ -69,7 +70,12 @@ const buildFrame = (
   };
 };
 
-const formatKeyFigures = ({ activity, responses, pipeline, leads }: Report): string[] => {
+const formatKeyFigures = ({
+  activity,
+  responses,
+  pipeline,
+  leads,
+}: Report): Record<string, string> => {
   const { medianMs, previousMedianMs } = responses;
   const responseTime =
     medianMs === null
@@ -84,12 +90,15 @@ const formatKeyFigures = ({ activity, responses, pipeline, leads }: Report): str
         formatChange(Number(pipeline.amount), Number(pipeline.previousAmount)),
       )
     : "No open opportunities";
-  return [
-    `*Activities*\n${joinDetails(formatNumber(activity.count), formatChange(activity.count, activity.previousCount))}`,
-    `*Median response time*\n${responseTime}`,
-    `*Open pipeline*\n${pipelineTotal}`,
-    `*Untouched leads*\n${formatNumber(leads.untouchedCount)} of ${formatNumber(leads.openCount)} open`,
-  ];
+  return {
+    Activities: joinDetails(
+      formatNumber(activity.count),
+      formatChange(activity.count, activity.previousCount),
+    ),
+    "Median response time": responseTime,
+    "Open pipeline": pipelineTotal,
+    "Untouched leads": `${formatNumber(leads.untouchedCount)} of ${formatNumber(leads.openCount)} open`,
+  };
 };
 
 const formatMemberRows = ({ activity: { members } }: Report): string[] =>
@@ -98,7 +107,7 @@ const formatMemberRows = ({ activity: { members } }: Report): string[] =>
     .slice(0, MAX_ROW_COUNT)
     .map(({ displayName, count, previousCount }) =>
       joinDetails(
-        `${formatBar(count, members[0]?.count ?? count)}  ${escapeText(displayName)}`,
+        `${formatBar(count, members[0]?.count ?? count)}  ${shortenText(displayName)}`,
         formatNumber(count),
         formatChange(count, previousCount),
       ),
@@ -109,7 +118,7 @@ const formatStageRows = ({ pipeline }: Report): string[] => {
   const maxAmount = Math.max(...pipeline.stages.map(({ amount }) => Number(amount)));
   return pipeline.stages.map(({ stage, amount, count }) =>
     joinDetails(
-      `${formatBar(Number(amount), maxAmount)}  ${escapeText(stage)}`,
+      `${formatBar(Number(amount), maxAmount)}  ${shortenText(stage)}`,
       formatMoney(amount, pipeline.currencyCode),
       formatCount(count, "opportunity", "opportunities"),
     ),
@@ -123,7 +132,7 @@ export const buildReportMessage = (report: Report, options: ReportOptions): Slac
   );
   const accountRows = report.topAccounts.map(({ name, score, previousScore }, index) =>
     joinDetails(
-      `${index + 1}.  ${escapeText(name)}`,
+      `${index + 1}.  ${shortenText(name)}`,
       formatCount(score, "point"),
       formatChange(score, previousScore),
     ),
@@ -137,14 +146,14 @@ export const buildReportMessage = (report: Report, options: ReportOptions): Slac
   ]);
 };
 
-const formatCompetitorRow = (competitor: CompetitorSummary, maxCount: number): string => {
+const buildCompetitorLine = (competitor: CompetitorSummary, maxCount: number): Line => {
   const { name, customerCount, previousCustomerCount, teamCount } = competitor;
-  return joinDetails(
-    `${formatBar(customerCount, maxCount)}  *${escapeText(name)}*`,
+  const details = joinDetails(
     `${formatNumber(customerCount)} from customers`,
     formatChange(customerCount, previousCustomerCount),
     teamCount > 0 && `${formatNumber(teamCount)} from us`,
   );
+  return [`${formatBar(customerCount, maxCount)}  `, buildBold(shortenText(name)), ` · ${details}`];
 };
 
 export const buildCompetitorMessage = (
@@ -155,13 +164,11 @@ export const buildCompetitorMessage = (
   const rows = competitors
     .filter(({ customerCount, teamCount }) => customerCount + teamCount > 0)
     .slice(0, MAX_ROW_COUNT)
-    .map((competitor) => formatCompetitorRow(competitor, maxCount));
+    .map((competitor) => buildCompetitorLine(competitor, maxCount));
   const emptyText =
     competitors.length === 0
       ? "No competitors are tracked yet. An admin can add them in the Ringnote app, under More › Team."
       : "No competitor came up in this period.";
   const title = options.isTeamReport ? "Competitor mentions" : "Your competitor mentions";
-  return buildFrame(title, range, options, [
-    buildSection(...(rows.length > 0 ? rows : [emptyText])),
-  ]);
+  return buildFrame(title, range, options, [buildLines(...(rows.length > 0 ? rows : [emptyText]))]);
 };
