@@ -1,12 +1,15 @@
 import { OperationError } from "@ringnote/domains/shared/operation";
-import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
+import {
+  getMemberCollectionPath,
+  getWorkspaceCollectionPath,
+} from "@ringnote/domains/shared/paths";
 import { groupBy, partition } from "es-toolkit";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import { HttpsError, onCall, onRequest, type CallableRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { ServerContext } from "./core/context";
 import { describeError } from "./core/describeError";
-import type { DocumentTrigger, ScheduledJob } from "./core/feature";
+import type { ScheduledJob } from "./core/feature";
 import type { OperationHandler } from "./core/operations";
 import { runJobs } from "./core/runJobs";
 import { FEATURES } from "./features/features";
@@ -51,21 +54,23 @@ const executeOperation = async (
   }
 };
 
-const createTriggerFunction = (
+/** The wildcards of `collectionPath` become fields of the change that `triggers` receive. */
+const createTriggerFunction = <Change>(
   getContext: ContextGetter,
-  triggers: [DocumentTrigger<unknown>, ...DocumentTrigger<unknown>[]],
+  functionName: string,
+  collectionPath: string,
+  triggers: { handle(context: ServerContext, change: Change): Promise<void> }[],
 ): unknown => {
-  const { functionName, collection } = triggers[0];
-  const document = `${getWorkspaceCollectionPath("{workspaceId}", collection)}/{documentId}`;
+  const document = `${collectionPath}/{documentId}`;
   return onDocumentWritten(
     { document, retry: true, timeoutSeconds: EVENT_TIMEOUT_SECONDS },
     async ({ data, params }) => {
       const context = getContext();
       const change = {
-        ...(params as { workspaceId: string; documentId: string }),
+        ...params,
         before: data?.before.data() ?? null,
         after: data?.after.data() ?? null,
-      };
+      } as Change;
       const results = await Promise.allSettled(
         triggers.map((trigger) => trigger.handle(context, change)),
       );
@@ -95,7 +100,14 @@ export const createFunctions = (getContext: ContextGetter): Record<string, unkno
 
   const triggers = FEATURES.flatMap((feature) => feature.triggers ?? []);
   for (const [functionName, group] of groupByFunctionName(triggers)) {
-    functions[functionName] = createTriggerFunction(getContext, group);
+    const path = getWorkspaceCollectionPath("{workspaceId}", group[0].collection);
+    functions[functionName] = createTriggerFunction(getContext, functionName, path, group);
+  }
+
+  for (const trigger of FEATURES.flatMap((feature) => feature.memberTriggers ?? [])) {
+    const { functionName, collection } = trigger;
+    const path = getMemberCollectionPath("{memberId}", collection);
+    functions[functionName] = createTriggerFunction(getContext, functionName, path, [trigger]);
   }
 
   const endpoints = FEATURES.flatMap((feature) => feature.endpoints ?? []);

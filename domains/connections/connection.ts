@@ -24,6 +24,8 @@ export type Connection = {
   lastSyncedAt: number | null;
   /** The schedule sets this to start a poll. */
   syncRequestedAt: number;
+  /** Changes with the capture rule, the workspace's settings and the member's exclusions. */
+  settingsChangedAt?: number;
 };
 
 export const getConnectionId = (memberId: string, service: ConnectionService): string =>

@@ -1,5 +1,5 @@
 import type { Member } from "@ringnote/domains/accounts/member";
-import type { WorkspaceCollection } from "@ringnote/domains/shared/paths";
+import type { MemberCollection, WorkspaceCollection } from "@ringnote/domains/shared/paths";
 import type { Response } from "express";
 import type { Request } from "firebase-functions/https";
 import type { ServerContext } from "./context";
@@ -20,6 +20,16 @@ export type DocumentTrigger<Document> = {
   handle(context: ServerContext, change: DocumentChange<Document>): Promise<void>;
 };
 
+/** Like `DocumentTrigger`, for a collection under `members/{memberId}`. It is a function of its own. */
+export type MemberDocumentTrigger<Document> = {
+  functionName: string;
+  collection: MemberCollection;
+  handle(
+    context: ServerContext,
+    change: Omit<DocumentChange<Document>, "workspaceId"> & { memberId: string },
+  ): Promise<void>;
+};
+
 /** Runs every minute. A job with a longer interval stores its own due time. */
 export type ScheduledJob = {
   name: string;
@@ -38,6 +48,7 @@ export type HttpEndpoint = {
 export type Feature = {
   operations?: OperationHandler[];
   triggers?: DocumentTrigger<unknown>[];
+  memberTriggers?: MemberDocumentTrigger<unknown>[];
   jobs?: ScheduledJob[];
   endpoints?: HttpEndpoint[];
 };

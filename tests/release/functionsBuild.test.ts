@@ -43,6 +43,7 @@ test("the built functions load outside the repository", () => {
       "crmSearch",
       "crmCreateRecord",
       "crmLogActivity",
+      "processExclusion",
       "runScheduledJobs",
       "runTimeCriticalJobs",
     ]),

@@ -111,6 +111,9 @@ export const createGmailRouter = (mailboxes: FakeMailboxes, getTime: () => numbe
     if (format !== "raw" && format !== "metadata") {
       return sendGoogleError(response, 400, "invalid", "The fake serves only raw and metadata");
     }
+    if (!/^[0-9a-f]+$/.test(String(request.params.id))) {
+      return sendGoogleError(response, 400, "invalidArgument", "Invalid id value");
+    }
     const email = getMailbox(response).emails.find(({ id }) => id === request.params.id);
     if (!email) return sendNotFound(response);
     if (email.defect === "server_error") {

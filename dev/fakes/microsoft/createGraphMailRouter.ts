@@ -84,6 +84,9 @@ export const createGraphMailRouter = (mailboxes: FakeMailboxes, origin: string):
   });
 
   router.get("/messages/:id", (request, response) => {
+    if (!request.params.id.endsWith("=")) {
+      return sendGraphError(response, 400, "ErrorInvalidIdMalformed", "Id is malformed.");
+    }
     const preferences = request.get("prefer") ?? "";
     const email = listEmails(response).find(
       (candidate) => getGraphId(candidate, preferences) === request.params.id,

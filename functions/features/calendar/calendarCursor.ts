@@ -19,8 +19,10 @@ export type CalendarCursor = {
   calendarId: string;
   /** By interaction id. */
   entries: Record<string, CursorEntry>;
-  /** The capture settings that `entries` reflect, and when they were last read. */
+  /** The capture settings that `entries` reflect. */
   settingsHash: string | null;
+  /** While this is unchanged, so is `settingsHash`. It was last read at `settingsReadAt`. */
+  settingsVersion?: string;
   settingsReadAt: number;
 };
 

@@ -9,6 +9,7 @@ import type { TimeRange } from "@ringnote/domains/shared/dateRange";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
 import { chunk } from "es-toolkit";
 import type { ServerContext } from "../../core/context";
+import { readMember } from "../../core/documents";
 import { createGoogleCalendar } from "../../providers/google/createGoogleCalendar";
 import { createGraphCalendar } from "../../providers/microsoft/createGraphCalendar";
 import type { CaptureSettings, ServiceSync } from "../connections/syncRun";
@@ -35,6 +36,15 @@ const getSettingsHash = ({ member, workspace, captureRule, exclusions }: Capture
     JSON.stringify([workspace.importHistory, captureRule.logMeetings, captureRule.internalDomains]),
     ...exclusions.filter(({ type }) => type !== "phone").map(({ value }) => value),
   );
+
+/** Costs one read, where the settings themselves cost three and one for each exclusion. */
+const readSettingsVersion = async (
+  context: ServerContext,
+  { connection }: CalendarRun,
+): Promise<string> => {
+  const member = await readMember(context, connection.memberId);
+  return `${member?.timezone} ${connection.settingsChangedAt}`;
+};
 
 const getEndAt = (meeting: Occurrence["meeting"]): number =>
   meeting ? getTimeRange(meeting.time, "UTC").endAt : 0;
@@ -120,13 +130,22 @@ export const syncCalendar: ServiceSync<CalendarCursor> = async (context, run) =>
 
   const isUnchanged =
     run.connection.importedCount === null &&
-    now - previous.settingsReadAt < SETTINGS_MAX_AGE_MS &&
     occurrences.every(({ interactionId, hash }) => previous.entries[interactionId]?.hash === hash);
-  if (isUnchanged) return;
+  if (isUnchanged && now - previous.settingsReadAt < SETTINGS_MAX_AGE_MS) return;
 
-  const settingsHash = getSettingsHash(await run.readCaptureSettings());
+  const settingsVersion = await readSettingsVersion(context, run);
+  const settingsHash =
+    isUnchanged && settingsVersion === previous.settingsVersion
+      ? previous.settingsHash
+      : getSettingsHash(await run.readCaptureSettings());
   const hasNewSettings = settingsHash !== previous.settingsHash;
   const entries = createEntries(occurrences, previous.entries, hasNewSettings);
-  const cursor = { calendarId: previous.calendarId, entries, settingsHash, settingsReadAt: now };
+  const cursor = {
+    calendarId: previous.calendarId,
+    entries,
+    settingsHash,
+    settingsVersion,
+    settingsReadAt: now,
+  };
   await storeChanges(context, run, cursor, occurrences);
 };

@@ -81,6 +81,7 @@ const activateConnection = async (
       connectedAt,
       lastSyncedAt: previous?.lastSyncedAt ?? null,
       syncRequestedAt: context.getTime(),
+      settingsChangedAt: context.getTime(),
     })
     .commit();
 };

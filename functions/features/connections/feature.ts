@@ -2,6 +2,7 @@ import { disconnectAccountOperation } from "@ringnote/domains/connections/operat
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { disconnectAccount } from "./disconnectAccount";
+import { processExclusionTrigger } from "./markSettingsChanged";
 
 export const connectionsFeature: Feature = {
   operations: [
@@ -10,4 +11,5 @@ export const connectionsFeature: Feature = {
       return null;
     }),
   ],
+  memberTriggers: [processExclusionTrigger],
 };

@@ -4,6 +4,7 @@ import { OperationError } from "@ringnote/domains/shared/operation";
 import { writeInBatches } from "../../core/batches";
 import type { ServerContext } from "../../core/context";
 import { getAlertCollection, readDocument, readDocuments } from "../../core/documents";
+import { cancelAlertPushes } from "../alerts/pushAlert";
 import { getMentionCollection } from "../signals/mentionStore";
 import { storeCorrection } from "./markMention";
 
@@ -41,6 +42,9 @@ export const markAlert = async (
   await writeInBatches(context, changed, (batch, { id }) =>
     batch.update(collection.doc(id), { state: isWrong || id === alertId ? state : "new" }),
   );
+  if (isWrong) {
+    await Promise.all(changed.map(({ id }) => cancelAlertPushes(context, member.workspaceId, id)));
+  }
   if (alert.competitor === null) return null;
 
   const [mention] = await readDocuments(

@@ -24,10 +24,12 @@ export const storeCorrection = async (
     });
   } else {
     const { competitors } = await readCompetitorSettings(context, workspaceId);
-    const corrections = ((await readDocument(reference))?.corrections ?? []).filter(
-      (correction) => !isSameCompetitor(correction, mention, competitors),
+    const undone = ((await readDocument(reference))?.corrections ?? []).filter((correction) =>
+      isSameCompetitor(correction, mention, competitors),
     );
-    await reference.update({ corrections });
+    // Writing the filtered list would drop a correction that another member has added meanwhile.
+    if (undone.length > 0)
+      await reference.update({ corrections: FieldValue.arrayRemove(...undone) });
   }
   await requestAnalysis(context, workspaceId, activityKey);
 };

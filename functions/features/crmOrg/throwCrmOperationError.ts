@@ -9,14 +9,19 @@ import {
   SalesforceRefusalError,
 } from "../../providers/salesforce/errors";
 
-/** Rethrows a Salesforce failure as the `OperationError` that the app explains to the member. */
-export const throwCrmOperationError = (error: unknown): never => {
-  if (error instanceof CredentialRevokedError) throw new OperationError("crm_disconnected");
-  if (error instanceof ProviderThrottledError) throw new OperationError("crm_limit_reached");
-  if (error instanceof ProviderUnavailableError) throw new OperationError("crm_unavailable");
-  if (error instanceof SalesforceApiDisabledError) throw new OperationError("crm_api_disabled");
+/** Returns the `OperationError` that explains a Salesforce failure, or null for any other `error`. */
+export const toCrmOperationError = (error: unknown): OperationError | null => {
+  if (error instanceof CredentialRevokedError) return new OperationError("crm_disconnected");
+  if (error instanceof ProviderThrottledError) return new OperationError("crm_limit_reached");
+  if (error instanceof ProviderUnavailableError) return new OperationError("crm_unavailable");
+  if (error instanceof SalesforceApiDisabledError) return new OperationError("crm_api_disabled");
   if (error instanceof SalesforceRefusalError) {
-    throw new OperationError("crm_refused", { message: error.message });
+    return new OperationError("crm_refused", { message: error.message });
   }
-  throw error;
+  return null;
+};
+
+/** A `catch` handler for an operation's Salesforce requests. */
+export const throwCrmOperationError = (error: unknown): never => {
+  throw toCrmOperationError(error) ?? error;
 };

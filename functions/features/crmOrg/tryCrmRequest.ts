@@ -1,22 +1,6 @@
 import type { ServerContext } from "../../core/context";
 import { describeError } from "../../core/describeError";
-import {
-  CredentialRevokedError,
-  ProviderThrottledError,
-  ProviderUnavailableError,
-} from "../../providers/errors";
-import {
-  SalesforceApiDisabledError,
-  SalesforceRefusalError,
-} from "../../providers/salesforce/errors";
-
-const CRM_ERROR_TYPES = [
-  CredentialRevokedError,
-  ProviderThrottledError,
-  ProviderUnavailableError,
-  SalesforceApiDisabledError,
-  SalesforceRefusalError,
-];
+import { toCrmOperationError } from "./throwCrmOperationError";
 
 /** Awaits `request`, and returns null when Salesforce did not answer or refused it. */
 export const tryCrmRequest = async <Result>(
@@ -26,7 +10,7 @@ export const tryCrmRequest = async <Result>(
   try {
     return await request;
   } catch (error) {
-    if (!CRM_ERROR_TYPES.some((errorType) => error instanceof errorType)) throw error;
+    if (!toCrmOperationError(error)) throw error;
     context.logger.warn("Salesforce read failed", describeError(error));
     return null;
   }

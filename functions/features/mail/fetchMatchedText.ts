@@ -75,13 +75,13 @@ export const fetchMatchedTextTrigger: DocumentTrigger<Interaction> = {
   },
 };
 
-/** Adds the texts that could not be fetched while the mailbox's grant was revoked. */
+/** Adds the texts that could not be fetched while the mailbox was revoked or disconnected. */
 export const fetchDelayedTextsTrigger: DocumentTrigger<Connection> = {
   functionName: "syncConnection",
   collection: "connections",
   handle: async (context, { workspaceId, before, after }) => {
-    if (after?.service !== "mail" || after.status !== "active" || before?.status !== "revoked")
-      return;
+    const isActivated = after?.status === "active" && before?.status !== "active";
+    if (!isActivated || after.service !== "mail") return;
     const interactions = await readDocuments(
       getInteractionCollection(context, workspaceId)
         .where("memberId", "==", after.memberId)

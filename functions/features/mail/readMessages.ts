@@ -14,31 +14,41 @@ const MAX_ATTEMPT_COUNT = 40;
 const getBackoffMs = (attemptCount: number): number =>
   Math.min((2 ** (attemptCount - 1) - 1) * MINUTE_MS, DAY_MS);
 
-export type ReadResult = { messages: MailMessage[]; failedMessages: PendingMessage[] };
+export type ReadResult = {
+  messages: MailMessage[];
+  /** Those whose request failed, or was not sent after `mailboxError`. */
+  remainingMessages: PendingMessage[];
+  /** Throttling or a revocation, which concerns the whole mailbox and ends the reading. */
+  mailboxError: Error | null;
+};
 
-/** Reads `pendingMessages`. Only throttling and revocation concern the mailbox and are thrown. */
 export const readMessages = async (
   context: ServerContext,
   mailbox: Mailbox,
   pendingMessages: PendingMessage[],
 ): Promise<ReadResult> => {
-  const result: ReadResult = { messages: [], failedMessages: [] };
+  const result: ReadResult = { messages: [], remainingMessages: [], mailboxError: null };
   const limit = pLimit(mailbox.concurrency);
 
   const readMessage = async (pendingMessage: PendingMessage): Promise<void> => {
+    if (result.mailboxError) {
+      result.remainingMessages.push(pendingMessage);
+      return;
+    }
     try {
       const message = await mailbox.readMessage(pendingMessage.id);
       if (message) result.messages.push(message);
     } catch (error) {
       if (error instanceof ProviderThrottledError || error instanceof CredentialRevokedError) {
-        limit.clearQueue();
-        throw error;
+        result.mailboxError = error;
+        result.remainingMessages.push(pendingMessage);
+        return;
       }
       const attemptCount = pendingMessage.attemptCount + 1;
       context.logger.warn("Message request failed", { attemptCount, ...describeError(error) });
       if (attemptCount < MAX_ATTEMPT_COUNT) {
         const dueAt = context.getTime() + getBackoffMs(attemptCount);
-        result.failedMessages.push({ id: pendingMessage.id, attemptCount, dueAt });
+        result.remainingMessages.push({ id: pendingMessage.id, attemptCount, dueAt });
       }
     }
   };

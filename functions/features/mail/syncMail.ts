@@ -12,7 +12,7 @@ import {
   type PendingMessage,
 } from "./mailCursor";
 import { openMailbox } from "./openMailbox";
-import { readMessages } from "./readMessages";
+import { readMessages, type ReadResult } from "./readMessages";
 import { storeMessages } from "./storeMessages";
 
 /** Gmail's quota allows about 300 messages a minute in one mailbox. */
@@ -21,26 +21,28 @@ const MAX_MESSAGE_COUNT_PER_POLL = 250;
 const BACKFILL_TIME_LIMIT_MS = 35 * SECOND_MS;
 
 type MailPoll = { context: ServerContext; run: SyncRun<MailCursor>; mailbox: Mailbox };
-type MailProgress = SyncProgress<MailCursor>;
+type MailProgress = SyncProgress<MailCursor> & Pick<ReadResult, "mailboxError">;
 
 const captureMessages = async (
   { context, run, mailbox }: MailPoll,
   cursor: MailCursor,
   pendingMessages: PendingMessage[],
-): Promise<{ storedCount: number; failedMessages: PendingMessage[] }> => {
-  if (pendingMessages.length === 0) return { storedCount: 0, failedMessages: [] };
-  const { messages, failedMessages } = await readMessages(context, mailbox, pendingMessages);
-  return { storedCount: await storeMessages(context, run, cursor, messages), failedMessages };
+): Promise<ReadResult & { storedCount: number }> => {
+  const result = await readMessages(context, mailbox, pendingMessages);
+  const storedCount =
+    result.messages.length > 0 ? await storeMessages(context, run, cursor, result.messages) : 0;
+  return { ...result, storedCount };
 };
 
 const listDueMessages = ({ context }: MailPoll, cursor: MailCursor): PendingMessage[] =>
   cursor.pendingMessages.filter(({ dueAt }) => dueAt <= context.getTime());
 
-const captureNewMessages = async (poll: MailPoll, cursor: MailCursor): Promise<MailCursor> => {
+const captureNewMessages = async (poll: MailPoll, cursor: MailCursor): Promise<MailProgress> => {
   const batch = listDueMessages(poll, cursor).slice(0, MAX_CHANGE_COUNT);
-  const { failedMessages } = await captureMessages(poll, cursor, batch);
-  const pendingMessages = [...difference(cursor.pendingMessages, batch), ...failedMessages];
-  return { ...cursor, pendingMessages };
+  const { remainingMessages, mailboxError } = await captureMessages(poll, cursor, batch);
+  const pendingMessages = [...difference(cursor.pendingMessages, batch), ...remainingMessages];
+  const { importedCount } = poll.run.connection;
+  return { cursor: { ...cursor, pendingMessages }, importedCount, mailboxError };
 };
 
 const captureBackfillPage = async (
@@ -50,7 +52,11 @@ const captureBackfillPage = async (
 ): Promise<MailProgress> => {
   const { ids, nextPageToken } = await poll.mailbox.listRange(backfill, backfill.pageToken);
   const page = ids.map(toPendingMessage);
-  const { storedCount, failedMessages } = await captureMessages(poll, cursor, page);
+  const { storedCount, remainingMessages, mailboxError } = await captureMessages(
+    poll,
+    cursor,
+    page,
+  );
 
   const backfills = [
     ...(nextPageToken ? [{ ...backfill, pageToken: nextPageToken }] : []),
@@ -61,10 +67,17 @@ const captureBackfillPage = async (
     cursor: {
       ...cursor,
       backfills,
-      pendingMessages: [...cursor.pendingMessages, ...failedMessages],
+      pendingMessages: [...cursor.pendingMessages, ...remainingMessages],
     },
     importedCount: isImporting ? importedCount + storedCount : null,
+    mailboxError,
   };
+};
+
+/** Saves first, so that the poll after a backoff reads only the messages that remain. */
+const saveProgress = async ({ run }: MailPoll, progress: MailProgress): Promise<void> => {
+  await run.saveProgress(progress);
+  if (progress.mailboxError) throw progress.mailboxError;
 };
 
 const readCursor = ({ context, run, mailbox }: MailPoll): Promise<MailCursor> =>
@@ -88,17 +101,14 @@ export const syncMail: ServiceSync<MailCursor> = async (context, run) => {
     return run.saveProgress({ cursor: idleCursor, importedCount: null });
   }
 
-  let progress: MailProgress = {
-    cursor: await captureNewMessages(poll, cursor),
-    importedCount: run.connection.importedCount,
-  };
-  await run.saveProgress(progress);
+  let progress = await captureNewMessages(poll, cursor);
+  await saveProgress(poll, progress);
 
   const remainingCount = MAX_MESSAGE_COUNT_PER_POLL - dueCount;
   for (let pageCount = 1; pageCount * RANGE_PAGE_SIZE <= remainingCount; pageCount += 1) {
     const [backfill] = progress.cursor.backfills;
     if (!backfill || context.getTime() > deadline) return;
     progress = await captureBackfillPage(poll, progress, backfill);
-    await run.saveProgress(progress);
+    await saveProgress(poll, progress);
   }
 };

@@ -15,13 +15,13 @@ export const ALERT_TITLES: Record<AlertKind, string> = {
   competitor_mention: "Competitor mention",
 };
 
-export const getAlertPushText = (alert: Alert): PushText => {
-  const subject = alert.risk ? alert.opportunityName : alert.recordName;
-  return {
-    title: ALERT_TITLES[alert.kind],
-    body: joinDetails(subject, alert.company),
-  };
-};
+export const getAlertSubject = (alert: Alert): string | null =>
+  alert.risk ? alert.opportunityName : alert.recordName;
+
+export const getAlertPushText = (alert: Alert): PushText => ({
+  title: ALERT_TITLES[alert.kind],
+  body: joinDetails(getAlertSubject(alert), alert.company),
+});
 
 const getMeetingTitle = ({ subject }: Interaction): string => subject ?? "Meeting";
 

@@ -11,6 +11,7 @@ import { getCaptureRuleReference, getWorkspaceCollection } from "../../core/docu
 import type { Feature } from "../../core/feature";
 import { implementOperation } from "../../core/operations";
 import { linkMemberToChatUser } from "../chat/linkChatUsers";
+import { markSettingsChanged } from "../connections/markSettingsChanged";
 import { linkMemberToCrmUser } from "../crmConnection/linkCrmUsers";
 import { createWorkspace } from "./createWorkspace";
 import { readInviteCode, replaceInviteCode } from "./inviteCodes";
@@ -49,11 +50,13 @@ export const workspacesFeature: Feature = {
 
     implementOperation(updateCaptureRuleOperation, async (context, admin, captureRule) => {
       await getCaptureRuleReference(context, admin.workspaceId).set(captureRule);
+      await markSettingsChanged(context, admin.workspaceId);
       return null;
     }),
 
     implementOperation(updateWorkspaceOperation, async (context, admin, settings) => {
       await getWorkspaceCollection(context).doc(admin.workspaceId).set(settings, { merge: true });
+      await markSettingsChanged(context, admin.workspaceId);
       return null;
     }),
   ],

@@ -16,7 +16,7 @@ const ACCESS_REASONS = ["insufficientPermissions", "domainPolicy"];
 type GoogleErrorResponse = {
   status: number;
   headers: Headers;
-  data?: { error?: { errors?: { reason?: string }[] } };
+  data?: { error?: { message?: string; errors?: { reason?: string }[] } };
 };
 
 type GoogleRequestOptions = { headers: Record<string, string>; timeout: number; retry: false };
@@ -32,7 +32,9 @@ const toProviderError = (response: GoogleErrorResponse | undefined): Error => {
     return new ProviderThrottledError(message, getRetryAfterMs(headers));
   }
   if (ACCESS_REASONS.includes(reason)) return new CredentialRevokedError(message);
-  if (status === 404 || status === 410) return new ResourceNotFoundError(message);
+  // Gmail's answer to the id of a message that was stored from a Microsoft mailbox.
+  const isForeignId = status === 400 && data?.error?.message === "Invalid id value";
+  if (status === 404 || status === 410 || isForeignId) return new ResourceNotFoundError(message);
   return new ProviderUnavailableError(message);
 };
 

@@ -15,6 +15,9 @@ const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** Without this preference on every request, an item's id changes when it moves. */
 const IMMUTABLE_ID_PREFERENCE = 'IdType="ImmutableId"';
 
+/** The id of a message that was stored from a Gmail mailbox is malformed here. */
+const NOT_FOUND_CODES = ["ErrorItemNotFound", "ErrorFolderNotFound", "ErrorInvalidIdMalformed"];
+
 export type GraphPage<Item> = { value: Item[]; "@odata.nextLink"?: string };
 
 export type GraphRequest = {
@@ -36,9 +39,7 @@ const toProviderError = async (response: Response): Promise<Error> => {
   }
   if (code === "ErrorAccessDenied") return new CredentialRevokedError(message);
   // A 404 with another code concerns the whole mailbox and does not prove that an item is deleted.
-  if (code === "ErrorItemNotFound" || code === "ErrorFolderNotFound") {
-    return new ResourceNotFoundError(message);
-  }
+  if (NOT_FOUND_CODES.includes(code)) return new ResourceNotFoundError(message);
   return new ProviderUnavailableError(message);
 };
 

@@ -1,20 +1,37 @@
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { createTimedRange, toFakePerson } from "@ringnote/dev/seed/meetings";
-import { deleteMyDataOperation } from "@ringnote/domains/accounts/operations";
+import type { Member } from "@ringnote/domains/accounts/member";
+import {
+  deleteMyDataOperation,
+  updateCaptureRuleOperation,
+} from "@ringnote/domains/accounts/operations";
 import { ACCOUNT_PROVIDERS } from "@ringnote/domains/connections/connection";
 import { disconnectAccountOperation } from "@ringnote/domains/connections/operations";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getMemberCollectionPath } from "@ringnote/domains/shared/paths";
-import {
-  getCaptureRuleReference,
-  getWorkspaceCollection,
-} from "@ringnote/functions/core/documents";
+import { getWorkspaceCollection, readCaptureRule } from "@ringnote/functions/core/documents";
+import { processExclusionTrigger } from "@ringnote/functions/features/connections/markSettingsChanged";
 import { requestScheduledSyncs } from "@ringnote/functions/features/polling/requestSync";
 import { describe, expect } from "vitest";
 import { countFirestoreOperations } from "../../support/countFirestoreOperations";
+import type { TestServer } from "../../support/createTestServer";
 import { NOW, test, TOMORROW } from "./calendarFixtures";
 
 const LAST_WEEK = createTimedRange(NOW - 7 * DAY_MS, 60);
+
+/** Writes an exclusion as the phone does, and delivers its trigger. */
+const excludeDomain = async ({ context }: TestServer, { id: memberId }: Member, value: string) => {
+  const after = { type: "domain", value, label: null } as const;
+  await context.firestore
+    .doc(`${getMemberCollectionPath(memberId, "exclusions")}/${value}`)
+    .set(after);
+  await processExclusionTrigger.handle(context, {
+    memberId,
+    documentId: value,
+    before: null,
+    after,
+  });
+};
 
 describe.for(ACCOUNT_PROVIDERS)("polling a %s calendar", (provider) => {
   test("an unchanged poll makes no CRM call and writes no interaction", async ({
@@ -33,21 +50,28 @@ describe.for(ACCOUNT_PROVIDERS)("polling a %s calendar", (provider) => {
     expect(await calendar.listMeetings()).toEqual(meetings);
   });
 
-  test("an unchanged poll costs at most 10 Firestore operations", async ({ calendar, server }) => {
-    calendar.createMeeting({ weekCount: 8 });
-    await calendar.connect(provider);
-    const before = await calendar.readConnection();
-    server.advanceTime(MINUTE_MS);
+  test.for([
+    { name: "an unchanged poll", elapsedMs: MINUTE_MS },
+    { name: "an unchanged poll that checks the settings", elapsedMs: 15 * MINUTE_MS },
+  ])(
+    "$name costs at most 10 Firestore operations",
+    async ({ elapsedMs }, { calendar, server, team }) => {
+      calendar.createMeeting({ weekCount: 8 });
+      await excludeDomain(server, team.rep, "family.example");
+      await calendar.connect(provider);
+      const before = await calendar.readConnection();
+      server.advanceTime(elapsedMs);
 
-    const scheduleCount = await countFirestoreOperations(() =>
-      requestScheduledSyncs(server.context),
-    );
-    const [change] = await server.takeChanges();
-    const pollCount = await countFirestoreOperations(() => server.deliverChange(change!));
+      const scheduleCount = await countFirestoreOperations(() =>
+        requestScheduledSyncs(server.context),
+      );
+      const [change] = await server.takeChanges();
+      const pollCount = await countFirestoreOperations(() => server.deliverChange(change!));
 
-    expect((await calendar.readConnection()).lastSyncedAt).toBeGreaterThan(before.lastSyncedAt!);
-    expect(scheduleCount + pollCount).toBeLessThanOrEqual(10);
-  });
+      expect((await calendar.readConnection()).lastSyncedAt).toBeGreaterThan(before.lastSyncedAt!);
+      expect(scheduleCount + pollCount).toBeLessThanOrEqual(10);
+    },
+  );
 
   test("a poll that fails on its second page removes nothing", async ({
     calendar,
@@ -120,6 +144,23 @@ describe("reconnecting", () => {
     expect(calendar.listCrmEvents()).toEqual([]);
   });
 
+  test("applies an exclusion that was added while disconnected", async ({
+    calendar,
+    server,
+    team,
+  }) => {
+    calendar.createMeeting();
+    await calendar.connect();
+    await server.call(disconnectAccountOperation, team.rep, { services: ["calendar"] });
+    await server.runTriggers();
+
+    await excludeDomain(server, team.rep, "norvale.example");
+    await calendar.connect();
+    await calendar.poll(15 * MINUTE_MS);
+
+    expect(calendar.listCrmEvents()).toEqual([]);
+  });
+
   test("to another account keeps the Events of the first", async ({ calendar, server, team }) => {
     calendar.createMeeting();
     await calendar.connect("google");
@@ -170,13 +211,19 @@ describe("what a poll stores", () => {
     server,
     team,
   }) => {
-    const captureRule = getCaptureRuleReference(server.context, team.workspaceId);
-    await captureRule.update({ logMeetings: false });
+    const captureRule = await readCaptureRule(server.context, team.workspaceId);
+    await server.call(updateCaptureRuleOperation, team.admin, {
+      ...captureRule,
+      logMeetings: false,
+    });
     calendar.createMeeting();
     await calendar.connect();
     expect(await calendar.listMeetings()).toEqual([]);
 
-    await captureRule.update({ logMeetings: true });
+    await server.call(updateCaptureRuleOperation, team.admin, {
+      ...captureRule,
+      logMeetings: true,
+    });
     await calendar.poll(15 * MINUTE_MS);
 
     expect(calendar.listCrmEvents()).toHaveLength(1);
@@ -191,9 +238,7 @@ describe("what a poll stores", () => {
     calendar.createMeeting({ title: "Coming" });
     await calendar.connect();
 
-    await server.context.firestore
-      .collection(getMemberCollectionPath(team.rep.id, "exclusions"))
-      .add({ type: "domain", value: "norvale.example", label: null });
+    await excludeDomain(server, team.rep, "norvale.example");
     await calendar.poll(15 * MINUTE_MS);
 
     expect(calendar.listCrmEvents()).toMatchObject([{ Subject: "Past" }]);

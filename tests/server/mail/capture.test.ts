@@ -10,9 +10,16 @@ import {
 } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
 import { READY_TO_SIGN } from "../signals/signalFixtures";
-import { createMailboxDriver, createMailTest } from "./mailFixtures";
+import { createMailboxDriver, createMailTest, type MailboxDriver } from "./mailFixtures";
 
 const UNKNOWN_PERSON = "robin@elsewhere.example";
+
+/** Matches the mailbox's only email to `chosenRecordId`, as the member's phone does. */
+const chooseRecord = async (mailbox: MailboxDriver, chosenRecordId: string) => {
+  const { docs } = await mailbox.interactions.get();
+  await docs[0]!.ref.update({ chosenRecordId, revision: 2, nextAttemptAt: 0 });
+  await mailbox.poll();
+};
 
 describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
   const test = createMailTest(provider);
@@ -108,25 +115,37 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     ]);
   });
 
-  test("a reconnection fetches the text of a match made while revoked", async ({
+  test.for(["revoked", "disconnected"])(
+    "a reconnection fetches the text of a match made while %s",
+    async (state, { server, crm, mailbox }) => {
+      mailbox.deliver({ from: UNKNOWN_PERSON, text: "Writing from my other address." });
+      await mailbox.poll();
+      if (state === "revoked") mailbox.identity.revokeGrants(mailbox.member.email);
+      else await server.call(disconnectAccountOperation, mailbox.member, { services: ["mail"] });
+      await chooseRecord(mailbox, crm.recordIds.priya);
+
+      await mailbox.connect();
+
+      expect(crm.org.listRecords("Task")).toMatchObject([
+        { Description: "Writing from my other address." },
+      ]);
+    },
+  );
+
+  test("an email from the member's previous provider is logged without its text", async ({
+    server,
     crm,
     mailbox,
   }) => {
     mailbox.deliver({ from: UNKNOWN_PERSON, text: "Writing from my other address." });
     await mailbox.poll();
-    mailbox.identity.revokeGrants(mailbox.member.email);
-    const { docs } = await mailbox.interactions.get();
-    await docs[0]?.ref.update({
-      chosenRecordId: crm.recordIds.priya,
-      revision: 2,
-      nextAttemptAt: 0,
-    });
-    await mailbox.poll();
+    const otherProvider = provider === "google" ? "microsoft" : "google";
+    await createMailboxDriver(server, mailbox.member, otherProvider).connect();
 
-    await mailbox.connect();
+    await chooseRecord(mailbox, crm.recordIds.priya);
 
-    expect(crm.org.listRecords("Task")).toMatchObject([
-      { Description: "Writing from my other address." },
+    expect(await mailbox.listEmails()).toMatchObject([
+      { syncState: "synced", email: { text: "" } },
     ]);
   });
 

@@ -118,6 +118,20 @@ describe.for(ACCOUNT_PROVIDERS)("%s", (provider) => {
     expect(await mailbox.listSubjects()).toEqual(["recovered"]);
   });
 
+  test("a throttled poll keeps the messages that it has read", async ({ mailbox }) => {
+    await mailbox.connect();
+    for (let index = 0; index < 12; index += 1) mailbox.deliver();
+    mailbox.identity.injectFault(mailbox.member.email, { failure: "throttled", skipCount: 6 });
+
+    await mailbox.poll();
+    const { length: storedCount } = await mailbox.listEmails();
+    await mailbox.poll(5 * MINUTE_MS);
+
+    expect(storedCount).toBeGreaterThan(0);
+    expect(storedCount).toBeLessThan(12);
+    expect(await mailbox.listEmails()).toHaveLength(12);
+  });
+
   test("throttling backs off and stays connected", async ({ mailbox }) => {
     await mailbox.connect();
     const getRequestCount = () => mailbox.identity.getRequestCount(mailbox.member.email, "mail");

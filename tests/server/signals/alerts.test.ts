@@ -30,23 +30,24 @@ describe("push", () => {
     ]);
   });
 
-  test("Ignore cancels a push that waits for the end of quiet hours", async ({
-    server,
-    team,
-    signals,
-  }) => {
-    const members = getMemberCollection(server.context);
-    await Promise.all(
-      team.members.map(({ id }) => members.doc(id).update({ quietHoursEnabled: true })),
-    );
-    server.setTime(getStartOfDate("2030-01-15", team.rep.timezone));
-    await signals.registerDevices();
-    const email = await signals.receive(READY_TO_SIGN);
-    await signals.edit(email, { syncState: "ignored" });
-    server.advanceTime(8 * HOUR_MS);
-    await server.runJobs("sendDuePushes");
-    expect(signals.listPushRecipients()).toEqual([]);
-  });
+  test.for(["Ignore", "Mark wrong"])(
+    "%s cancels a push that waits for the end of quiet hours",
+    async (action, { server, team, signals }) => {
+      const members = getMemberCollection(server.context);
+      await Promise.all(
+        team.members.map(({ id }) => members.doc(id).update({ quietHoursEnabled: true })),
+      );
+      server.setTime(getStartOfDate("2030-01-15", team.rep.timezone));
+      await signals.registerDevices();
+      const email = await signals.receive(READY_TO_SIGN);
+      const alertId = (await signals.listAlerts())[0]!.id;
+      if (action === "Ignore") await signals.edit(email, { syncState: "ignored" });
+      else await server.call(markAlertWrongOperation, team.rep, { alertId });
+      server.advanceTime(8 * HOUR_MS);
+      await server.runJobs("sendDuePushes");
+      expect(signals.listPushRecipients()).toEqual([]);
+    },
+  );
 
   test("imported history raises silent alerts for the last 72 hours only", async ({
     server,

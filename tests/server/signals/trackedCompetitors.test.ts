@@ -58,6 +58,27 @@ test("a mention that is marked wrong stays wrong after a merge", async ({
   expect(await signals.readCounts()).toEqual({});
 });
 
+test("two corrections of one message that are undone at once are both undone", async ({
+  server,
+  team,
+  signals,
+}) => {
+  await signals.receive("Brightpath and Corvane called.");
+  const mentionIds = (await signals.listMentions()).map(({ id }) => id);
+  const markAll = (isWrong: boolean) =>
+    Promise.all(
+      mentionIds.map((mentionId) =>
+        server.call(markMentionOperation, team.rep, { mentionId, isWrong }),
+      ),
+    );
+  await markAll(true);
+
+  await markAll(false);
+  await server.runJobs("retryAnalyses");
+
+  expect(await signals.readCounts()).toEqual({ Brightpath: 1, Corvane: 1 });
+});
+
 test("removing a competitor deletes its alerts", async ({ server, team, signals }) => {
   await signals.receive("Corvane called.");
   await server.call(removeCompetitorOperation, team.admin, { id: "corvane" });

@@ -27,7 +27,7 @@ import {
   buildRichText,
   type Line,
 } from "../../../providers/slack/richText";
-import { ALERT_TITLES } from "../../push/pushStrings";
+import { ALERT_TITLES, getAlertSubject } from "../../push/pushStrings";
 import {
   buildCrmLine,
   buildList,
@@ -94,7 +94,7 @@ const describeHistoryEntry = (
 const describeAlert = (alert: Alert, recipient: Recipient): QuotedItem => ({
   heading: joinDetails(
     ALERT_TITLES[alert.kind],
-    shortenText(alert.risk ? alert.opportunityName : alert.recordName),
+    shortenText(getAlertSubject(alert)),
     formatDay(alert.createdAt, recipient),
   ),
   quote: shortenText(alert.excerpt, MAX_EXCERPT_LENGTH),
