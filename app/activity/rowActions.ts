@@ -77,9 +77,16 @@ export const createRowActions = (context: MemberContext, data: MemberData): RowA
       editEntry(entry, changes, getTime(), provisionalFields);
 
   const matchToRecord = async (id: string, record: RecordReference): Promise<void> => {
-    await updateRow(id, (entry) => chooseRecord(entry, record, getTime()));
+    let wasMatched = false;
+    await updateRow(id, (entry) => {
+      wasMatched = entry.interaction.matchState === "matched";
+      return chooseRecord(entry, record, getTime());
+    });
     const phoneE164 = entries.get(id)?.interaction.counterpartE164;
-    if (phoneE164) await data.choices.set(phoneE164, record);
+    if (!phoneE164) return;
+    // Moving one call must not redirect a number that the CRM already assigns to one person.
+    const isAssignedByCrm = wasMatched && data.choices.get(phoneE164) === null;
+    if (!isAssignedByCrm) await data.choices.set(phoneE164, record);
   };
 
   return {

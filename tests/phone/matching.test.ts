@@ -40,6 +40,25 @@ test("a switchboard number is unmatched until the member's choice is remembered"
   expect(nextRow.chosenRecordId).toBe(candidates[2]!.id);
 });
 
+test("changing the record of one call leaves the next call with the number's owner", async ({
+  crm,
+  phone,
+}) => {
+  const { id } = await endCall(phone);
+  await phone.waitForState(({ rowsById }) => rowsById.get(id)?.matchedRecordId);
+  const { name, company } = CUSTOMERS.owen;
+
+  await phone.activity.matchToRecord(id, {
+    id: crm.recordIds.owen,
+    type: "contact",
+    name,
+    company,
+  });
+  const nextRow = await endCall(phone, { durationSec: 40 });
+
+  expect(nextRow).toMatchObject({ matchedRecordId: crm.recordIds.priya, chosenRecordId: null });
+});
+
 test("an unmatched call matches when the record index changes", async ({
   server,
   team,

@@ -91,6 +91,15 @@ describe("Activity", () => {
 
     expect(screen.getByText("Logs by itself in 28 min")).toBeOnTheScreen();
   });
+
+  test("names the deadline of a call that is listed below a postponed one", async () => {
+    const heldRow = createRow("Mei", { isHeldForSummary: true });
+    const deferredRow = createRow("Priya", { syncDeferredUntil: NOW + 5 * MINUTE_MS });
+
+    await renderActivityScreens({ rowsAwaitingSummary: [heldRow, deferredRow] });
+
+    expect(screen.getByText("One logs by itself in 5 min")).toBeOnTheScreen();
+  });
 });
 
 describe("the summary sheet", () => {
@@ -190,6 +199,18 @@ describe("Interaction detail", () => {
     await pressButton("Log as No answer");
 
     expect(activity.logAsNoAnswer).toHaveBeenCalledWith("Priya");
+  });
+
+  test("saves a typed summary before the match that logs the call", async () => {
+    const { activity } = await openDetail({ matchState: "unmatched", matchedRecordId: null });
+    fireEvent.changeText(screen.getByLabelText("Summary"), "New prospect");
+
+    await pressButton(/Match to record/);
+
+    expect(activity.saveSummary).toHaveBeenCalledWith(
+      "Priya",
+      expect.objectContaining({ summary: "New prospect" }),
+    );
   });
 
   test("matches the candidate that the rep chooses", async () => {

@@ -52,7 +52,7 @@ export const ChipGroup = <Value extends string | number>({
 };
 
 const styles = StyleSheet.create({
-  fill: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  fill: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, rowGap: SPACING.xs },
   scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../theme/metrics";
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from "./ScreenFrame";
@@ -32,10 +33,13 @@ export const ListScaffold = <Item,>({
 }: ListScaffoldProps<Item>): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useContentPadding({ footer, floatingButton });
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <ScreenFrame {...{ header, footer, floatingButton }}>
       <FlashList
         key={listKey}
+        ref={listRef}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

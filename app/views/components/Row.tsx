@@ -12,6 +12,8 @@ type RowProps = {
   subtitle?: string | null;
   /** The line limit of `subtitle`; 0 for none. Default: 1 beside `leading`, else none. */
   subtitleLineCount?: number;
+  /** Follows `subtitle` and stays whole when that is truncated. */
+  subtitleSuffix?: string | null;
   icon?: IconName;
   /** Replaces `icon`, for example with an `Avatar`. */
   leading?: ReactNode;
@@ -30,6 +32,7 @@ type RowProps = {
 export const Row = ({
   title,
   subtitle,
+  subtitleSuffix,
   icon,
   leading,
   titleLineCount = leading ? 1 : 2,
@@ -55,9 +58,18 @@ export const Row = ({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={subtitleLineCount || undefined}>
-            {subtitle}
-          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText
+              variant="secondary"
+              numberOfLines={subtitleLineCount || undefined}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+            {subtitleSuffix ? (
+              <AppText variant="secondary">{` · ${subtitleSuffix}`}</AppText>
+            ) : null}
+          </View>
         ) : null}
       </View>
       {value !== undefined && (
@@ -81,6 +93,8 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  subtitleRow: { flexDirection: "row" },
+  subtitle: { flexShrink: 1 },
   textBesideValue: { flexBasis: "auto", flexShrink: 0, maxWidth: "60%" },
   value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
   badge: { marginRight: -SPACING.sm },

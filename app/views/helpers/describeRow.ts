@@ -74,7 +74,7 @@ const describeContent = (row: ActivityRow): string | null => {
   return row.matchedCompany ?? getDirectionLabel(row.kind, row.direction);
 };
 
-export const getRowSubtitle = (row: ActivityRow): string =>
+export const getRowSubtitle = (row: ActivityRow): string | null =>
   getRowStatus(row) === "failed"
     ? (getRetryLabel(row) ?? t("activity.row.needsRetry"))
-    : joinDetails(describeContent(row), getDurationLabel(row));
+    : describeContent(row);

@@ -10,6 +10,7 @@ import { useAuthorization } from "../../hooks/useAuthorization";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRuntime } from "../../hooks/useRuntime";
 import { ActionSheet, type SheetAction } from "../ActionSheet";
+import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { confirmAction } from "../ConfirmDialog";
 import { ConsentFeedback } from "../ConsentFeedback";
@@ -118,14 +119,18 @@ export const AccountConnections = ({ connections }: AccountConnectionsProps): Re
             onPress={() => authorization.mutate({ provider })}
           />
         ))}
-      {!firstConnection && (
-        <Footnote
-          text={t(providers.length > 0 ? "connections.readOnly" : "connections.noProviders")}
+      {!firstConnection && providers.length > 0 && <Footnote text={t("connections.readOnly")} />}
+      {!firstConnection && providers.length === 0 && (
+        <Banner
+          tone="warning"
+          icon="server-off"
+          title={t("connections.noProviders")}
+          message={t("connections.noProvidersMessage")}
         />
       )}
       <ActionSheet
         isVisible={selected !== null}
-        title={selected?.accountEmail}
+        title={selected ? t(`connections.services.${selected.service}`) : undefined}
         actions={selected ? listActions(selected) : []}
         onDismiss={() => setSelected(null)}
       />

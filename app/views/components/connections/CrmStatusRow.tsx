@@ -15,12 +15,14 @@ const STATE_TONES: Record<CrmState, Tone> = {
 };
 
 export const CrmStatusRow = ({ onPress }: { onPress?: () => void }): ReactElement => {
-  const state = getCrmState(useMembership().workspace);
+  const { workspace, member } = useMembership();
+  const state = getCrmState(workspace);
+  const isUserUnlinked = state === "connected" && member.crmUserId === null;
   return (
     <Row
       leading={<Avatar icon="cloud-outline" tone="primary" />}
       title={t("team.crm.title")}
-      subtitle={t(`team.crm.statusDetail.${state}`)}
+      subtitle={t(`team.crm.statusDetail.${isUserUnlinked ? "userUnlinked" : state}`)}
       subtitleLineCount={2}
       badge={<Badge label={t(`team.crm.status.${state}`)} tone={STATE_TONES[state]} />}
       onPress={onPress}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { uniq } from "es-toolkit/array";
 import type { CountryCode } from "libphonenumber-js";
 import { memo, type ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
@@ -6,6 +7,7 @@ import { t } from "../../../i18n";
 import { formatDay, formatTime } from "../../../i18n/formatters";
 import {
   getDirectionLabel,
+  getDurationLabel,
   getInteractionIcon,
   getPersonName,
   getRowStatus,
@@ -30,6 +32,7 @@ export const InteractionRow = memo(
     const navigation = useNavigation();
     const title = getRowTitle(row, region);
     const subtitle = getRowSubtitle(row);
+    const duration = getDurationLabel(row);
     const status = getRowStatus(row);
     const time =
       showsDay || row.meeting?.allDay ? formatDay(row.startedAt) : formatTime(row.startedAt);
@@ -38,6 +41,7 @@ export const InteractionRow = memo(
       t(`activity.kinds.${row.kind}`),
       getDirectionLabel(row.kind, row.direction),
       subtitle,
+      duration,
       time,
       t(`activity.statuses.${status}`),
     ];
@@ -45,7 +49,8 @@ export const InteractionRow = memo(
       <Row
         title={title}
         subtitle={subtitle}
-        accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
+        subtitleSuffix={duration}
+        accessibilityLabel={uniq(spokenParts).filter(Boolean).join(", ")}
         testID="interaction-row"
         leading={
           <Avatar

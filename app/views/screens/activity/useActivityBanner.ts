@@ -127,15 +127,18 @@ const useStalledBanner = (): BannerProps | null => {
 const useSummaryBanner = (onAddSummary: (rowId: string) => void): BannerProps | null => {
   const now = useCurrentTime();
   const rows = useActivity((state) => state.rowsAwaitingSummary);
-  const [row] = rows;
+  // A call that logs by itself is more urgent than one that waits.
+  const row = rows.findLast(({ isHeldForSummary }) => !isHeldForSummary) ?? rows[0];
   if (!row) return null;
+  const count = rows.length;
   return {
     icon: "note-edit-outline",
-    title: t("activity.banners.summaryTitle", { count: rows.length }),
+    title: t("activity.banners.summaryTitle", { count }),
     message:
       row.isHeldForSummary || row.syncDeferredUntil === null
-        ? t("activity.banners.summaryHeld")
+        ? t("activity.banners.summaryHeld", { count })
         : t("activity.banners.summaryDeferred", {
+            count,
             duration: formatRoundedDuration(row.syncDeferredUntil - Math.max(now, row.updatedAt)),
           }),
     action: { label: t("activity.banners.addSummary"), onPress: () => onAddSummary(row.id) },

@@ -57,7 +57,7 @@ const CounterpartSearch = ({ onChange }: CounterpartSearchProps): ReactElement =
           {records.slice(0, MAX_RESULT_COUNT).map((record) => (
             <RecordRow key={record.id} record={record} onPress={() => selectRecord(record)} />
           ))}
-          {typedNumber && (
+          {typedNumber && !records.some(({ phonesE164 }) => phonesE164.includes(typedNumber)) && (
             <Row
               leading={<Avatar icon="dialpad" />}
               title={formatPhoneNumber(typedNumber, region)}

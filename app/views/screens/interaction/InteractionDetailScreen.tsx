@@ -38,15 +38,13 @@ const InteractionFacts = ({ row, isOwn }: RowProps & { isOwn: boolean }): ReactE
     <>
       <CounterpartCard row={row} record={detail?.record} />
       <ContentCard row={row} />
-      {row.matchedRecordId ? (
+      {row.matchedRecordId && (
         <MatchedRecordCard
           row={row}
           recordId={row.matchedRecordId}
           opportunities={detail?.opportunities ?? []}
           isEditable={isOwn}
         />
-      ) : (
-        <UnmatchedCard row={row} />
       )}
     </>
   );
@@ -71,6 +69,7 @@ const OwnInteraction = ({ row }: RowProps): ReactElement => {
     >
       <InteractionBanner row={row} />
       <InteractionFacts row={row} isOwn />
+      {!row.matchedRecordId && <UnmatchedCard row={row} draft={draft} />}
       <SummaryCard kind={row.kind} draft={draft} />
       <SyncHistoryCard row={row} isOwn />
       {row.participants.length > 1 && <ParticipantList participants={row.participants} />}

@@ -7,7 +7,11 @@ import { Avatar } from "../../components/Avatar";
 import { describeRecord } from "../../components/records/RecordRow";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
+import { getExcessLength } from "../../helpers/summaryInput";
+import { tryLocalWrite } from "../../helpers/tryLocalWrite";
 import { useMatchToRecord } from "../../hooks/useMatchToRecord";
+import { useRuntime } from "../../hooks/useRuntime";
+import type { SummaryDraft } from "../../hooks/useSummaryDraft";
 
 const getExplanation = (row: ActivityRow): string => {
   if (row.candidates.length > 0) return t("activity.detail.candidatesMessage");
@@ -15,11 +19,24 @@ const getExplanation = (row: ActivityRow): string => {
   return t(isMatching ? "activity.detail.matchingMessage" : "activity.detail.notMatchedMessage");
 };
 
-export const UnmatchedCard = ({ row }: { row: ActivityRow }): ReactElement => {
+type UnmatchedCardProps = { row: ActivityRow; draft: SummaryDraft };
+
+export const UnmatchedCard = ({ row, draft }: UnmatchedCardProps): ReactElement => {
   const navigation = useNavigation();
+  const { activity } = useRuntime();
   const matchToRecord = useMatchToRecord();
   const params = { interactionId: row.id };
   const hasAddress = row.counterpartE164 !== null || row.counterpartEmail !== null;
+
+  // A match logs the interaction at once, so what the member has typed must be part of it.
+  const saveDraftThen = (startMatch: () => unknown) => async (): Promise<void> => {
+    if (draft.isEdited && getExcessLength(draft.input.summary) === 0) {
+      if (!(await tryLocalWrite(activity.saveSummary(row.id, draft.input)))) return;
+      draft.resetInput();
+    }
+    startMatch();
+  };
+
   return (
     <RowGroup>
       <Row
@@ -38,19 +55,19 @@ export const UnmatchedCard = ({ row }: { row: ActivityRow }): ReactElement => {
               {t("activity.detail.choose")}
             </AppText>
           }
-          onPress={() => matchToRecord(row.id, candidate)}
+          onPress={saveDraftThen(() => matchToRecord(row.id, candidate))}
         />
       ))}
       <Row
         icon="account-search-outline"
         title={t("activity.detail.matchToRecord")}
-        onPress={() => navigation.navigate("RecordSearch", params)}
+        onPress={saveDraftThen(() => navigation.navigate("RecordSearch", params))}
       />
       {hasAddress && (
         <Row
           icon="account-plus-outline"
           title={t("activity.detail.createRecord")}
-          onPress={() => navigation.navigate("NewRecord", params)}
+          onPress={saveDraftThen(() => navigation.navigate("NewRecord", params))}
         />
       )}
     </RowGroup>

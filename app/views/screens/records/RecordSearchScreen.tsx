@@ -16,6 +16,7 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { tryLocalWrite } from "../../helpers/tryLocalWrite";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMatchToRecord } from "../../hooks/useMatchToRecord";
 import { useRecordSearch } from "../../hooks/useRecordSearch";
 import { useRuntime } from "../../hooks/useRuntime";
@@ -35,6 +36,7 @@ export const RecordSearchScreen = ({
   const { activity } = useRuntime();
   const { region } = useMembership().member;
   const matchToRecord = useMatchToRecord();
+  const isOffline = useIsOffline();
   const [text, setText] = useState("");
   const { records, isSearching, isCacheOnly, error, retry } = useRecordSearch(text);
   const activitySearch = useActivitySearch(interactionId ? "" : text);
@@ -111,8 +113,10 @@ export const RecordSearchScreen = ({
           icon="account-question-outline"
           tone="neutral"
           title={t("records.search.noResults", { text: text.trim() })}
-          message={t("records.search.noResultsMessage")}
-          action={createAction}
+          message={t(
+            isOffline ? "records.search.noResultsOffline" : "records.search.noResultsMessage",
+          )}
+          action={isOffline ? undefined : createAction}
         />
       )}
       {hasText && hasOlderRows && !interactionId && <OlderActivityButton search={activitySearch} />}

@@ -1,6 +1,9 @@
+import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { AccountConnections } from "../../components/connections/AccountConnections";
+import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
+import { SlackLinkRow } from "../../components/connections/SlackLinkRow";
 import { DetailScaffold } from "../../components/DetailScaffold";
 import { Footnote } from "../../components/Footnote";
 import { RowGroup } from "../../components/RowGroup";
@@ -10,8 +13,6 @@ import { useConnections } from "../../hooks/useConnections";
 import { useMembership } from "../../hooks/useSession";
 import { useSyncAccounts } from "../../hooks/useSyncAccounts";
 import type { RootScreenProps } from "../../navigation/types";
-import { SlackLinkRow } from "../../components/connections/SlackLinkRow";
-import { CrmStatusRow } from "../../components/connections/CrmStatusRow";
 
 export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">): ReactElement => {
   const syncAccounts = useSyncAccounts();
@@ -32,7 +33,9 @@ export const ConnectionsScreen = ({ navigation }: RootScreenProps<"Connections">
           <SlackLinkRow onPress={isAdmin ? () => navigation.navigate("Slack") : undefined} />
         )}
       </RowGroup>
-      {!isAdmin && <Footnote text={t("connections.crmAskAdmin")} />}
+      {!isAdmin && getCrmState(workspace) !== "connected" && (
+        <Footnote text={t("connections.crmAskAdmin")} />
+      )}
     </DetailScaffold>
   );
 };
