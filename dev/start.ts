@@ -3,12 +3,12 @@ import { createControlApp } from "./control/createControlApp";
 import { getOrigin, getPort, PORT_OFFSETS, type ServiceName } from "./network";
 import { TEST_PASSWORD, type Team } from "./seed/createTeam";
 import { seedDemo } from "./seed/seedDemo";
-import { waitForSeedTriggers } from "./seed/waitForSeedTriggers";
 import { startDevServer } from "./stack/devServer";
 import { startMetro } from "./stack/expo";
 import { listen } from "./stack/listen";
 import { assertPortsFree, SetupError } from "./stack/prerequisites";
 import { runSchedule } from "./stack/runSchedule";
+import { runWithLocalTriggers } from "./stack/runWithLocalTriggers";
 import { DEV_ADDRESS } from "./stack/stackAddress";
 import { DEV_FUNCTIONS_ENTRY_PATH, startEmulators } from "./stack/startEmulators";
 
@@ -42,15 +42,13 @@ const startStack = async (): Promise<void> => {
   services.push(server);
 
   console.log("Seeding the Fernhill workspace and starting Metro…");
+  const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
   const [team, ...metroServers] = await Promise.all([
-    seedDemo(server, { timezone: Intl.DateTimeFormat().resolvedOptions().timeZone }),
+    runWithLocalTriggers(DEV_ADDRESS, server.context, () => seedDemo(server, { timezone })),
     startMetro(DEV_ADDRESS, "preview"),
     startMetro(DEV_ADDRESS, "metro"),
   ]);
   services.push(...metroServers);
-
-  console.log("Processing 90 days of history, which takes about a minute…");
-  await waitForSeedTriggers(server, team.workspaceId);
 
   const runScheduleNow = (): Promise<void> => runSchedule(DEV_ADDRESS);
   const control = await listen(DEV_ADDRESS.host, getPort(DEV_ADDRESS, "control"));

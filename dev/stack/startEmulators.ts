@@ -5,7 +5,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { bundleFunctions } from "@ringnote/functions/scripts/bundleFunctions";
 import {
   DEV_PROJECT_ID,
-  getFunctionsBaseUrl,
   getOrigin,
   getPort,
   type ServiceName,
@@ -49,17 +48,16 @@ const createEmulatorConfig = (address: StackAddress): object => {
   };
 };
 
-/** The emulator keeps running when the bundle fails to load, so this asks for a loaded function. */
-const waitForFunctions = async (address: StackAddress, logPath: string): Promise<void> => {
+/** Only the log shows that every trigger is registered. The emulator keeps running after a failed load. */
+const waitForFunctions = async (logPath: string): Promise<void> => {
   const deadline = Date.now() + LOAD_TIMEOUT_MS;
-  while (
-    (await fetch(`${getFunctionsBaseUrl(address)}/api`, { method: "OPTIONS" })).status === 404
-  ) {
-    const hasFailed = (await readFile(logPath, "utf8")).includes("Failed to load function");
-    if (hasFailed || Date.now() > deadline)
-      throw new SetupError(`The functions did not load. See ${logPath}.`);
+  while (Date.now() < deadline) {
+    const log = await readFile(logPath, "utf8");
+    if (log.includes("Failed to load function")) break;
+    if (log.includes("All emulators ready")) return;
     await sleep(POLL_INTERVAL_MS);
   }
+  throw new SetupError(`The functions did not load. See ${logPath}.`);
 };
 
 /** Holds the configuration, the log, and in `functions` the bundle, which the emulator watches. */
@@ -116,7 +114,7 @@ export const startEmulators = async (
     await emulators.waitForUrl(getOrigin(address, "auth"));
     if (functionsEntryPath) {
       await emulators.waitForUrl(getOrigin(address, "functions"));
-      await waitForFunctions(address, logPath);
+      await waitForFunctions(logPath);
     }
   } catch (error) {
     await emulators.stop();

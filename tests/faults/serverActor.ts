@@ -6,7 +6,7 @@ import { FEATURES } from "@ringnote/functions/features/features";
 import { mailFeature } from "@ringnote/functions/features/mail/feature";
 import { pollingFeature } from "@ringnote/functions/features/polling/feature";
 import { limitAsync } from "es-toolkit";
-import type { CollectionChange } from "../support/createTriggerRunner";
+import type { CollectionChange } from "@ringnote/dev/stack/createTriggerRunner";
 import { createFunctionKiller } from "./functionKiller";
 import type { Scenario } from "./scenario";
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createDevContext } from "@ringnote/dev/createDevContext";
 import { startFakes } from "@ringnote/dev/fakes/startFakes";
 import { LOOPBACK_HOST } from "@ringnote/dev/network";
+import { createTriggerRunner } from "@ringnote/dev/stack/createTriggerRunner";
 import { listen } from "@ringnote/dev/stack/listen";
 import type { Logger } from "@ringnote/functions/core/context";
 import { FEATURES } from "@ringnote/functions/features/features";
@@ -9,7 +10,6 @@ import { deleteApp, getApp } from "firebase-admin/app";
 import express from "express";
 import type { Request } from "firebase-functions/https";
 import { createInProcessCaller } from "./callInProcess";
-import { createTriggerRunner } from "./createTriggerRunner";
 
 export type LogEntry = { level: keyof Logger; message: string; fields: object | undefined };
 

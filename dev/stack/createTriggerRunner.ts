@@ -1,10 +1,18 @@
 import type { ServerContext } from "@ringnote/functions/core/context";
 import type { DocumentChange } from "@ringnote/functions/core/feature";
 import { FEATURES } from "@ringnote/functions/features/features";
-import { partition } from "es-toolkit";
+import { chunk, partition } from "es-toolkit";
 import type { DocumentSnapshot } from "firebase-admin/firestore";
 
 export type CollectionChange = DocumentChange<unknown> & { collection: string };
+
+type TriggerRunner = {
+  /** Returns the changes since the last call, without delivering them. */
+  takeChanges: () => Promise<CollectionChange[]>;
+  deliverChange: (change: CollectionChange) => Promise<void>;
+  /** Delivers changes until none follows. `arrange` can duplicate or reorder each round. */
+  runTriggers: (arrange?: (changes: CollectionChange[]) => CollectionChange[]) => Promise<void>;
+};
 
 const MAX_ROUND_COUNT = 30;
 const TRIGGERS = FEATURES.flatMap((feature) => feature.triggers ?? []);
@@ -31,7 +39,7 @@ const toChange = (
 };
 
 /** Delivers Firestore triggers in this process, by comparing the database with its last state. */
-export const createTriggerRunner = (context: ServerContext) => {
+export const createTriggerRunner = (context: ServerContext, concurrency = 1): TriggerRunner => {
   let previous = new Map<string, DocumentSnapshot>();
 
   /** Reads the content of only those documents that have changed, which a large run needs. */
@@ -53,7 +61,6 @@ export const createTriggerRunner = (context: ServerContext) => {
     );
   };
 
-  /** Returns the changes since the last call, without delivering them. */
   const takeChanges = async (): Promise<CollectionChange[]> => {
     const current = await readDocuments();
     const changes = [...new Set([...previous.keys(), ...current.keys()])].flatMap((path) => {
@@ -69,12 +76,12 @@ export const createTriggerRunner = (context: ServerContext) => {
     await Promise.all(triggers.map((trigger) => trigger.handle(context, change)));
   };
 
-  /** Delivers changes until none follows. `arrange` can duplicate or reorder each round. */
-  const runTriggers = async (arrange = (changes: CollectionChange[]) => changes): Promise<void> => {
+  const runTriggers: TriggerRunner["runTriggers"] = async (arrange = (changes) => changes) => {
     for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
       const changes = await takeChanges();
       if (changes.length === 0) return;
-      for (const change of arrange(changes)) await deliverChange(change);
+      for (const batch of chunk(arrange(changes), concurrency))
+        await Promise.all(batch.map(deliverChange));
     }
     throw new Error(`Triggers still change documents after ${MAX_ROUND_COUNT} rounds`);
   };
