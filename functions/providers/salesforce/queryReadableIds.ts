@@ -1,9 +1,11 @@
 import { chunk } from "es-toolkit";
+import pLimit from "p-limit";
 import type { SalesforceClient } from "./client";
 import { MAX_COMPOSITE_QUERY_COUNT, runQueries } from "./compositeQuery";
 import { formatSoqlList, quoteSoqlString } from "./soql";
 
 const MAX_RECORD_ID_COUNT = 200;
+const MAX_CONCURRENT_REQUEST_COUNT = 5;
 
 /** Returns, by user id, those of the user's record ids that the user can read. */
 export const queryReadableIds = async (
@@ -17,12 +19,16 @@ export const queryReadableIds = async (
     })),
   );
   const readableIds = new Map([...recordIdsByUserId.keys()].map((id) => [id, new Set<string>()]));
-  for (const batch of chunk(queries, MAX_COMPOSITE_QUERY_COUNT)) {
+  const runBatch = async (batch: typeof queries): Promise<void> => {
     const statements = batch.map(({ statement }) => statement);
     const results = await runQueries<{ RecordId: string }[]>(client, statements);
     batch.forEach(({ userId }, index) =>
       results[index]?.forEach(({ RecordId }) => readableIds.get(userId)?.add(RecordId)),
     );
-  }
+  };
+  const limit = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+  await Promise.all(
+    chunk(queries, MAX_COMPOSITE_QUERY_COUNT).map((batch) => limit(runBatch, batch)),
+  );
   return readableIds;
 };
