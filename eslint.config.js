@@ -44,7 +44,15 @@ const HERMES_MESSAGE = "Hermes lacks this API on Android, on iOS or on both.";
 const HERMES_RULES = {
   "no-restricted-globals": [
     "error",
-    ...["crypto", "Buffer", "Iterator", "window", "document", "localStorage"].map((name) => ({
+    ...[
+      "crypto",
+      "Buffer",
+      "Iterator",
+      "FinalizationRegistry",
+      "window",
+      "document",
+      "localStorage",
+    ].map((name) => ({
       name,
       message: HERMES_MESSAGE,
     })),
@@ -57,9 +65,10 @@ const HERMES_RULES = {
       "CallExpression[callee.property.name=/^(toSorted|formatToParts|formatRange)$/]",
       "CallExpression[callee.property.name=/^(union|intersection|difference|is(Subset|Superset)Of)$/]",
       "Property[key.name=/^(notation|compactDisplay|signDisplay|dayPeriod|numberingSystem)$/]",
+      "MemberExpression[object.name='globalThis'][property.name='crypto']",
       "Literal[regex.flags=/v/]",
       // Every other export of `uuid` reads `crypto.getRandomValues`.
-      "ImportDeclaration[source.value='uuid'] > ImportSpecifier[imported.name!='v5']",
+      "ImportDeclaration[source.value='uuid'] > :matches(ImportSpecifier[imported.name!='v5'], ImportNamespaceSpecifier)",
     ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
   ],
 };
@@ -105,7 +114,8 @@ export default defineConfig(
     files: ["app/**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: restrictImports(matchWorkspaces("functions", "dev"), {
-      regex: "^(@ringnote/domains|date-fns|@expo/vector-icons|@expo-google-fonts/inter)$",
+      regex:
+        "^(@ringnote/domains|date-fns|es-toolkit(/\\w+)?|@expo/vector-icons|@expo-google-fonts/inter)$",
       message: "Import a subpath: Metro bundles everything that an index module exports.",
     }),
   },

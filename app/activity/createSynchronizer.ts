@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit/promise";
+import { delay } from "es-toolkit/promise/delay";
 import type { Matcher } from "../capture/createMatcher";
 import type { Reclaimer } from "../capture/createReclaimer";
 import type { Scan, ScanTrigger } from "../capture/createScanner";

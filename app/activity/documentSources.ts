@@ -1,5 +1,5 @@
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { onSnapshot, type Query } from "firebase/firestore";
 import type { Unsubscribe } from "../adapters/adapters";
 import type { ConnectivityStore } from "../runtime/connectivity";

@@ -5,8 +5,9 @@ import {
 } from "@ringnote/domains/crm/operations";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { Mutex } from "async-mutex";
-import { chunk, uniq } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { chunk } from "es-toolkit/array/chunk";
+import { uniq } from "es-toolkit/array/uniq";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { MemberContext } from "../runtime/memberContext";
 import { isOnlyOnPhone, queueWrite, type Entry, type EntryStore } from "../outbox/entry";
 import { createMatchedFields, matchRecords, pickMatchFields } from "./matchFields";

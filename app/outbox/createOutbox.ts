@@ -3,7 +3,7 @@ import { getNextAttemptAt } from "@ringnote/domains/interactions/backoff";
 import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { HOUR_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { doc, type FirestoreError } from "firebase/firestore";
 import { getInteractionCollection, type MemberContext } from "../runtime/memberContext";
 import { logError } from "../adapters/logger";

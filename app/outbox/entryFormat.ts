@@ -4,8 +4,8 @@ import {
   type NewInteractionFields,
 } from "@ringnote/domains/interactions/interaction";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
-import { omitBy } from "es-toolkit/object";
-import { isEqual } from "es-toolkit/predicate";
+import { omitBy } from "es-toolkit/object/omitBy";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { createShapeSchema, type Shape } from "../storage/shapeSchema";
 import type { CollectionFormat } from "../storage/storedCollection";
 import { ENTRY_DEFAULTS, type Entry } from "./entry";

@@ -1,5 +1,7 @@
+import { execFile } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
+import { promisify } from "node:util";
 import { beforeAll, describe, expect, test } from "vitest";
 import { createAppConfig } from "../../app/app.config";
 import { ROOT_DIRECTORY } from "../stack/directories";
@@ -76,6 +78,15 @@ describe("build settings", () => {
       "RINGNOTE_SMS_CAPTURE",
     );
   });
+});
+
+test("iOS does not link the call-log library, which has only empty methods there", async () => {
+  const { stdout } = await promisify(execFile)(
+    path.join(ROOT_DIRECTORY, "node_modules/.bin/expo-modules-autolinking"),
+    ["react-native-config", "--platform", "ios", "--json"],
+    { cwd: path.join(ROOT_DIRECTORY, "app") },
+  );
+  expect(JSON.parse(stdout).dependencies).not.toHaveProperty("react-native-call-log");
 });
 
 describe("the call-end module", () => {

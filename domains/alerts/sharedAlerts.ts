@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit/array";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import type { Alert } from "./alert";
 
 /** Members who share a message have one alert each for a signal in it, all with this key. */

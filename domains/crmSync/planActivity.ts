@@ -23,10 +23,10 @@ const isOriginator = ({ meeting, direction }: Interaction): boolean =>
   meeting ? meeting.isOrganizer : direction === "outbound";
 
 /** The organizer or sender first. The order does not depend on whose change is being written. */
-const compareContributions = (a: Contribution, b: Contribution): number =>
-  Number(isOriginator(b.interaction)) - Number(isOriginator(a.interaction)) ||
-  a.interaction.capturedAt - b.interaction.capturedAt ||
-  a.interaction.id.localeCompare(b.interaction.id);
+const compareContributions = (first: Contribution, second: Contribution): number =>
+  Number(isOriginator(second.interaction)) - Number(isOriginator(first.interaction)) ||
+  first.interaction.capturedAt - second.interaction.capturedAt ||
+  first.interaction.id.localeCompare(second.interaction.id);
 
 const isContributing = ({ interaction, member }: Contribution): boolean =>
   belongsInCrm(interaction) &&
@@ -82,7 +82,7 @@ const buildActivity = (contributions: Contribution[]): Activity | null => {
     // Calendars are polled separately, so the most recently changed copy is the current one.
     const latest = sources
       .map(({ interaction }) => interaction)
-      .reduce((a, b) => (b.updatedAt > a.updatedAt ? b : a));
+      .reduce((newest, copy) => (copy.updatedAt > newest.updatedAt ? copy : newest));
     const subject = getSubject(latest);
     return {
       ...base,

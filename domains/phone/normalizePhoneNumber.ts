@@ -20,7 +20,7 @@ const DIGIT_RUN = /\+?[\d ()[\]./-]*\d/g;
 const AMBIGUOUS_SEPARATOR = / *[/([] *| +- +| +/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-const cleanText = (text: string): string =>
+const normalizeCharacters = (text: string): string =>
   text
     .normalize("NFKC")
     .replace(INVISIBLE_CHARACTERS, "")
@@ -74,7 +74,7 @@ export const normalizePhoneNumber = (
 ): string | null => {
   if (rawPhoneNumber.length > MAX_INPUT_LENGTH) return null;
 
-  for (const digitRun of cleanText(rawPhoneNumber).match(DIGIT_RUN) ?? []) {
+  for (const digitRun of normalizeCharacters(rawPhoneNumber).match(DIGIT_RUN) ?? []) {
     const e164 = parseDigitRun(digitRun, region);
     if (e164) return e164;
   }

@@ -52,6 +52,14 @@ describe.for(["android", "ios"])("the %s bundle of the production entry", (platf
     ).toHaveLength(1);
   });
 
+  test.for([
+    "react-native-paper/lib/module/index.js",
+    "es-toolkit/dist/index.mjs",
+    "free-email-domains/",
+  ])("leaves out %s, which is large and not needed", async (modulePath) => {
+    expect((await listSources()).filter((source) => source.includes(modulePath))).toEqual([]);
+  });
+
   test("has no test login", async () => {
     expect(findDevMarkers(await readOutput(await getBundlePath()))).toEqual([]);
   });

@@ -8,7 +8,7 @@ jest.mock("../../adapters/native/buildSettings", () => ({
   getBuildSettings: () => ({ isSmsCaptureEnabled: mockIsSmsCaptureEnabled }),
 }));
 
-const grantOnly = (...grantedPermissions: string[]) =>
+const mockGrantedPermissions = (...grantedPermissions: string[]) =>
   jest
     .spyOn(PermissionsAndroid, "check")
     .mockImplementation(async (permission) => grantedPermissions.includes(permission));
@@ -30,17 +30,20 @@ if (Platform.OS === "ios") {
 
 if (Platform.OS === "android") {
   test("calls are granted with the call log and the phone state", async () => {
-    grantOnly("android.permission.READ_CALL_LOG", "android.permission.READ_PHONE_STATE");
+    mockGrantedPermissions(
+      "android.permission.READ_CALL_LOG",
+      "android.permission.READ_PHONE_STATE",
+    );
     expect(await createPermissions().getStatus("calls")).toBe("granted");
   });
 
   test("a partial grant is denied", async () => {
-    grantOnly("android.permission.READ_PHONE_STATE");
+    mockGrantedPermissions("android.permission.READ_PHONE_STATE");
     expect(await createPermissions().getStatus("calls")).toBe("denied");
   });
 
   test("a permanent refusal is blocked", async () => {
-    grantOnly();
+    mockGrantedPermissions();
     jest
       .spyOn(PermissionsAndroid, "requestMultiple")
       .mockResolvedValue({ "android.permission.READ_SMS": "never_ask_again" } as never);

@@ -15,6 +15,7 @@ import { RADIUS, SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
 import { AppText } from "./AppText";
 import { useModalQueue } from "./useModalQueue";
+import { useRevealFocusedInput } from "./useRevealFocusedInput";
 import { useSheetMotion } from "./useSheetMotion";
 
 type BottomSheetProps = {
@@ -42,6 +43,7 @@ export const BottomSheet = ({
   const insets = useSafeAreaInsets();
   const isPresented = useModalQueue(isVisible);
   const { translateY, dragHandlers } = useSheetMotion(isPresented, onDismiss);
+  const revealProps = useRevealFocusedInput();
 
   // `KeyboardAvoidingView` does not avoid a keyboard that was open before it mounted.
   useEffect(() => {
@@ -79,7 +81,11 @@ export const BottomSheet = ({
           <View {...dragHandlers}>
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...revealProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {title !== undefined && (
               <AppText variant="heading" role="heading">
                 {title}

@@ -58,7 +58,12 @@ export const Button = ({
       onPress={() => {
         if (!isLoading) onPress();
       }}
-      style={[styles.button, isExpanded && styles.expanded, style]}
+      style={[
+        styles.button,
+        { borderColor: colors.controlOutline },
+        isExpanded && styles.expanded,
+        style,
+      ]}
       contentStyle={styles.content}
       labelStyle={[
         TEXT_STYLES.rowTitle,

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../theme/metrics";
 import { Button } from "./Button";
@@ -10,9 +9,7 @@ import { useBottomInset } from "./useBottomInset";
 type FloatingButtonProps = { icon: IconName; label: string; onPress: () => void };
 
 export const FloatingButton = (buttonProps: FloatingButtonProps): ReactElement => {
-  // The snackbar has a fixed position, which is where the button is on a screen with a tab bar.
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const isRaised = useIsSnackbarVisible() && hasTabBar;
+  const isRaised = useIsSnackbarVisible();
   const marginBottom = useBottomInset();
   return (
     <View style={[styles.container, { marginBottom }, isRaised && styles.raised]}>

@@ -1,8 +1,10 @@
-import { type ReactElement, type ReactNode } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../theme/metrics";
 import { useAppTheme } from "../theme/theme";
+import { useSnackbarOffset } from "./Snackbar";
 import { useBottomInset } from "./useBottomInset";
 
 export type ScreenFrameProps = {
@@ -31,6 +33,9 @@ export const ScreenFrame = ({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarOffset(Math.max(tabBarHeight + (footer ? footerHeight : 0) - insets.bottom, 0));
   const footerStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.outline,
@@ -48,7 +53,14 @@ export const ScreenFrame = ({
         {children}
         {floatingButton}
       </View>
-      {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
+      {footer ? (
+        <View
+          style={[styles.footer, footerStyle]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 };

@@ -24,7 +24,7 @@ export const SelectField = ({
 }: SelectFieldProps): ReactElement => {
   const { colors } = useAppTheme();
   const { label, isLabelHidden, error } = fieldProps;
-  const borderColor = error ? colors.error : colors.outline;
+  const borderColor = error ? colors.error : colors.controlOutline;
   return (
     <Field {...fieldProps}>
       <Touchable

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect, type ReactElement } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { create } from "zustand";
@@ -10,12 +11,19 @@ import { TEXT_STYLES } from "../theme/typography";
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 7000;
 
-/** Clears the tab bar and a footer of buttons. */
-const BOTTOM_OFFSET = 72;
+type SnackbarState = {
+  sequenceNumber: number;
+  message: string | null;
+  onUndo?: () => void;
+  /** The distance from the safe area's bottom edge. */
+  bottomOffset: number;
+};
 
-type SnackbarState = { sequenceNumber: number; message: string | null; onUndo?: () => void };
-
-const useSnackbarStore = create<SnackbarState>(() => ({ sequenceNumber: 0, message: null }));
+const useSnackbarStore = create<SnackbarState>(() => ({
+  sequenceNumber: 0,
+  message: null,
+  bottomOffset: 0,
+}));
 
 /** Replaces the current message. With `onUndo`, the snackbar offers Undo. */
 export const showSnackbar = (message: string, options: { onUndo?: () => void } = {}): void =>
@@ -30,10 +38,21 @@ export const showErrorSnackbar = (error: unknown): void => showSnackbar(getError
 export const useIsSnackbarVisible = (): boolean =>
   useSnackbarStore(({ message }) => message !== null);
 
+/** Keeps the snackbar `bottomOffset` above the safe area's edge while the calling screen is focused. */
+export const useSnackbarOffset = (bottomOffset: number): void => {
+  // The launch screen is outside the navigator.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    const applyOffset = (): void => useSnackbarStore.setState({ bottomOffset });
+    if (navigation?.isFocused() ?? true) applyOffset();
+    return navigation?.addListener("focus", applyOffset);
+  }, [bottomOffset, navigation]);
+};
+
 const hideSnackbar = (): void => useSnackbarStore.setState({ message: null });
 
 const CurrentSnackbar = (): ReactElement | null => {
-  const { sequenceNumber, message, onUndo } = useSnackbarStore();
+  const { sequenceNumber, message, onUndo, bottomOffset } = useSnackbarStore();
   if (message === null) return null;
   return (
     <Snackbar
@@ -48,7 +67,7 @@ const CurrentSnackbar = (): ReactElement | null => {
           onPress: () => onUndo(),
         }
       }
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: bottomOffset }}
       style={styles.snackbar}
     >
       {message}
@@ -67,6 +86,5 @@ export const SnackbarHost = (): ReactElement => (
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
 });

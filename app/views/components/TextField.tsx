@@ -29,7 +29,7 @@ export const TextField = ({
 }: TextFieldProps): ReactElement => {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusColor = isFocused ? colors.primary : colors.outline;
+  const focusColor = isFocused ? colors.primary : colors.controlOutline;
   const borderColor = error ? colors.error : focusColor;
   return (
     <Field {...{ label, isLabelHidden, labelAction, hint, error }}>

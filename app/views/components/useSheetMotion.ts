@@ -5,7 +5,7 @@ const ENTRY_DISTANCE = 160;
 const DISMISS_DISTANCE = 60;
 const SLIDE_DURATION_MS = 220;
 
-const slideToRest = (translateY: Animated.Value): void =>
+const animateToOpenPosition = (translateY: Animated.Value): void =>
   Animated.timing(translateY, {
     toValue: 0,
     duration: SLIDE_DURATION_MS,
@@ -23,7 +23,7 @@ export const useSheetMotion = (
   useLayoutEffect(() => {
     if (!isVisible) return;
     translateY.setValue(ENTRY_DISTANCE);
-    slideToRest(translateY);
+    animateToOpenPosition(translateY);
   }, [isVisible, translateY]);
 
   const { panHandlers } = useMemo(
@@ -33,7 +33,7 @@ export const useSheetMotion = (
         onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
         onPanResponderEnd: (_event, { dy }) => {
           if (dy > DISMISS_DISTANCE) onDismiss();
-          slideToRest(translateY);
+          animateToOpenPosition(translateY);
         },
       }),
     [onDismiss, translateY],

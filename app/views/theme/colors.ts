@@ -3,6 +3,8 @@ export const LIGHT_COLORS = {
   surface: "#ffffff",
   surfaceVariant: "#eceae5",
   outline: "#e4e1da",
+  /** The border of fields and secondary buttons, which must also show on a card. */
+  controlOutline: "#e4e1da",
   onSurface: "#1a1b1e",
   onSurfaceVariant: "#5c5f66",
   primary: "#1d56e8",
@@ -19,6 +21,8 @@ export const LIGHT_COLORS = {
   tertiaryContainer: "#f0e9fc",
   /** A chart series between `primary` and `tertiary`. Its contrast is too low for text. */
   chartSecondary: "#5aaee8",
+  /** Dark in both themes. Its text has the dark theme's colors. */
+  snackbar: "#222327",
   backdrop: "rgba(20, 18, 14, 0.48)",
 };
 
@@ -30,6 +34,7 @@ export const DARK_COLORS: Colors = {
   surface: "#222327",
   surfaceVariant: "#303136",
   outline: "#34353b",
+  controlOutline: "#50525a",
   onSurface: "#eceae7",
   onSurfaceVariant: "#a9abb2",
   primary: "#8aaaff",
@@ -45,6 +50,7 @@ export const DARK_COLORS: Colors = {
   tertiary: "#c3a6fa",
   tertiaryContainer: "#30244a",
   chartSecondary: "#3f8fbb",
+  snackbar: "#3a3c43",
   backdrop: "rgba(0, 0, 0, 0.64)",
 };
 

@@ -1,23 +1,24 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from "react-native-paper";
+import { configureFonts, useTheme, type MD3Theme } from "react-native-paper";
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "./colors";
 import { FONT_FAMILIES } from "./typography";
 
 export type AppTheme = MD3Theme & { colors: Colors };
 
-const createTheme = (baseTheme: MD3Theme, colors: Colors, inverseColors: Colors): AppTheme => ({
-  ...baseTheme,
+/**
+ * Defines every value in place of extending `MD3LightTheme` or `MD3DarkTheme`. Paper's Babel plugin
+ * cannot map those two imports, so either would bundle the whole library.
+ */
+const createTheme = (colors: Colors, isDark: boolean): AppTheme => ({
+  version: 3,
+  isV3: true,
+  dark: isDark,
+  roundness: 4,
+  animation: { scale: 1 },
   fonts: configureFonts({
     config: { fontFamily: FONT_FAMILIES.regular, fontWeight: "400", letterSpacing: 0 },
   }),
   colors: {
-    ...baseTheme.colors,
     ...colors,
     onBackground: colors.onSurface,
     onPrimaryContainer: colors.primary,
@@ -25,14 +26,17 @@ const createTheme = (baseTheme: MD3Theme, colors: Colors, inverseColors: Colors)
     onSecondary: colors.onPrimary,
     secondaryContainer: colors.primaryContainer,
     onSecondaryContainer: colors.primary,
+    onTertiary: colors.onPrimary,
     onTertiaryContainer: colors.tertiary,
     onErrorContainer: colors.error,
     outlineVariant: colors.outline,
     surfaceDisabled: colors.outline,
     onSurfaceDisabled: colors.onSurfaceVariant,
-    inverseSurface: inverseColors.surface,
-    inverseOnSurface: inverseColors.onSurface,
-    inversePrimary: inverseColors.primary,
+    inverseSurface: colors.snackbar,
+    inverseOnSurface: DARK_COLORS.onSurface,
+    inversePrimary: DARK_COLORS.primary,
+    shadow: "#000000",
+    scrim: "#000000",
     elevation: {
       level0: "transparent",
       level1: colors.surface,
@@ -44,8 +48,8 @@ const createTheme = (baseTheme: MD3Theme, colors: Colors, inverseColors: Colors)
   },
 });
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
+export const DARK_THEME = createTheme(DARK_COLORS, true);
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
 

@@ -15,7 +15,7 @@ const RULES: ScreeningRules = {
   earliestAt: 1000,
 };
 
-const screen = (fields: Partial<MailMessage>, rules: Partial<ScreeningRules> = {}) =>
+const screenTestMessage = (fields: Partial<MailMessage>, rules: Partial<ScreeningRules> = {}) =>
   screenMessage(
     {
       providerMessageId: "1",
@@ -35,24 +35,26 @@ const screen = (fields: Partial<MailMessage>, rules: Partial<ScreeningRules> = {
   );
 
 test("a customer's message is inbound and lists each external person once", () => {
-  expect(screen({ recipients: [MEMBER, COLLEAGUE, CUSTOMER] })).toMatchObject({
+  expect(screenTestMessage({ recipients: [MEMBER, COLLEAGUE, CUSTOMER] })).toMatchObject({
     direction: "inbound",
     participants: [CUSTOMER],
   });
 });
 
 test("a colleague's message to a customer is outbound", () => {
-  expect(screen({ from: COLLEAGUE, recipients: [CUSTOMER, MEMBER] })?.direction).toBe("outbound");
+  expect(screenTestMessage({ from: COLLEAGUE, recipients: [CUSTOMER, MEMBER] })?.direction).toBe(
+    "outbound",
+  );
 });
 
 test("an excluded recipient is not a participant", () => {
-  expect(screen({ recipients: [MEMBER, EXCLUDED] })?.participants).toEqual([CUSTOMER]);
+  expect(screenTestMessage({ recipients: [MEMBER, EXCLUDED] })?.participants).toEqual([CUSTOMER]);
 });
 
 test("a member's free-mail domain is not internal", () => {
   const rules = { ownAddresses: ["sam@gmail.com"] };
 
-  expect(screen({ from: toAddress("priya@gmail.com") }, rules)).not.toBeNull();
+  expect(screenTestMessage({ from: toAddress("priya@gmail.com") }, rules)).not.toBeNull();
 });
 
 const createGroupHeaders = (domain: string) => ({
@@ -68,7 +70,7 @@ test.for([CUSTOMER.email, "sales@fernhill.example"])(
   (sender) => {
     const headers = createGroupHeaders("fernhill.example");
 
-    expect(screen({ from: toAddress(sender), headers })).toMatchObject({
+    expect(screenTestMessage({ from: toAddress(sender), headers })).toMatchObject({
       direction: "inbound",
       participants: [CUSTOMER],
     });
@@ -78,11 +80,11 @@ test.for([CUSTOMER.email, "sales@fernhill.example"])(
 test("participants are limited to 50", () => {
   const recipients = Array.from({ length: 80 }, (_, index) => toAddress(`p${index}@acme.example`));
 
-  expect(screen({ recipients })?.participants).toHaveLength(50);
+  expect(screenTestMessage({ recipients })?.participants).toHaveLength(50);
 });
 
 test("`Auto-Submitted: no` marks a person's message", () => {
-  expect(screen({ headers: { "auto-submitted": "no" } })).not.toBeNull();
+  expect(screenTestMessage({ headers: { "auto-submitted": "no" } })).not.toBeNull();
 });
 
 test.for<[string, Partial<MailMessage>]>([
@@ -96,5 +98,5 @@ test.for<[string, Partial<MailMessage>]>([
   ["a delivery report", { headers: { "content-type": "multipart/report; report-type=x" } }],
   ["an Outlook automatic reply", { subject: "Automatic reply: Pricing" }],
 ])("%s is skipped", ([, fields]) => {
-  expect(screen(fields)).toBeNull();
+  expect(screenTestMessage(fields)).toBeNull();
 });

@@ -64,7 +64,7 @@ const WheelOutcomePicker = (props: OutcomePickerProps): ReactElement => {
 const DropdownOutcomePicker = (props: OutcomePickerProps): ReactElement => {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.box, { borderColor: colors.outline }]}>
+    <View style={[styles.box, { borderColor: colors.controlOutline }]}>
       <AppText color="onSurfaceVariant">{t("activity.summary.outcome")}</AppText>
       <View style={styles.dropdown}>
         <SystemPicker {...props} />

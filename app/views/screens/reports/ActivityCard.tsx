@@ -1,5 +1,5 @@
 import type { InteractionKind } from "@ringnote/domains/interactions/interaction";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { BarChart, type ChartBar } from "../../components/charts/BarChart";

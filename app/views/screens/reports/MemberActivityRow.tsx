@@ -1,6 +1,6 @@
 import type { ActivityFigures, Report } from "@ringnote/domains/reports/report";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
-import { sum } from "es-toolkit/math";
+import { sum } from "es-toolkit/math/sum";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";

@@ -1,7 +1,7 @@
 import { NOTIFICATION_KINDS, type NotificationKind } from "@ringnote/domains/accounts/member";
 import { ALERT_KINDS } from "@ringnote/domains/alerts/alert";
 import { listProvidersOperation } from "@ringnote/domains/connections/operations";
-import { difference } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { Banner } from "../../components/Banner";

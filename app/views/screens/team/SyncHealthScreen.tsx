@@ -4,7 +4,7 @@ import {
   getSyncHealthOperation,
   retryAllFailedOperation,
 } from "@ringnote/domains/crmConnection/operations";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
