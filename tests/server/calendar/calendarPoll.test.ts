@@ -50,17 +50,15 @@ describe.for(ACCOUNT_PROVIDERS)("polling a %s calendar", (provider) => {
     expect(await calendar.listMeetings()).toEqual(meetings);
   });
 
-  test.for([
-    { name: "an unchanged poll", elapsedMs: MINUTE_MS },
-    { name: "an unchanged poll that checks the settings", elapsedMs: 15 * MINUTE_MS },
-  ])(
-    "$name costs at most 10 Firestore operations",
-    async ({ elapsedMs }, { calendar, server, team }) => {
+  // After 15 minutes a poll also checks the capture settings.
+  test.for([1, 15])(
+    "an unchanged poll after %i min costs at most 10 Firestore operations",
+    async (minuteCount, { calendar, server, team }) => {
       calendar.createMeeting({ weekCount: 8 });
       await excludeDomain(server, team.rep, "family.example");
       await calendar.connect(provider);
       const before = await calendar.readConnection();
-      server.advanceTime(elapsedMs);
+      server.advanceTime(minuteCount * MINUTE_MS);
 
       const scheduleCount = await countFirestoreOperations(() =>
         requestScheduledSyncs(server.context),
