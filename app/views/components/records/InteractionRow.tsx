@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { CountryCode } from "libphonenumber-js";
 import { memo, type ReactElement } from "react";
 import type { ActivityRow } from "../../../activity/activityTypes";
