@@ -1,8 +1,9 @@
+import { isReason } from "@ringnote/domains/shared/reason";
 import { t } from "../../i18n";
 
-/** `lastError` is one of Ringnote's codes, or Salesforce's own message. */
+/** `lastError` is a reason, or Salesforce's own message. */
 export const describeSyncError = (lastError: string): string =>
-  /^[a-z_]+$/.test(lastError)
+  isReason(lastError)
     ? t([`activity.detail.errors.${lastError}`, `errors.${lastError}`], {
         defaultValue: t("errors.unexpected"),
       })
