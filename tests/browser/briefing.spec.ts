@@ -96,7 +96,12 @@ test("after an offline restart the next meeting's brief opens and its call can b
   expect((await phone.device.getOutput()).openedUrls).toEqual([JOIN_URL]);
 });
 
-test("notes added from a brief reach the meeting's Event", async ({ server, team, crm, phone }) => {
+test("notes added from a brief show in it and reach the meeting's Event", async ({
+  server,
+  team,
+  crm,
+  phone,
+}) => {
   const { page } = phone;
   createMeeting(server, team);
   await connectAccount(server, team.rep, "google", "allow_calendar");
@@ -107,6 +112,7 @@ test("notes added from a brief reach the meeting's Event", async ({ server, team
   await page.getByRole("textbox", { name: "Summary" }).fill("Ask about the rollout date.");
   await page.getByRole("button", { name: /^Save/ }).click();
 
+  await expect(page.getByRole("button", { name: "Edit notes" })).toBeVisible();
   await expect
     .poll(() => crm.org.listRecords("Event").map(({ Description }) => Description))
     .toEqual([expect.stringContaining("Ask about the rollout date.")]);

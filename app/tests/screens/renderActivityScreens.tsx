@@ -102,6 +102,7 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
     readHistoryPage: createAction(),
     searchCachedRecords: jest.fn().mockResolvedValue([]),
     saveSummary: createAction(),
+    logManually: createAction(),
     ignore: createAction(),
     restore: createAction(),
     retry: createAction(),
@@ -110,6 +111,7 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
     matchToRecord: createAction(),
   };
   const connectivity = createConnectivityStore();
+  const callOperation = jest.fn().mockRejectedValue(new OperationError("offline"));
   const runtime = {
     activity,
     connectivity,
@@ -120,7 +122,7 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
       playHaptic: jest.fn(),
       permissions: { openSettings: jest.fn() },
     },
-    callOperation: () => Promise.reject(new OperationError("offline")),
+    callOperation,
     queryClient: new QueryClient({ defaultOptions: { queries: { retry: false } } }),
   } as unknown as Runtime;
 
@@ -142,5 +144,5 @@ export const renderActivityScreens = async (state: Partial<ActivityState>) => {
     </SafeAreaProvider>,
   );
   await flushUpdates();
-  return { activity, connectivity };
+  return { activity, callOperation, connectivity };
 };

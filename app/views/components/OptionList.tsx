@@ -32,8 +32,8 @@ export const OptionList = <Value extends string | null>({
 }: OptionListProps<Value>): ReactElement => {
   const [searchText, setSearchText] = useState("");
   const foldedText = foldSearchText(searchText);
-  const matches = options.filter(({ label, description = "" }) =>
-    foldSearchText(`${label} ${description}`).includes(foldedText),
+  const matches = options.filter(({ label, description = "", keywords = [] }) =>
+    foldSearchText([label, description, ...keywords].join(" ")).includes(foldedText),
   );
   const rows = [
     ...matches.filter((option) => option.value === value),

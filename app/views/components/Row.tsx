@@ -67,7 +67,10 @@ export const Row = ({
               {subtitle}
             </AppText>
             {subtitleSuffix ? (
-              <AppText variant="secondary">{` · ${subtitleSuffix}`}</AppText>
+              <AppText
+                variant="secondary"
+                style={styles.subtitleSuffix}
+              >{` · ${subtitleSuffix}`}</AppText>
             ) : null}
           </View>
         ) : null}
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
   subtitleRow: { flexDirection: "row" },
   subtitle: { flexShrink: 1 },
+  subtitleSuffix: { flexShrink: 0 },
   textBesideValue: { flexBasis: "auto", flexShrink: 0, maxWidth: "60%" },
   value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
   badge: { marginRight: -SPACING.sm },

@@ -9,7 +9,7 @@ import { OfflineState } from "../../components/OfflineState";
 import { SkeletonCards, SkeletonRows } from "../../components/Skeleton";
 import { useMembership } from "../../hooks/useSession";
 
-export type Placeholder = "loading" | "offline" | "loggingOff" | "notConnected";
+export type Placeholder = "loading" | "offline" | "loggingOff" | "notConnected" | "revoked";
 
 type AgendaState = {
   /** Undefined until loaded. */
@@ -27,6 +27,7 @@ export const selectPlaceholder = (state: AgendaState): Placeholder | null => {
   if (!captureRule.logMeetings) return "loggingOff";
   if (connection === undefined) return isOffline ? null : "loading";
   if (connection === null) return "notConnected";
+  if (connection.status === "revoked") return "revoked";
   const isImporting =
     connection.status === "active" && !connection.isDelayed && connection.importedCount !== null;
   return isImporting ? "loading" : null;
@@ -60,6 +61,19 @@ export const AgendaPlaceholder = ({ placeholder }: { placeholder: Placeholder })
                 }
               : undefined
           }
+        />
+      );
+    case "revoked":
+      return (
+        <EmptyState
+          icon="calendar-alert-outline"
+          tone="warning"
+          title={t("briefing.revoked.title")}
+          message={t("briefing.revoked.message")}
+          action={{
+            label: t("briefing.revoked.action"),
+            onPress: () => navigation.navigate("Connections"),
+          }}
         />
       );
     case "notConnected":

@@ -53,7 +53,8 @@ export const BriefingScreen = (): ReactElement => {
   const meetingsByDate = useMemo(() => groupByDate(meetings ?? []), [meetings]);
 
   const placeholder = selectPlaceholder({ meetings, connection, captureRule, isOffline });
-  const isIntroduction = placeholder === "notConnected" || placeholder === "loggingOff";
+  const isIntroduction =
+    placeholder === "notConnected" || placeholder === "revoked" || placeholder === "loggingOff";
   const subtitle =
     meetings && !placeholder
       ? t("briefing.subtitle.count", { count: selectNextMeetings(meetings, now).length })

@@ -16,7 +16,6 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { SkeletonRows } from "../../components/Skeleton";
 import { StackHeader } from "../../components/StackHeader";
 import { tryLocalWrite } from "../../helpers/tryLocalWrite";
-import { useIsOffline } from "../../hooks/useIsOffline";
 import { useMatchToRecord } from "../../hooks/useMatchToRecord";
 import { useRecordSearch } from "../../hooks/useRecordSearch";
 import { useRuntime } from "../../hooks/useRuntime";
@@ -36,7 +35,6 @@ export const RecordSearchScreen = ({
   const { activity } = useRuntime();
   const { region } = useMembership().member;
   const matchToRecord = useMatchToRecord();
-  const isOffline = useIsOffline();
   const [text, setText] = useState("");
   const { records, isSearching, isCacheOnly, error, retry } = useRecordSearch(text);
   const activitySearch = useActivitySearch(interactionId ? "" : text);
@@ -114,9 +112,9 @@ export const RecordSearchScreen = ({
           tone="neutral"
           title={t("records.search.noResults", { text: text.trim() })}
           message={t(
-            isOffline ? "records.search.noResultsOffline" : "records.search.noResultsMessage",
+            isCacheOnly ? "records.search.noResultsCacheOnly" : "records.search.noResultsMessage",
           )}
-          action={isOffline ? undefined : createAction}
+          action={isCacheOnly ? undefined : createAction}
         />
       )}
       {hasText && hasOlderRows && !interactionId && <OlderActivityButton search={activitySearch} />}

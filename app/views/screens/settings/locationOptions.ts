@@ -1,6 +1,13 @@
 import { getCountriesForTimezone, getAllTimezones, getCountry } from "countries-and-timezones";
+import { groupBy } from "es-toolkit/array/groupBy";
 import { getCountries, getCountryCallingCode, type CountryCode } from "libphonenumber-js/max";
 import type { Option } from "../../components/option";
+
+const REGION_KEYWORDS: Partial<Record<CountryCode, string[]>> = {
+  AE: ["UAE"],
+  GB: ["UK", "Great Britain", "England", "Scotland", "Wales"],
+  US: ["USA"],
+};
 
 const compareLabels = (first: { label: string }, second: { label: string }): number =>
   first.label.localeCompare(second.label);
@@ -20,6 +27,7 @@ export const listRegionOptions = (): Option<CountryCode>[] =>
       value: region,
       label: getCountry(region)?.name ?? region,
       description: `+${getCountryCallingCode(region)}`,
+      keywords: [region, ...(REGION_KEYWORDS[region] ?? [])],
     }))
     .sort(compareLabels);
 
@@ -28,6 +36,11 @@ export const listTimezoneOptions = (currentTimezone: string): Option<string>[] =
   const inhabitedTimezones = Object.values(getAllTimezones())
     .filter(({ countries }) => countries.length > 0)
     .map(({ name }) => name);
+  // `Europe/Stockholm` and `US/Pacific` are aliases, so only their names lead to their time zones.
+  const aliasesByTimezone = groupBy(
+    Object.values(getAllTimezones({ deprecated: true })),
+    ({ aliasOf }) => aliasOf ?? "",
+  );
   return [...new Set([currentTimezone, ...inhabitedTimezones])]
     .map((timezone) => ({
       value: timezone,
@@ -35,6 +48,7 @@ export const listTimezoneOptions = (currentTimezone: string): Option<string>[] =
       description: getCountriesForTimezone(timezone)
         .map(({ name }) => name)
         .join(", "),
+      keywords: aliasesByTimezone[timezone]?.map(({ name }) => getTimezoneName(name)),
     }))
     .sort(compareLabels);
 };

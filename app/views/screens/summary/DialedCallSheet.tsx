@@ -22,7 +22,9 @@ export const DialedCallSheet = ({ call }: { call: DialedCall }): ReactElement =>
   const showSaveFeedback = useSaveFeedback();
   const draft = useSummaryDraft(call.id, CONNECTED_CALL_INPUT);
   const [durationText, setDurationText] = useState(String(Math.ceil(call.durationSec / 60)));
-  const durationSec = parseDurationMinutes(durationText);
+  // The time away from the app is not talk time when nobody answered.
+  const isAnswered = draft.input.outcome !== "no_answer";
+  const durationSec = isAnswered ? parseDurationMinutes(durationText) : 0;
 
   const entry: ManualEntry = {
     ...draft.input,
@@ -59,7 +61,7 @@ export const DialedCallSheet = ({ call }: { call: DialedCall }): ReactElement =>
       onDismiss={async () => Keyboard.dismiss()}
       onDenyCall={() => activity.dismissPrompt(call.id)}
     >
-      <DurationField value={durationText} onChangeText={setDurationText} />
+      {isAnswered && <DurationField value={durationText} onChangeText={setDurationText} />}
     </SummarySheet>
   );
 };
