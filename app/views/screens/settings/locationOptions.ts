@@ -39,7 +39,7 @@ export const listTimezoneOptions = (currentTimezone: string): Option<string>[] =
   // `Europe/Stockholm` and `US/Pacific` are aliases, so only their names lead to their time zones.
   const aliasesByTimezone = groupBy(
     Object.values(getAllTimezones({ deprecated: true })),
-    ({ aliasOf }) => aliasOf ?? "",
+    ({ aliasOf }): string => aliasOf ?? "",
   );
   return [...new Set([currentTimezone, ...inhabitedTimezones])]
     .map((timezone) => ({
