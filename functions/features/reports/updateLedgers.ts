@@ -47,14 +47,13 @@ const applyMemberChanges = async (
 export const updateLedgers = async (context: ServerContext): Promise<void> => {
   const query = getCollectionGroup<LedgerChange>(context, "ledgerChanges").limit(PAGE_SIZE);
   const deadline = context.getTime() + MAX_RUN_MS;
-  let page: ChangeSnapshot[];
-  do {
-    page = (await query.get()).docs;
+  while (context.getTime() < deadline) {
+    const { docs: page } = await query.get();
     const groups = groupBy(
       page,
       (change) => `${change.data().workspaceId}/${change.data().memberId}`,
     );
-    await Promise.all(
+    const results = await Promise.all(
       (Object.values(groups) as [ChangeSnapshot, ...ChangeSnapshot[]][]).map((changes) => {
         const owner = changes[0].data();
         const lease = {
@@ -65,5 +64,7 @@ export const updateLedgers = async (context: ServerContext): Promise<void> => {
         return runWithLease(context, lease, () => applyMemberChanges(context, owner, changes));
       }),
     );
-  } while (page.length === PAGE_SIZE && context.getTime() < deadline);
+    // Without a lease nothing was applied, and the next query would return the same page.
+    if (page.length < PAGE_SIZE || !results.some(({ isAcquired }) => isAcquired)) return;
+  }
 };
