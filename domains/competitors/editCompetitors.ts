@@ -36,7 +36,7 @@ export const saveCompetitor = (
     throw new OperationError("competitor_limit_reached", { limit: MAX_COMPETITOR_COUNT });
   }
   if (saved.aliases.length > MAX_ALIAS_COUNT) {
-    throw new OperationError("competitor_too_many_aliases");
+    throw new OperationError("competitor_too_many_aliases", { limit: MAX_ALIAS_COUNT });
   }
   for (const name of listSpellings(saved)) {
     const competitorName = findCompetitor(others, name)?.name;
