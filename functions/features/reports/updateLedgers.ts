@@ -11,7 +11,7 @@ import { getLedgerCollection, readChangedEntries, type LedgerChange } from "./le
 
 type ChangeSnapshot = QueryDocumentSnapshot<LedgerChange>;
 
-const PAGE_SIZE = 2000;
+export const PAGE_SIZE = 2000;
 const LEASE_DURATION_MS = 2 * MINUTE_MS;
 const MAX_RUN_MS = MINUTE_MS;
 
