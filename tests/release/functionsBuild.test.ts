@@ -12,7 +12,9 @@ const PRINT_ENDPOINTS = `console.log(JSON.stringify(
 
 let directory: string;
 
-const loadEndpoints = (): { name: string; secretEnvironmentVariables: unknown }[] =>
+type Endpoint = { name: string; secretEnvironmentVariables: unknown; eventTrigger?: unknown };
+
+const loadEndpoints = (): Endpoint[] =>
   JSON.parse(
     execFileSync(process.execPath, ["--eval", PRINT_ENDPOINTS], {
       cwd: directory,
@@ -48,6 +50,15 @@ test("the built functions load outside the repository", () => {
       "runTimeCriticalJobs",
     ]),
   );
+}, 60_000);
+
+test("processExclusion runs on each member's exclusions, with retries", () => {
+  const endpoint = loadEndpoints().find(({ name }) => name === "processExclusion");
+
+  expect(endpoint?.eventTrigger).toMatchObject({
+    eventFilterPathPatterns: { document: "members/{memberId}/exclusions/{documentId}" },
+    retry: true,
+  });
 }, 60_000);
 
 test("every function declares its secret", () => {
