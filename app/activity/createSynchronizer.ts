@@ -68,7 +68,8 @@ export const createSynchronizer = (
     upload: () => upload(false),
     captureForSystem: async () => {
       await runStep("Scan", async () => {
-        if ((await scan("system")) > 0) return;
+        const newCallCount = await scan("system");
+        if (newCallCount > 0) return;
         await delay(RESCAN_DELAY_MS);
         await scan("system");
       });

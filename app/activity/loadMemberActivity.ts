@@ -78,7 +78,7 @@ export const loadMemberActivity = async (
   const actions: MemberActions = {
     ...rowActions,
     ...createManualActions(context, data, matcher, rowActions),
-    ...createSettingActions(data),
+    ...createSettingActions(data, rowActions),
     setFilter: async (filter) => feed.setFilter(filter),
     loadMore: async () => feed.loadMore(),
     readHistoryPage: (until) => readHistoryPage(context, until),

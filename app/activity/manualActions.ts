@@ -1,11 +1,11 @@
-import { isSameCall } from "@ringnote/domains/capture/isSameCall";
+import { findSameCall } from "@ringnote/domains/capture/findSameCall";
 import { MAX_MANUAL_DURATION_SEC, manualEntrySchema } from "@ringnote/domains/capture/memberInput";
 import { createInteraction, type Interaction } from "@ringnote/domains/interactions/interaction";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { OperationError } from "@ringnote/domains/shared/operation";
 import type { Matcher } from "../capture/createMatcher";
 import { createMatchedFields } from "../capture/matchFields";
-import { ENTRY_DEFAULTS, queueWrite, type Entry } from "../outbox/entry";
+import { ENTRY_DEFAULTS, queueWrite } from "../outbox/entry";
 import type { MemberActions } from "./activityTypes";
 import type { MemberContext } from "../runtime/memberContext";
 import type { MemberData } from "./memberData";
@@ -37,16 +37,12 @@ export const createManualActions = (
   };
 
   /** A captured call that has another summary is a different conversation. */
-  const findCapturedCall = (manual: Interaction): Entry | undefined =>
-    entries
-      .getAll()
-      .find(
-        ({ interaction }) =>
-          interaction.source === "device" &&
-          !interaction.isDeleted &&
-          (interaction.summary === null || interaction.summary === manual.summary) &&
-          isSameCall(manual, interaction),
-      );
+  const findCapturedCall = (manual: Interaction): Interaction | undefined => {
+    const isCandidate = ({ source, isDeleted, summary }: Interaction): boolean =>
+      source === "device" && !isDeleted && (summary === null || summary === manual.summary);
+    const interactions = entries.getAll().map(({ interaction }) => interaction);
+    return findSameCall(manual, interactions.filter(isCandidate));
+  };
 
   return {
     logManually: async (input, record, options) => {
@@ -69,10 +65,10 @@ export const createManualActions = (
       );
 
       const captured = entries.get(entry.id) ? undefined : findCapturedCall(interaction);
-      const id = captured?.interaction.id ?? entry.id;
+      const id = captured?.id ?? entry.id;
       if (captured) {
         await rowActions.saveSummary(id, entry);
-        const isOtherRecord = record && record.id !== captured.interaction.matchedRecordId;
+        const isOtherRecord = record && record.id !== captured.matchedRecordId;
         if (isOtherRecord) await rowActions.matchToRecord(id, record);
       } else {
         await entries.update(

@@ -1,6 +1,7 @@
 import { isOnlyOnPhone, type Entry } from "../outbox/entry";
 import type { MemberActions } from "./activityTypes";
 import type { MemberData } from "./memberData";
+import type { RowActions } from "./rowActions";
 
 export type SettingActions = Pick<
   MemberActions,
@@ -10,18 +11,19 @@ export type SettingActions = Pick<
 const toExcludedEntry = (entry: Entry): Entry => ({
   ...entry,
   ignoreReason: "excluded",
-  promptState: "dismissed",
   interaction: { ...entry.interaction, syncState: "ignored", syncDeferredUntil: null },
 });
 
-export const createSettingActions = (data: MemberData): SettingActions => ({
+export const createSettingActions = (data: MemberData, rowActions: RowActions): SettingActions => ({
   addExclusion: async (exclusion) => {
     await data.exclusions.add(exclusion);
-    for (const { interaction } of data.entries.getAll()) {
-      if (interaction.counterpartE164 !== exclusion.value) continue;
+    const isExcluded = (entry: Entry): boolean =>
+      isOnlyOnPhone(entry) && entry.interaction.counterpartE164 === exclusion.value;
+    for (const { interaction } of data.entries.getAll().filter(isExcluded)) {
       await data.entries.update(interaction.id, (entry) =>
-        entry && isOnlyOnPhone(entry) ? toExcludedEntry(entry) : entry,
+        entry && isExcluded(entry) ? toExcludedEntry(entry) : entry,
       );
+      await rowActions.dismissPrompt(interaction.id);
     }
   },
   removeExclusion: data.exclusions.remove,

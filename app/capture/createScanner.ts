@@ -5,7 +5,6 @@ import {
 } from "@ringnote/domains/capture/capturedItem";
 import type { CallLogRow } from "@ringnote/domains/capture/deviceRows";
 import type { CaptureContext } from "@ringnote/domains/capture/ignoreReason";
-import { isSameCall } from "@ringnote/domains/capture/isSameCall";
 import { getEndedAt } from "@ringnote/domains/interactions/getEndedAt";
 import {
   getScanStart,
@@ -15,6 +14,7 @@ import {
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { Mutex } from "async-mutex";
 import type { Sim } from "../activity/activityTypes";
+import { logError } from "../adapters/logger";
 import type { MemberContext } from "../runtime/memberContext";
 import type { EntryStore } from "../outbox/entry";
 import type { Exclusions } from "../outbox/exclusions";
@@ -22,6 +22,7 @@ import type { StoredState } from "../storage/storedState";
 import { createCursors, type CaptureState } from "./captureState";
 import { createCapturedEntry } from "./createCapturedEntry";
 import type { Matcher } from "./createMatcher";
+import { storeCapturedEntries } from "./storeCapturedEntries";
 
 /** Two periodic background scans should have run within this time. */
 const STALL_THRESHOLD_MS = 30 * MINUTE_MS;
@@ -29,7 +30,7 @@ const STALL_THRESHOLD_MS = 30 * MINUTE_MS;
 /** `system`: Android started the scan. `member`: the member opened or refreshed it. */
 export type ScanTrigger = "system" | "member";
 
-/** Captures the new rows of the call log and the SMS store, and returns their count. */
+/** Captures the new rows of the call log and the SMS store, and returns the count of new calls. */
 export type Scan = (trigger: ScanTrigger) => Promise<number>;
 
 type ScannerParts = {
@@ -79,27 +80,18 @@ export const createScanner = (
     };
   };
 
-  const captureItem = (item: CapturedItem, captureContext: CaptureContext): Promise<void> => {
-    const captured = createCapturedEntry(item, {
-      member: context.getMembership().member,
-      captureContext,
-      matchOffline: matcher.matchOffline,
-      now: getTime(),
-    });
-    const manualEntry = entries
-      .getAll()
-      .find(
-        ({ interaction, deviceRow }) =>
-          interaction.source === "manual" &&
-          !deviceRow &&
-          isSameCall(interaction, captured.interaction),
-      );
-    return manualEntry
-      ? entries.update(
-          manualEntry.interaction.id,
-          (entry) => entry && { ...entry, deviceRow: captured.deviceRow },
-        )
-      : entries.update(item.id, (entry) => entry ?? captured);
+  /** Returns null when the source is unreadable, so that its failure does not block the other. */
+  const readRows = async <Row>(
+    permission: "calls" | "sms",
+    read: (since: number) => Promise<Row[]>,
+    since: number,
+  ): Promise<Row[] | null> => {
+    try {
+      return (await permissions.getStatus(permission)) === "granted" ? await read(since) : null;
+    } catch (error) {
+      logError(`Reading the "${permission}" history failed`, error);
+      return null;
+    }
   };
 
   const selectNewItems = (items: (CapturedItem | null)[], cursor: ScanCursor): CapturedItem[] => {
@@ -124,26 +116,30 @@ export const createScanner = (
     const previousState = captureState.get();
     const cursors = previousState.cursors ?? createCursors(sessionStartedAt);
 
-    const canReadCalls = logCalls && (await permissions.getStatus("calls")) === "granted";
-    const canReadTexts = logTexts && (await permissions.getStatus("sms")) === "granted";
-    const callRows = canReadCalls
-      ? await phoneHistory.readCalls(getScanStart(cursors.call, now))
-      : [];
-    const smsRows = canReadTexts
-      ? await phoneHistory.readTexts(getScanStart(cursors.text, now))
-      : [];
+    const callRows = logCalls
+      ? await readRows("calls", phoneHistory.readCalls, getScanStart(cursors.call, now))
+      : null;
+    const smsRows = logTexts
+      ? await readRows("sms", phoneHistory.readTexts, getScanStart(cursors.text, now))
+      : null;
 
     const calls = selectNewItems(
-      callRows.map((row) => parseCallRow(row, member.id)),
+      (callRows ?? []).map((row) => parseCallRow(row, member.id)),
       cursors.call,
     );
     const texts = selectNewItems(
-      smsRows.map((row) => parseSmsRow(row, member.id)),
+      (smsRows ?? []).map((row) => parseSmsRow(row, member.id)),
       cursors.text,
     );
-    const sims = mergeSims(previousState.sims, callRows);
-    const captureContext = getCaptureContext(sims);
-    for (const item of [...calls, ...texts]) await captureItem(item, captureContext);
+    const sims = mergeSims(previousState.sims, callRows ?? []);
+    const sources = {
+      member,
+      captureContext: getCaptureContext(sims),
+      matchOffline: matcher.matchOffline,
+      now: getTime(),
+    };
+    const capturedEntries = [...calls, ...texts].map((item) => createCapturedEntry(item, sources));
+    await storeCapturedEntries(entries, capturedEntries);
 
     const foundOverdueCall =
       previousState.couldReadCalls &&
@@ -152,17 +148,17 @@ export const createScanner = (
     await captureState.update((state) => ({
       ...state,
       cursors: {
-        call: advanceCursor(cursors.call, { isEnabled: logCalls, wasRead: canReadCalls }, now),
-        text: advanceCursor(cursors.text, { isEnabled: logTexts, wasRead: canReadTexts }, now),
+        call: advanceCursor(cursors.call, { isEnabled: logCalls, wasRead: callRows !== null }, now),
+        text: advanceCursor(cursors.text, { isEnabled: logTexts, wasRead: smsRows !== null }, now),
       },
       sims,
-      couldReadCalls: canReadCalls,
+      couldReadCalls: callRows !== null,
       isStalled:
         trigger === "member"
           ? state.isStalled || foundOverdueCall
           : state.isStalled && calls.length === 0,
     }));
-    return calls.length + texts.length;
+    return calls.length;
   };
 
   return (trigger) => mutex.runExclusive(() => scan(trigger));

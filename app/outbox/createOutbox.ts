@@ -21,8 +21,15 @@ export type Outbox = {
 
 type Acknowledgement = { sentEntry: Entry; revision: number | null };
 
-const isDue = ({ pendingWrite }: Entry, now: number, skipBackoff: boolean): boolean => {
-  if (!pendingWrite || pendingWrite.nextAttemptAt === null) return false;
+const isDue = (
+  { pendingWrite, interaction }: Entry,
+  now: number,
+  skipBackoff: boolean,
+): boolean => {
+  if (!pendingWrite) return false;
+  // An ignored or deleted row has no Retry button, so its write never runs out of attempts.
+  if (pendingWrite.nextAttemptAt === null)
+    return skipBackoff && interaction.syncState === "ignored";
   const delayMs = pendingWrite.nextAttemptAt - now;
   // A delay above the maximum was computed under a clock that has since been set back.
   return skipBackoff || delayMs <= 0 || delayMs > MAX_BACKOFF_MS;

@@ -1,7 +1,15 @@
 import { getCaptureRuleReference } from "@ringnote/functions/core/documents";
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { expect, vi } from "vitest";
-import { createSummary, endCall, PRIYA, test, UNKNOWN_NUMBER } from "./phoneFixtures";
+import { endCall, PRIYA, test as phoneTest, UNKNOWN_NUMBER } from "./phoneFixtures";
+
+const test = phoneTest.extend("enableTexts", ({ server, team, phone }) => async () => {
+  await getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts: true });
+  await vi.waitUntil(
+    () => phone.runtime.session.getState().membership?.captureRule.logTexts,
+    30_000,
+  );
+});
 
 test("a matched call logs with zero taps after 30 minutes", async ({
   server,
@@ -39,16 +47,11 @@ test("personal and ignored calls stay on the phone", async ({ phone, listUploads
 });
 
 test("a text is uploaded only from a matched number", async ({
-  server,
-  team,
   phone,
+  enableTexts,
   listUploads,
 }) => {
-  await getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts: true });
-  await vi.waitUntil(
-    () => phone.runtime.session.getState().membership?.captureRule.logTexts,
-    30_000,
-  );
+  await enableTexts();
 
   for (const phoneNumber of ["43105", "BANK", PRIYA.phoneE164]) {
     await phone.device.addText({ phoneNumber, body: `From ${phoneNumber}` });
@@ -92,32 +95,6 @@ test("two call-end broadcasts before the row exists give one prompt", async ({
   expect(phone.device.getNotifications()).toHaveLength(1);
 });
 
-test("a call logged by hand is merged with its call-log row", async ({ phone, syncTasks }) => {
-  const startedAt = phone.getTime() - MINUTE_MS;
-  await phone.device.addCall({
-    phoneNumber: PRIYA.phone,
-    startedAt,
-    durationSec: 70,
-    isSilent: true,
-  });
-
-  await phone.activity.logManually(
-    {
-      ...createSummary("By hand"),
-      id: crypto.randomUUID(),
-      kind: "call",
-      direction: "outbound",
-      counterpartE164: PRIYA.phoneE164,
-      startedAt,
-      durationSec: 60,
-    },
-    null,
-  );
-
-  expect(await syncTasks()).toMatchObject([{ Description: "By hand" }]);
-  expect(phone.getState().rows).toHaveLength(1);
-});
-
 test("a call on the other SIM is ignored", async ({ phone }) => {
   await endCall(phone, { sim: { id: "work", name: "Work" } });
   await phone.activity.selectSim("work");
@@ -152,4 +129,28 @@ test("a deleted call is removed from the server and never captured again", async
 
   expect(await listUploads()).toEqual([]);
   expect(phone.getState().rows).toEqual([]);
+});
+
+test("a call is captured while the SMS store is unreadable", async ({ phone, enableTexts }) => {
+  await enableTexts();
+  vi.spyOn(phone.device.adapters.phoneHistory, "readTexts").mockRejectedValue(new Error("Denied"));
+
+  await phone.device.addCall({ phoneNumber: PRIYA.phone });
+
+  expect(phone.getState().rows).toMatchObject([{ kind: "call" }]);
+});
+
+test("a new text does not cancel the rescan for a call's late row", async ({
+  phone,
+  enableTexts,
+}) => {
+  await enableTexts();
+  await phone.device.addText({ phoneNumber: "BANK", body: "Code", isSilent: true });
+  const scan = phone.device.requestScan();
+  await phone.waitForState(({ rows }) => rows.length === 1);
+
+  await phone.device.addCall({ phoneNumber: PRIYA.phone, isSilent: true });
+  await scan;
+
+  expect(phone.getState().rows).toHaveLength(2);
 });

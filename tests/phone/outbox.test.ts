@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getWorkspaceCollectionPath } from "@ringnote/domains/shared/paths";
 import { readExclusions } from "@ringnote/functions/core/documents";
-import { expect } from "vitest";
+import { Transaction } from "firebase/firestore";
+import { expect, vi } from "vitest";
 import { createSummary, endCall, PRIYA, test } from "./phoneFixtures";
 
 test("an edit that is saved during an upload reaches the CRM", async ({ phone, syncTasks }) => {
@@ -135,4 +136,19 @@ test("exclusions and feedback that are queued offline survive a restart", async 
     .get();
   expect(feedback.docs.map((document) => document.get("text"))).toEqual(["More charts"]);
   expect(await readExclusions(server.context, team.rep.id)).toEqual([exclusion]);
+});
+
+test("a deletion is still uploaded after 10 failed attempts", async ({ phone, listUploads }) => {
+  const { id } = await endCall(phone);
+  const failUploads = vi
+    .spyOn(Transaction.prototype, "get")
+    .mockRejectedValue(new Error("Server unreachable"));
+  await phone.activity.deleteLocally(id);
+  for (let attempt = 0; attempt < 10; attempt += 1) await phone.activity.refresh();
+  failUploads.mockRestore();
+  expect(await listUploads()).toHaveLength(1);
+
+  await phone.activity.refresh();
+
+  expect(await listUploads()).toEqual([]);
 });

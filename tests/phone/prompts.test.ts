@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
+import { getCaptureRuleReference } from "@ringnote/functions/core/documents";
 import { expect } from "vitest";
 import { createTestPhone } from "../support/createTestPhone";
-import { createSummary, endCall, PRIYA, test } from "./phoneFixtures";
+import { createSummary, endCall, PRIYA, test, UNKNOWN_NUMBER } from "./phoneFixtures";
 
 test("a reply in the notification logs the call without opening the app", async ({
   server,
@@ -73,4 +74,17 @@ test("iOS prompts on return from a dialed call, also after a kill", async ({ ser
     },
   });
   await phone.stop();
+});
+
+test("excluding a number removes the notification of its call", async ({ server, team, phone }) => {
+  await getCaptureRuleReference(server.context, team.workspaceId).update({
+    ignorePersonalNumbers: false,
+  });
+  await phone.device.setForeground(false);
+  await endCall(phone, { phoneNumber: UNKNOWN_NUMBER });
+  await expect.poll(phone.device.getNotifications, { timeout: 30_000 }).toHaveLength(1);
+
+  await phone.activity.addExclusion({ type: "phone", value: UNKNOWN_NUMBER, label: null });
+
+  expect(phone.device.getNotifications()).toEqual([]);
 });

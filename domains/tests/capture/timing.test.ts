@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { DEFAULT_CAPTURE_RULE } from "../../capture/captureRule";
-import { isSameCall } from "../../capture/isSameCall";
+import { findSameCall } from "../../capture/findSameCall";
 import { getScanStart, isInCaptureScope } from "../../capture/scanWindow";
 import { getSyncDeferral, isPromptDue } from "../../capture/summaryPrompt";
 import { getNextOccurrence } from "../../shared/localTime";
@@ -92,6 +92,6 @@ describe("a manual entry and a captured call", () => {
     ["are an hour apart", { startedAt: NOW - HOUR_MS }, false],
     ["are close, but the call began after the entry", { startedAt: NOW + 1000 }, false],
   ])("%s", (_description, fields, isSame) => {
-    expect(isSameCall(manual, createCall(fields))).toBe(isSame);
+    expect(findSameCall(manual, [createCall(fields)]) !== undefined).toBe(isSame);
   });
 });

@@ -1,5 +1,6 @@
+import { minBy } from "es-toolkit/array/minBy";
 import type { Interaction } from "../interactions/interaction";
-import { MINUTE_MS } from "../shared/durations";
+import { MINUTE_MS, SECOND_MS } from "../shared/durations";
 import { getEndedAt } from "../interactions/getEndedAt";
 
 /** A member enters times from memory. */
@@ -9,8 +10,7 @@ const hasSameCounterpart = (manual: Interaction, captured: Interaction): boolean
   (manual.counterpartE164 !== null && manual.counterpartE164 === captured.counterpartE164) ||
   (manual.matchedRecordId !== null && manual.matchedRecordId === captured.matchedRecordId);
 
-/** Tests whether a call that was logged by hand describes a call from the call log. */
-export const isSameCall = (manual: Interaction, captured: Interaction): boolean =>
+const canBeSameCall = (manual: Interaction, captured: Interaction): boolean =>
   manual.kind === "call" &&
   captured.kind === "call" &&
   (manual.direction === "missed") === (captured.direction === "missed") &&
@@ -19,3 +19,20 @@ export const isSameCall = (manual: Interaction, captured: Interaction): boolean 
   captured.startedAt <= manual.capturedAt &&
   captured.startedAt <= getEndedAt(manual) + TIME_TOLERANCE_MS &&
   manual.startedAt <= getEndedAt(captured) + TIME_TOLERANCE_MS;
+
+const getDifferenceMs = (manual: Interaction, captured: Interaction): number =>
+  Math.abs(manual.startedAt - captured.startedAt) +
+  Math.abs(manual.durationSec - captured.durationSec) * SECOND_MS;
+
+/**
+ * Returns the call-log call that a manual entry describes. An unanswered call and its redial are
+ * both within the tolerance, so the closest in start and duration is chosen.
+ */
+export const findSameCall = (
+  manual: Interaction,
+  capturedCalls: Interaction[],
+): Interaction | undefined =>
+  minBy(
+    capturedCalls.filter((captured) => canBeSameCall(manual, captured)),
+    (captured) => getDifferenceMs(manual, captured),
+  );
