@@ -24,7 +24,7 @@ const printInstructions = (team: Team): void => {
   console.log(`
 Ringnote is running. Ctrl-C stops it. Logs are in build/.
 
-  Browser preview  ${getOrigin(DEV_ADDRESS, "preview")}  (add ?platform=ios for the iOS flow)
+  Browser preview  ${getOrigin(DEV_ADDRESS, "preview")}  (add ?device=ios for the iOS flow)
   Phone            exp://${DEV_ADDRESS.host}:${getPort(DEV_ADDRESS, "metro")}
   Control page     ${getOrigin(DEV_ADDRESS, "control")}
 

@@ -15,9 +15,11 @@ import { openConsentPopup } from "./openConsentPopup";
 
 const address = { host: location.hostname, portBase: Number(location.port) - PORT_OFFSETS.preview };
 
+// The parameter is not named `platform`, which Metro answers with the manifest of a phone app.
 const options: PreviewOptions = globalThis.previewOptions ?? {
-  platform: new URLSearchParams(location.search).get("platform") === "ios" ? "ios" : "android",
-  pushToken: `browser-preview-${Date.now()}`,
+  platform: new URLSearchParams(location.search).get("device") === "ios" ? "ios" : "android",
+  // APNs accepts only 64 hexadecimal digits.
+  pushToken: Date.now().toString(16).padEnd(64, "0"),
 };
 
 let clockOffsetMs = 0;

@@ -14,14 +14,16 @@ export type SlackUserKey = "rep" | "secondRep" | "thirdRep" | "manager" | "admin
 
 export type Slack = FakeSlackTeam & { userIds: Record<SlackUserKey, string> };
 
+export const getSlackRequestUrl = ({ settings }: DevServer["context"]): string =>
+  `${settings.functionsBaseUrl}/${slackBotEndpoint.functionName}`;
+
 /** Creates a Slack team with a user for each member of `team`. Ringnote is not installed in it. */
 export const createSlackTeam = (
   { context, fakes }: DevServer,
   team: Team,
   name = "Fernhill",
 ): Slack => {
-  const requestUrl = `${context.settings.functionsBaseUrl}/${slackBotEndpoint.functionName}`;
-  const slackTeam = fakes.slack.createTeam({ name, requestUrl });
+  const slackTeam = fakes.slack.createTeam({ name, requestUrl: getSlackRequestUrl(context) });
   const addMember = ({ displayName, email }: Member): string =>
     slackTeam.addUser({ name: displayName, email });
   const userIds = {

@@ -63,3 +63,8 @@ export const findCompetitor = <Competitor extends CompetitorNames>(
   competitors.find((competitor) =>
     listSpellings(competitor).some((known) => foldSearchText(known) === foldSearchText(name)),
   );
+
+export const isNamedIn = (text: string, competitor: CompetitorNames): boolean =>
+  listSpellings(competitor).some((spelling) =>
+    foldSearchText(text).includes(foldSearchText(spelling)),
+  );

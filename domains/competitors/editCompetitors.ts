@@ -25,13 +25,20 @@ const removeRepeatedAliases = (competitor: TrackedCompetitor): TrackedCompetitor
   return { ...competitor, aliases };
 };
 
-/** Adds or replaces `competitor`. Each spelling belongs to at most one competitor. */
+/**
+ * Adds or replaces `competitor`. Each spelling belongs to at most one competitor. A previous name
+ * becomes an alias, so that a rename loses no mention.
+ */
 export const saveCompetitor = (
   competitors: TrackedCompetitor[],
   competitor: TrackedCompetitor,
 ): TrackedCompetitor[] => {
   const others = removeCompetitor(competitors, competitor.id);
-  const saved = removeRepeatedAliases(competitor);
+  const previousName = competitors.find(({ id }) => id === competitor.id)?.name ?? competitor.name;
+  const saved = removeRepeatedAliases({
+    ...competitor,
+    aliases: [...competitor.aliases, previousName],
+  });
   if (others.length >= MAX_COMPETITOR_COUNT) {
     throw new OperationError("competitor_limit_reached", { limit: MAX_COMPETITOR_COUNT });
   }

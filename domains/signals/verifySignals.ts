@@ -1,8 +1,4 @@
-import {
-  MAX_COMPETITOR_NAME_LENGTH,
-  findCompetitor,
-  listSpellings,
-} from "../competitors/competitor";
+import { MAX_COMPETITOR_NAME_LENGTH, findCompetitor, isNamedIn } from "../competitors/competitor";
 import { foldSearchText } from "../shared/searchText";
 import { quoteSentence } from "./excerpt";
 import type { CompetitorNames, MessageDirection, MessageSignal } from "./signal";
@@ -24,10 +20,9 @@ const verifySignal = (signal: MessageSignal, source: Source): MessageSignal | nu
   const name = signal.competitor?.trim() ?? "";
   if (foldSearchText(name) === "" || name.length > MAX_COMPETITOR_NAME_LENGTH) return null;
   const competitor = findCompetitor(source.trackedCompetitors, name) ?? { name, aliases: [] };
-  const isNamed = listSpellings(competitor).some((spelling) =>
-    foldSearchText(excerpt).includes(foldSearchText(spelling)),
-  );
-  return isNamed ? { kind, confidence, ...quote, competitor: competitor.name } : null;
+  return isNamedIn(excerpt, competitor)
+    ? { kind, confidence, ...quote, competitor: competitor.name }
+    : null;
 };
 
 /** Keeps the model's `signals` that `source` supports: one for each kind and competitor. */

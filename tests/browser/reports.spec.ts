@@ -1,10 +1,12 @@
 import type { Team } from "@ringnote/dev/seed/createTeam";
+import { removeMemberOperation } from "@ringnote/domains/accounts/operations";
 import { getReportOperation } from "@ringnote/domains/reports/operations";
 import { DAY_MS, HOUR_MS } from "@ringnote/domains/shared/durations";
 import { getInteractionCollection } from "@ringnote/functions/core/documents";
 import { expect, test, type BrowserServer } from "../support/browserFixtures";
 import { buildLoggedInteraction } from "../support/buildLoggedInteraction";
 import type { Phone } from "../support/createPhoneDriver";
+import { getButton, getChoice } from "../support/locators";
 
 /** Stores two calls of Sam and one of Ingrid, and waits until reports count them. */
 const storeCalls = async (server: BrowserServer, team: Team) => {
@@ -78,6 +80,23 @@ test("acceptance check 10: a rep sees only their own figures, and a manager sees
   await expect(
     managerPhone.page.getByRole("button", { name: "Ingrid Sollis · 1 ·" }),
   ).toBeVisible();
+});
+
+test("the member filter returns to the whole team when that member is removed", async ({
+  server,
+  team,
+  phone,
+  page,
+}) => {
+  await storeCalls(server, team);
+  await phone.signIn(team.manager, { path: "reports" });
+  await getButton(page, "Whole team").click();
+  await getChoice(page, team.thirdRep.displayName).click();
+  await expect(page.getByText("Nothing to report yet")).toBeVisible();
+
+  await server.call(removeMemberOperation, team.admin, { memberId: team.thirdRep.id });
+
+  await expect(getActivityCount(phone, 3)).toBeVisible();
 });
 
 test("a figure opens the rows behind it, which share as CSV", async ({ server, team, phone }) => {

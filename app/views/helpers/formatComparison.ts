@@ -1,15 +1,9 @@
 import type { DateRange } from "@ringnote/domains/shared/dateRange";
-import { HOUR_MS, SECOND_MS } from "@ringnote/domains/shared/durations";
+import { roundResponseTime } from "@ringnote/domains/shared/roundDuration";
 import { getPercentChange } from "@ringnote/domains/shared/getPercentChange";
 import { parseISO } from "date-fns/parseISO";
 import { t } from "../../i18n";
-import {
-  formatDate,
-  formatDuration,
-  formatNumber,
-  formatRoundedDuration,
-  formatWeekday,
-} from "../../i18n/formatters";
+import { formatDate, formatNumber, formatWeekday } from "../../i18n/formatters";
 import type { ColorName } from "../theme/colors";
 
 export type Comparison = { detail: string; detailColor?: ColorName };
@@ -59,8 +53,8 @@ export const compareWithPrevious = (
   };
 };
 
-/** "1 h 40 min", and whole hours or days from ten hours up. */
+/** "1 h 40 min", "20 h", "3 days" */
 export const formatResponseTime = (durationMs: number): string =>
-  durationMs < 10 * HOUR_MS
-    ? formatDuration(durationMs / SECOND_MS)
-    : formatRoundedDuration(durationMs);
+  roundResponseTime(durationMs)
+    .map(({ unit, count }) => t(`common.time.${unit}`, { count }))
+    .join(" ");

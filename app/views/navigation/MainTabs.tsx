@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +18,7 @@ import { useOpenedPath } from "./useOpenedPath";
 
 const LABEL_LINE_HEIGHT = 15;
 const BAR_HEIGHT_WITHOUT_LABEL = 39;
+const BADGE_CHARACTER_WIDTH = 5;
 const MIN_BOTTOM_PADDING = 6;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -39,6 +40,13 @@ export const MainTabs = (): ReactElement => {
   const alertsBadge = useAlertsBadge();
   const moreBadge = useSuggestionsBadge();
   useOpenedPath();
+
+  // A badge is anchored at its end, so a longer text would cover the icon.
+  const getBadgeOptions = (text: string | undefined): BottomTabNavigationOptions => ({
+    tabBarBadge: text,
+    tabBarBadgeStyle: [styles.badge, { color: colors.onError, end: -2 - BADGE_CHARACTER_WIDTH * (text?.length ?? 0) }],
+  });
+
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
@@ -51,15 +59,14 @@ export const MainTabs = (): ReactElement => {
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: true,
         tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: [styles.badge, { color: colors.onError }],
         tabBarStyle: [styles.bar, { height: barHeight }],
       })}
     >
       <Tabs.Screen name="Activity" component={ActivityScreen} />
       <Tabs.Screen name="Briefing" component={BriefingScreen} />
-      <Tabs.Screen name="Alerts" component={AlertsScreen} options={{ tabBarBadge: alertsBadge }} />
+      <Tabs.Screen name="Alerts" component={AlertsScreen} options={getBadgeOptions(alertsBadge)} />
       <Tabs.Screen name="Reports" component={ReportsScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} options={{ tabBarBadge: moreBadge }} />
+      <Tabs.Screen name="More" component={MoreScreen} options={getBadgeOptions(moreBadge)} />
     </Tabs.Navigator>
   );
 };
@@ -67,5 +74,5 @@ export const MainTabs = (): ReactElement => {
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, elevation: 0 },
   label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: LABEL_LINE_HEIGHT },
-  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10, end: -7 },
+  badge: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 10 },
 });

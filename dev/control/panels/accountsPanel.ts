@@ -1,6 +1,8 @@
 import { formatInviteCode } from "@ringnote/domains/accounts/inviteCode";
 import { readDocuments } from "@ringnote/functions/core/documents";
 import { getInviteCodeQuery } from "@ringnote/functions/features/workspaces/inviteCodes";
+import { getSlackRequestUrl } from "../../seed/connectSlack";
+import { seedCustomers } from "../../seed/customers";
 import { listAuthEmails } from "../../stack/authEmails";
 import { defineAction, type ControlContext, type ControlPanelFactory } from "../panel";
 
@@ -18,6 +20,18 @@ const openLatestLink = async (
   await fetch(url);
 };
 
+/** Gives a new workspace something to connect to. `admin` owns every record of the org. */
+const createCompanyServices = (
+  { context, fakes }: ControlContext,
+  admin: { name: string; email: string },
+): void => {
+  const org = fakes.salesforce.createOrg({ admin });
+  const ownerId = org.adminUserId;
+  seedCustomers(org, { rep: ownerId, secondRep: ownerId, thirdRep: ownerId }, context.getTime());
+  const requestUrl = getSlackRequestUrl(context);
+  fakes.slack.createTeam({ name: `${admin.name}’s team`, requestUrl }).addUser(admin);
+};
+
 export const createAccountsPanel: ControlPanelFactory = async (control) => {
   const emails = await listAuthEmails(control);
   const [invite] = await readDocuments(
@@ -33,6 +47,14 @@ export const createAccountsPanel: ControlPanelFactory = async (control) => {
           newPassword: { label: "New password, for a reset", defaultValue: "another-password" },
         },
         run: ({ email, newPassword }) => openLatestLink(control, email, newPassword),
+      }),
+      defineAction({
+        label: "Create a Salesforce org and a Slack team",
+        fields: {
+          name: { label: "For a new admin named", defaultValue: "Alex Moreau" },
+          email: { label: "Email", defaultValue: "alex@oakline.example" },
+        },
+        run: (admin) => createCompanyServices(control, admin),
       }),
     ],
     tables: [

@@ -34,6 +34,21 @@ export const createMailPanel: ControlPanelFactory = async ({
         },
       }),
       defineAction({
+        label: "Send an email",
+        fields: {
+          account,
+          to: { label: "To", defaultValue: CUSTOMERS.priya.email },
+          subject: { label: "Subject", defaultValue: "Pricing" },
+          text: { label: "Text", defaultValue: "Here is how we compare with Brightpath." },
+        },
+        run: ({ account, to, ...email }) => {
+          providers.forEach(({ mail }) =>
+            mail.deliver(account, { ...email, from: account, to: [to] }),
+          );
+          return runSchedule();
+        },
+      }),
+      defineAction({
         label: "Throttle the next requests",
         fields: { account },
         run: ({ account }) =>

@@ -1,5 +1,10 @@
 import { createHash } from "node:crypto";
-import { listSpellings, type TrackedCompetitor } from "@ringnote/domains/competitors/competitor";
+import {
+  findCompetitor,
+  isNamedIn,
+  listSpellings,
+  type TrackedCompetitor,
+} from "@ringnote/domains/competitors/competitor";
 import { detectSignals } from "@ringnote/domains/signals/detectSignals";
 import type { Message, MessageSignal } from "@ringnote/domains/signals/signal";
 import type { ModelResult } from "./analysis";
@@ -19,14 +24,29 @@ export const getMessageSignals = (
   competitors: TrackedCompetitor[],
 ): MessageSignal[] => {
   if (!modelResult) return detectSignals(message, competitors);
+  const { signals, trackedSpellings } = modelResult;
 
-  const addedSpellings = competitors
+  // The model reports an alias under the competitor's name, and the alias can be removed since.
+  const text = `${message.subject ?? ""} ${message.body}`;
+  const modelSignals = signals.filter(({ competitor: name }) => {
+    if (name === undefined) return true;
+    return isNamedIn(text, findCompetitor(competitors, name) ?? { name, aliases: [] });
+  });
+
+  // It also reports only one spelling of a competitor, so the loss of that one can uncover another.
+  const hasLostMention =
+    modelSignals.length < signals.length ||
+    signals.some(
+      ({ competitor: name = "" }) =>
+        trackedSpellings.includes(name) && !findCompetitor(competitors, name),
+    );
+  const searchedSpellings = competitors
     .flatMap(listSpellings)
-    .filter((spelling) => !modelResult.trackedSpellings.includes(spelling))
+    .filter((spelling) => hasLostMention || !trackedSpellings.includes(spelling))
     .map((name) => ({ name, aliases: [] }));
-  if (addedSpellings.length === 0) return modelResult.signals;
-  const addedSignals = detectSignals(message, addedSpellings).filter(
+  if (searchedSpellings.length === 0) return modelSignals;
+  const addedSignals = detectSignals(message, searchedSpellings).filter(
     ({ kind }) => kind === "competitor_mention",
   );
-  return [...modelResult.signals, ...addedSignals];
+  return [...modelSignals, ...addedSignals];
 };

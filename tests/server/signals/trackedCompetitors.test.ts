@@ -12,6 +12,7 @@ import { expect, vi } from "vitest";
 import { test } from "./signalFixtures";
 
 const NEW_COMPETITOR = { id: null, name: "Veltrix", aliases: [] };
+const BRIGHTPATH = { id: "brightpath", name: "Brightpath", aliases: ["BP Suite"] };
 const MERGE = { sourceId: "corvane", targetId: "brightpath" };
 
 test("adding a competitor recounts stored messages without a request or an alert", async ({
@@ -38,6 +39,35 @@ test("the schedule resumes a recount over several pages", async ({ server, team,
   await server.takeChanges();
   await server.runJobs("resumeRecounts");
   expect(await signals.readCounts()).toEqual({ Veltrix: 1 });
+});
+
+test("a rename keeps the mentions of the previous name", async ({ server, team, signals }) => {
+  await signals.receive("Brightpath called.");
+  await server.call(saveCompetitorOperation, team.admin, { ...BRIGHTPATH, name: "Lumora" });
+  expect(await signals.readCounts()).toEqual({ Lumora: 1 });
+});
+
+test("removing an alias removes its mentions", async ({ server, team, signals }) => {
+  await signals.receive("BP Suite called.");
+  await signals.receive("Brightpath called.");
+  await server.call(saveCompetitorOperation, team.admin, { ...BRIGHTPATH, aliases: [] });
+  expect(await signals.readCounts()).toEqual({ Brightpath: 1 });
+});
+
+test("a message still counts by its second spelling when the first is removed", async ({
+  server,
+  team,
+  signals,
+}) => {
+  const added = { ...NEW_COMPETITOR, aliases: ["VX Cloud"] };
+  await server.call(saveCompetitorOperation, team.admin, added);
+  await signals.receive("Veltrix called. VX Cloud is cheaper.");
+  const [mention] = await signals.listMentions();
+  const renamed = { ...added, id: mention!.competitorId, name: "Lumora" };
+  await server.call(saveCompetitorOperation, team.admin, renamed);
+  // The second save removes the alias that the rename added.
+  await server.call(saveCompetitorOperation, team.admin, renamed);
+  expect(await signals.readCounts()).toEqual({ Lumora: 1 });
 });
 
 test("a merge counts a message that names both once", async ({ server, team, signals }) => {

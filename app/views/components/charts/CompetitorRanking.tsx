@@ -21,6 +21,10 @@ export const CompetitorRanking = ({
 }: CompetitorRankingProps): ReactElement => {
   const navigation = useNavigation();
   const maxCount = Math.max(1, competitors[0]?.customerCount ?? 0);
+  // A previous period without any mention, such as before the first import, would mark them all "New".
+  const hasPreviousCounts = competitors.some(
+    ({ previousCustomerCount }) => previousCustomerCount > 0,
+  );
   return (
     <>
       {competitors.map((competitor) => {
@@ -33,7 +37,7 @@ export const CompetitorRanking = ({
             label={name}
             value={formatNumber(customerCount)}
             fraction={customerCount / maxCount}
-            detail={formatChange(customerCount, previousCustomerCount)}
+            detail={hasPreviousCounts ? formatChange(customerCount, previousCustomerCount) : null}
             caption={hasSideCounts ? sideCounts : undefined}
             onPress={() =>
               navigation.navigate("CompetitorDetail", {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../../i18n";
 import { Chip } from "../Chip";
@@ -10,16 +10,25 @@ type MemberFilterProps = { memberId: string | null; onChange: (memberId: string 
 export const MemberFilter = ({ memberId, onChange }: MemberFilterProps): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   const wholeTeam = { value: null, label: t("reports.wholeTeam") };
-  const members = useTeamMembers() ?? [];
+  const members = useTeamMembers();
   const options = [
     wholeTeam,
-    ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
+    ...(members ?? []).map(({ id, displayName }) => ({ value: id, label: displayName })),
   ];
-  const { label } = options.find(({ value }) => value === memberId) ?? wholeTeam;
+  const selected = options.find(({ value }) => value === memberId);
+  const isMemberRemoved = members !== undefined && selected === undefined;
+
+  useEffect(() => {
+    if (isMemberRemoved) onChange(null);
+  }, [isMemberRemoved, onChange]);
 
   return (
     <View style={styles.filter}>
-      <Chip label={label} trailingIcon="chevron-down" onPress={() => setIsOpen(true)} />
+      <Chip
+        label={(selected ?? wholeTeam).label}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         isVisible={isOpen}
         title={t("reports.chooseMember")}

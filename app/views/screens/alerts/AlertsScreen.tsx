@@ -3,11 +3,11 @@ import { ALERT_KINDS, type AlertKind } from "@ringnote/domains/alerts/alert";
 import { useState, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { ChipGroup } from "../../components/ChipGroup";
-import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { TabHeader } from "../../components/TabHeader";
-import { AlertListScaffold } from "./AlertListScaffold";
 import { useOpenAlerts } from "../../hooks/useAlerts";
+import { AlertListScaffold } from "./AlertListScaffold";
+import { NoOpenAlerts } from "./NoOpenAlerts";
 
 const FILTERS = ["all", "buying", "risks", "competitors"] as const;
 type Filter = (typeof FILTERS)[number];
@@ -28,7 +28,6 @@ export const AlertsScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { items, isCountPartial, loadOlder } = useOpenAlerts();
   const [filter, setFilter] = useState<Filter>("all");
-  const openHandled = (): void => navigation.navigate("HandledAlerts");
   const hasOtherAlerts = filter !== "all" && !!items?.length;
 
   return (
@@ -42,7 +41,7 @@ export const AlertsScreen = (): ReactElement => {
               isOutlined
               icon="archive-check-outline"
               label={t("alerts.handled.title")}
-              onPress={openHandled}
+              onPress={() => navigation.navigate("HandledAlerts")}
             />
           }
         >
@@ -57,16 +56,9 @@ export const AlertsScreen = (): ReactElement => {
       items={items?.filter(({ alert }) => FILTER_KINDS[filter].includes(alert.kind))}
       loadOlder={loadOlder}
       emptyState={
-        <EmptyState
-          icon="check-circle-outline"
-          tone="success"
-          title={t("alerts.empty.title")}
-          message={t(hasOtherAlerts ? "alerts.empty.filtered" : "alerts.empty.all")}
-          action={
-            hasOtherAlerts
-              ? { label: t("alerts.empty.showAll"), onPress: () => setFilter("all") }
-              : { label: t("alerts.handled.open"), onPress: openHandled }
-          }
+        <NoOpenAlerts
+          isCompetitorFilter={filter === "competitors"}
+          onShowAll={hasOtherAlerts ? () => setFilter("all") : null}
         />
       }
     />

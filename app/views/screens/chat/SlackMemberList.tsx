@@ -18,7 +18,7 @@ export const SlackMemberList = (): ReactElement => {
   const linkedCount = members.filter(({ chatUserId }) => chatUserId !== null).length;
   return (
     <>
-      <SectionTitle title={t("chat.linkedCount", { linkedCount, memberCount: members.length })} />
+      <SectionTitle title={t("chat.linkedCount", { linkedCount, count: members.length })} />
       <RowGroup>
         {members.map((member) => (
           <Row

@@ -25,6 +25,8 @@ type CompetitorOverviewProps = {
 const compareMentions = (detail: CompetitorDetail, count: PeriodDays): Comparison => {
   const difference = detail.customerCount - detail.previousCustomerCount;
   if (difference === 0) return { detail: t("reports.comparison.same", { count }) };
+  if (detail.previousCustomerCount === 0)
+    return { detail: t("reports.comparison.zero", { count }) };
   const change = t(difference > 0 ? "reports.change.up" : "reports.change.down", {
     value: formatNumber(Math.abs(difference)),
   });

@@ -7,8 +7,8 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { PeriodControl } from "../../components/charts/PeriodControl";
 import { DetailScaffold } from "../../components/DetailScaffold";
-import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
+import { NoTrackedCompetitors } from "../../components/NoTrackedCompetitors";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SkeletonCards } from "../../components/Skeleton";
@@ -39,18 +39,7 @@ export const CompetitorsScreen = ({
       if (error) return <ErrorState error={error} onRetry={refetch} />;
       return <SkeletonCards cardCount={1} bodyHeight={160} />;
     }
-    if (data.competitors.length === 0) {
-      const action = { label: t("competitors.empty.untrackedAction"), onPress: openTracked };
-      return (
-        <EmptyState
-          icon="sword-cross"
-          tone="tertiary"
-          title={t("competitors.empty.untrackedTitle")}
-          message={t(`competitors.empty.${isAdmin ? "untrackedAdmin" : "untrackedMember"}`)}
-          action={isAdmin ? action : undefined}
-        />
-      );
-    }
+    if (data.competitors.length === 0) return <NoTrackedCompetitors />;
     const hasMentions = data.competitors.some(({ customerCount }) => customerCount > 0);
     return (
       <>

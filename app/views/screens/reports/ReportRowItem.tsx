@@ -51,6 +51,8 @@ const getFigures = (
   }
 };
 
+const preventLineBreaks = (text: string): string => text.replaceAll(" ", "\u00a0");
+
 type ReportRowItemProps = {
   row: ReportRow;
   scope: ReportScope;
@@ -69,7 +71,11 @@ export const ReportRowItem = ({
   const subtitle =
     row.type === "account"
       ? null
-      : joinDetails(row.company, scope.memberId === null && row.memberName);
+      : joinDetails(
+          row.type === "opportunity" && row.stage,
+          row.company,
+          scope.memberId === null && preventLineBreaks(row.memberName),
+        );
 
   const openTarget = (): void => {
     if (row.type === "lead") navigation.navigate("Record", { recordId: row.recordId });

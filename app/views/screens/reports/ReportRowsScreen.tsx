@@ -46,7 +46,7 @@ export const ReportRowsScreen = ({
 
   const renderPlaceholder = (): ReactElement => {
     if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
-    const action = { label: t("reports.rows.emptyAction"), onPress: navigation.goBack };
+    const action = { label: t("common.goBack"), onPress: navigation.goBack };
     return <EmptyState icon="chart-box-outline" title={t("reports.rows.empty")} action={action} />;
   };
 

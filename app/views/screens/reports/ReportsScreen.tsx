@@ -37,11 +37,12 @@ import { toReportTable } from "./reportCsv";
 import { ResponsesCard } from "./ResponsesCard";
 
 const isReportEmpty = ({ activity, attention, leads, pipeline }: Report): boolean =>
-  !pipeline &&
+  !pipeline?.stages.length &&
   activity.count + activity.previousCount + attention.waitingCount + leads.openCount === 0;
 
 const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }): ReactElement => {
   const navigation = useNavigation();
+  const { member } = useMembership();
   const shareCsv = useShareCsv();
   const { periodDays } = scope;
   const openMembers = (): void => navigation.navigate("MemberActivity", { periodDays });
@@ -50,15 +51,17 @@ const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }):
   const cardProps = { report, periodDays, openRows };
 
   if (isReportEmpty(report)) {
+    const isTeammateReport = scope.memberId !== null && scope.memberId !== member.id;
+    const action = {
+      label: t("reports.empty.action"),
+      onPress: () => navigation.navigate("Connections"),
+    };
     return (
       <EmptyState
         icon="chart-box-outline"
         title={t("reports.empty.title")}
         message={t("reports.empty.message")}
-        action={{
-          label: t("reports.empty.action"),
-          onPress: () => navigation.navigate("Connections"),
-        }}
+        action={isTeammateReport ? undefined : action}
       />
     );
   }
@@ -88,7 +91,7 @@ const ReportCards = ({ report, scope }: { report: Report; scope: ReportScope }):
 
 export const ReportsScreen = (): ReactElement => {
   const { queryClient } = useRuntime();
-  const { member } = useMembership();
+  const { member, workspace } = useMembership();
   const isOffline = useIsOffline();
   const now = useCurrentTime();
   const [periodDays, setPeriodDays] = useState<PeriodDays>(7);
@@ -142,6 +145,9 @@ export const ReportsScreen = (): ReactElement => {
           message={getErrorMessage(error)}
           action={{ label: t("common.retry"), onPress: refetch }}
         />
+      )}
+      {report && !workspace.crmConnected && !error && !isOffline && !isReportEmpty(report) && (
+        <Banner tone="warning" icon="cloud-alert-outline" title={t("reports.noCrm.title")} message={t("reports.noCrm.message")} />
       )}
       {report && <ReportCards report={report} scope={scope} />}
       {!report && (error ? <ErrorState error={error} onRetry={refetch} /> : <ChartsSkeleton />)}

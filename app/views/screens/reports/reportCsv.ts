@@ -5,6 +5,7 @@ import { MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { getDeviceDate } from "@ringnote/domains/shared/localTime";
 import { lightFormat } from "date-fns/lightFormat";
 import { t } from "../../../i18n";
+import { getDirectionLabel } from "../../helpers/describeRow";
 
 const COLUMNS = t("reports.csv", { returnObjects: true });
 
@@ -114,6 +115,7 @@ const getCells = (row: ReportRow): Record<string, CsvRow[number]> => {
       [COLUMNS.amount]: row.amount,
       [COLUMNS.currency]: row.currencyCode,
       [COLUMNS.closeDate]: row.closeDate,
+      [COLUMNS.stage]: row.stage,
     };
   }
   return {
@@ -121,6 +123,7 @@ const getCells = (row: ReportRow): Record<string, CsvRow[number]> => {
     [COLUMNS.kind]: t(`reports.kinds.${row.kind}`),
     [COLUMNS.time]: lightFormat(row.startedAt, "yyyy-MM-dd HH:mm"),
     ...(row.type !== "activity" && { [COLUMNS.minutes]: toMinutes(row.durationMs) }),
+    [COLUMNS.direction]: getDirectionLabel(row.kind, row.direction),
   };
 };
 

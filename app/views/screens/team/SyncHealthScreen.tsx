@@ -1,11 +1,13 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import {
   getCrmStatusOperation,
   getSyncHealthOperation,
   retryAllFailedOperation,
 } from "@ringnote/domains/crmConnection/operations";
+import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { sumBy } from "es-toolkit/math/sumBy";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
 import { Button } from "../../components/Button";
@@ -28,6 +30,8 @@ import type { RootScreenProps } from "../../navigation/types";
 import { ApiUsageCard } from "./ApiUsageCard";
 import { MemberHealthRow } from "./MemberHealthRow";
 
+const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+
 export const SyncHealthScreen = ({ navigation }: RootScreenProps<"SyncHealth">): ReactElement => {
   const members = useTeamMembers();
   const isCrmReady = getCrmState(useMembership().workspace) === "connected";
@@ -36,6 +40,15 @@ export const SyncHealthScreen = ({ navigation }: RootScreenProps<"SyncHealth">):
   const crmStatus = useOperationQuery(getCrmStatusOperation, {});
   const retry = useOperationMutation(retryAllFailedOperation, [getSyncHealthOperation]);
   const failedCount = sumBy(health.data ?? [], (row) => row.failedCount);
+
+  // A retry, a link or a reconnect changes the counts some seconds after it returns.
+  const { refetch } = health;
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(() => void refetch({ cancelRefetch: false }), REFRESH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [refetch]),
+  );
 
   const retryAll = (): Promise<void> =>
     retry

@@ -33,13 +33,17 @@ import { SPACING } from "../../theme/metrics";
 
 const RoleRow = ({ member }: { member: Member }): ReactElement => {
   const isViewer = useMembership().member.id === member.id;
+  const hasOtherAdmin = useTeamMembers()?.some(
+    ({ id, role }) => role === "admin" && id !== member.id,
+  );
   const roleChange = useOperationMutation(setMemberRoleOperation);
   const [isChoosing, setIsChoosing] = useState(false);
 
   const changeRole = async (role: Role): Promise<void> => {
     if (role === member.role) return;
+    // The server refuses the last admin's change, so a confirmation would be for nothing.
     const isConfirmed =
-      !isViewer ||
+      !(isViewer && hasOtherAdmin) ||
       (await confirmAction({
         title: t("team.member.stepDownTitle"),
         message: t("team.member.stepDownMessage"),

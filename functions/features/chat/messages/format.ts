@@ -3,7 +3,7 @@ import { getRecordName, type CrmRecord } from "@ringnote/domains/crm/crmRecord";
 import { joinDetails } from "@ringnote/domains/shared/joinDetails";
 import { countDaysBetween, getLocalDate } from "@ringnote/domains/shared/localTime";
 import { formatAmount } from "@ringnote/domains/shared/money";
-import { roundDuration } from "@ringnote/domains/shared/roundDuration";
+import { roundResponseTime } from "@ringnote/domains/shared/roundDuration";
 import { truncateText } from "@ringnote/domains/shared/truncateText";
 import type { KnownBlock } from "@slack/types";
 import { capitalize } from "es-toolkit";
@@ -51,12 +51,13 @@ export const formatTime = (instant: number, { member }: Recipient): string =>
     timeZone: member.timezone,
   });
 
-/** The largest unit of `durationMs`: "25 min", "6 h", "3 days". */
-export const formatDuration = (durationMs: number): string => {
-  const { unit, count } = roundDuration(durationMs);
-  if (unit === "days") return formatCount(count, "day");
-  return `${count} ${unit === "hours" ? "h" : "min"}`;
-};
+/** "1 h 40 min", "20 h", "3 days" */
+export const formatResponseTime = (durationMs: number): string =>
+  roundResponseTime(durationMs)
+    .map(({ unit, count }) =>
+      unit === "days" ? formatCount(count, "day") : `${count} ${unit === "hours" ? "h" : "min"}`,
+    )
+    .join(" ");
 
 /** Returns the bold `name`, linked to the Salesforce record `recordId`, and then `details`. */
 export const buildCrmLine = (

@@ -21,7 +21,7 @@ import {
 } from "../../../providers/slack/blocks";
 import { buildBold, buildLines, type Line } from "../../../providers/slack/richText";
 import { describeAttention } from "../../reports/describeAttention";
-import { buildList, formatDate, formatDuration, formatMoney, shortenText } from "./format";
+import { buildList, formatDate, formatResponseTime, formatMoney, shortenText } from "./format";
 
 const MAX_ROW_COUNT = 10;
 const FULL_BAR_LENGTH = 10;
@@ -81,8 +81,8 @@ const formatKeyFigures = ({
     medianMs === null
       ? "No replies to measure"
       : joinDetails(
-          formatDuration(medianMs),
-          previousMedianMs !== null && `was ${formatDuration(previousMedianMs)}`,
+          formatResponseTime(medianMs),
+          previousMedianMs !== null && `was ${formatResponseTime(previousMedianMs)}`,
         );
   const pipelineTotal = pipeline
     ? joinDetails(
