@@ -6,6 +6,7 @@ import { createMatchedFields } from "../capture/matchFields";
 import {
   editEntry,
   ENTRY_DEFAULTS,
+  isExemptFromRematch,
   isOnlyOnPhone,
   toTombstone,
   type Entry,
@@ -129,6 +130,7 @@ export const createRowActions = (context: MemberContext, data: MemberData): RowA
       const numbers = new Set([...record.phonesE164, ...(rowNumber ? [rowNumber] : [])]);
 
       const isFromSameNumber = (entry: Entry): boolean => {
+        if (isExemptFromRematch(entry, context.getMembership().captureRule)) return false;
         const { counterpartE164, matchState, syncState } = entry.interaction;
         const isOpen = isOnlyOnPhone(entry) && matchState !== "matched" && syncState !== "ignored";
         return isOpen && counterpartE164 !== null && numbers.has(counterpartE164);

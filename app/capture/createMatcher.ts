@@ -9,7 +9,13 @@ import { chunk } from "es-toolkit/array/chunk";
 import { uniq } from "es-toolkit/array/uniq";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { MemberContext } from "../runtime/memberContext";
-import { isOnlyOnPhone, queueWrite, type Entry, type EntryStore } from "../outbox/entry";
+import {
+  isExemptFromRematch,
+  isOnlyOnPhone,
+  queueWrite,
+  type Entry,
+  type EntryStore,
+} from "../outbox/entry";
 import { createMatchedFields, matchRecords, pickMatchFields } from "./matchFields";
 import type { RecordCache } from "./recordCache";
 import type { RecordChoices } from "./recordChoices";
@@ -25,12 +31,6 @@ export type Matcher = {
 const isWithheldFromLookup = ({ ignoreReason }: Entry): boolean =>
   ignoreReason === "excluded" || ignoreReason === "other_sim";
 
-const needsLookup = (entry: Entry, includeUnmatched: boolean): boolean => {
-  const { matchState, isDeleted } = entry.interaction;
-  if (!isOnlyOnPhone(entry) || isDeleted || isWithheldFromLookup(entry)) return false;
-  return matchState === "unresolved" || (includeUnmatched && matchState === "unmatched");
-};
-
 const applyRecords = (entry: Entry, records: CrmRecord[]): Entry => {
   const fields = matchRecords(records);
   if (isEqual(fields, pickMatchFields(entry.interaction))) return entry;
@@ -44,6 +44,13 @@ export const createMatcher = (
   choices: RecordChoices,
 ): Matcher => {
   const mutex = new Mutex();
+
+  const needsLookup = (entry: Entry, includeUnmatched: boolean): boolean => {
+    const { matchState, isDeleted } = entry.interaction;
+    if (!isOnlyOnPhone(entry) || isDeleted || isWithheldFromLookup(entry)) return false;
+    if (isExemptFromRematch(entry, context.getMembership().captureRule)) return false;
+    return matchState === "unresolved" || (includeUnmatched && matchState === "unmatched");
+  };
 
   const lookUpNumbers = async (phonesE164: string[], includeUnmatched: boolean): Promise<void> => {
     const result = await context.callOperation(lookUpPhoneNumbersOperation, { phonesE164 });

@@ -1,3 +1,4 @@
+import type { CaptureRule } from "@ringnote/domains/capture/captureRule";
 import type { IgnoreReason } from "@ringnote/domains/capture/ignoreReason";
 import { isFromPhone } from "@ringnote/domains/crmSync/syncRules";
 import { DUE_IMMEDIATELY, type Interaction } from "@ringnote/domains/interactions/interaction";
@@ -67,6 +68,12 @@ export const mayLeavePhone = (interaction: Interaction): boolean =>
 
 /** A pending write may have reached the server without being acknowledged. */
 export const isOnlyOnPhone = (entry: Entry): boolean => !entry.isOnServer && !entry.pendingWrite;
+
+/** True for an unmatched row that a new record must not log: the workspace has turned its kind off. */
+export const isExemptFromRematch = ({ interaction, isEdited }: Entry, rule: CaptureRule): boolean =>
+  interaction.matchState === "unmatched" &&
+  !isEdited &&
+  !(interaction.kind === "text" ? rule.logTexts : rule.logCalls);
 
 /** True for an upload that the server may still return as unmatched. */
 export const awaitsMatchConfirmation = (entry: Entry): boolean =>

@@ -1,15 +1,6 @@
-import { getCaptureRuleReference } from "@ringnote/functions/core/documents";
 import { HOUR_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
 import { expect, vi } from "vitest";
-import { endCall, PRIYA, test as phoneTest, UNKNOWN_NUMBER } from "./phoneFixtures";
-
-const test = phoneTest.extend("enableTexts", ({ server, team, phone }) => async () => {
-  await getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts: true });
-  await vi.waitUntil(
-    () => phone.runtime.session.getState().membership?.captureRule.logTexts,
-    30_000,
-  );
-});
+import { endCall, PRIYA, test, UNKNOWN_NUMBER } from "./phoneFixtures";
 
 test("a matched call logs with zero taps after 30 minutes", async ({
   server,
@@ -48,10 +39,10 @@ test("personal and ignored calls stay on the phone", async ({ phone, listUploads
 
 test("a text is uploaded only from a matched number", async ({
   phone,
-  enableTexts,
+  setLogTexts,
   listUploads,
 }) => {
-  await enableTexts();
+  await setLogTexts(true);
 
   for (const phoneNumber of ["43105", "BANK", PRIYA.phoneE164]) {
     await phone.device.addText({ phoneNumber, body: `From ${phoneNumber}` });
@@ -131,8 +122,8 @@ test("a deleted call is removed from the server and never captured again", async
   expect(phone.getState().rows).toEqual([]);
 });
 
-test("a call is captured while the SMS store is unreadable", async ({ phone, enableTexts }) => {
-  await enableTexts();
+test("a call is captured while the SMS store is unreadable", async ({ phone, setLogTexts }) => {
+  await setLogTexts(true);
   vi.spyOn(phone.device.adapters.phoneHistory, "readTexts").mockRejectedValue(new Error("Denied"));
 
   await phone.device.addCall({ phoneNumber: PRIYA.phone });
@@ -142,9 +133,9 @@ test("a call is captured while the SMS store is unreadable", async ({ phone, ena
 
 test("a new text does not cancel the rescan for a call's late row", async ({
   phone,
-  enableTexts,
+  setLogTexts,
 }) => {
-  await enableTexts();
+  await setLogTexts(true);
   await phone.device.addText({ phoneNumber: "BANK", body: "Code", isSilent: true });
   const scan = phone.device.requestScan();
   await phone.waitForState(({ rows }) => rows.length === 1);

@@ -79,6 +79,30 @@ test("an unmatched call matches when the record index changes", async ({
   );
 });
 
+test("an unmatched text stays on the phone once the workspace stops logging texts", async ({
+  server,
+  team,
+  crm,
+  phone,
+  setLogTexts,
+  listUploads,
+}) => {
+  await setLogTexts(true);
+  await phone.device.addText({ phoneNumber: UNKNOWN_NUMBER, body: "Hello", isSilent: true });
+  await phone.activity.refresh();
+  await setLogTexts(false);
+  crm.org.insertRecord("Contact", {
+    LastName: "Ames",
+    Phone: UNKNOWN_NUMBER,
+    OwnerId: crm.userIds.rep,
+  });
+  await refreshCrmData(server.context, team.workspaceId);
+
+  await phone.activity.refresh();
+
+  expect(await listUploads()).toEqual([]);
+});
+
 test("creating a lead logs every unmatched call from its number", async ({
   server,
   team,

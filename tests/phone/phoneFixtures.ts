@@ -1,6 +1,11 @@
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
-import { getInteractionCollection, readDocuments } from "@ringnote/functions/core/documents";
+import {
+  getCaptureRuleReference,
+  getInteractionCollection,
+  readDocuments,
+} from "@ringnote/functions/core/documents";
 import type { FakeCall } from "@ringnote/dev/device/createFakePhoneHistory";
+import { vi } from "vitest";
 import { createTestPhone, type TestPhone } from "../support/createTestPhone";
 import { test as serverTest } from "../support/serverFixtures";
 
@@ -34,6 +39,14 @@ export const test = serverTest
       () =>
         readDocuments(getInteractionCollection(server.context, team.workspaceId)),
   )
+  /** Resolves once the phone has received the rule. */
+  .extend("setLogTexts", ({ server, team, phone }) => async (logTexts: boolean) => {
+    await getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts });
+    await vi.waitUntil(
+      () => phone.runtime.session.getState().membership?.captureRule.logTexts === logTexts,
+      30_000,
+    );
+  })
   /** Lets the phone upload and the server sync, and returns the Tasks that Ringnote created. */
   .extend("syncTasks", ({ server, crm, phone }) => async () => {
     await phone.activity.refresh();
