@@ -1,4 +1,7 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -44,7 +47,10 @@ export const MainTabs = (): ReactElement => {
   // A badge is anchored at its end, so a longer text would cover the icon.
   const getBadgeOptions = (text: string | undefined): BottomTabNavigationOptions => ({
     tabBarBadge: text,
-    tabBarBadgeStyle: [styles.badge, { color: colors.onError, end: -2 - BADGE_CHARACTER_WIDTH * (text?.length ?? 0) }],
+    tabBarBadgeStyle: [
+      styles.badge,
+      { color: colors.onError, end: -2 - BADGE_CHARACTER_WIDTH * (text?.length ?? 0) },
+    ],
   });
 
   return (

@@ -25,6 +25,12 @@ export const NoOpenAlerts = ({
     ? { label: t("alerts.empty.showAll"), onPress: onShowAll }
     : { label: t("alerts.handled.open"), onPress: () => navigation.navigate("HandledAlerts") };
   return (
-    <EmptyState icon="check-circle-outline" tone="success" title={t("alerts.empty.title")} message={t(onShowAll ? "alerts.empty.filtered" : "alerts.empty.all")} action={action} />
+    <EmptyState
+      icon="check-circle-outline"
+      tone="success"
+      title={t("alerts.empty.title")}
+      message={t(onShowAll ? "alerts.empty.filtered" : "alerts.empty.all")}
+      action={action}
+    />
   );
 };

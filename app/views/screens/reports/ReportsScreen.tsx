@@ -147,7 +147,12 @@ export const ReportsScreen = (): ReactElement => {
         />
       )}
       {report && !workspace.crmConnected && !error && !isOffline && !isReportEmpty(report) && (
-        <Banner tone="warning" icon="cloud-alert-outline" title={t("reports.noCrm.title")} message={t("reports.noCrm.message")} />
+        <Banner
+          tone="warning"
+          icon="cloud-alert-outline"
+          title={t("reports.noCrm.title")}
+          message={t("reports.noCrm.message")}
+        />
       )}
       {report && <ReportCards report={report} scope={scope} />}
       {!report && (error ? <ErrorState error={error} onRetry={refetch} /> : <ChartsSkeleton />)}
