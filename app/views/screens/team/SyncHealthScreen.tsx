@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { getCrmState } from "@ringnote/domains/crmConnection/crmStatus";
 import {
   getCrmStatusOperation,
@@ -7,7 +7,7 @@ import {
 } from "@ringnote/domains/crmConnection/operations";
 import { SECOND_MS } from "@ringnote/domains/shared/durations";
 import { sumBy } from "es-toolkit/math/sumBy";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { t } from "../../../i18n";
 import { formatNumber } from "../../../i18n/formatters";
 import { Button } from "../../components/Button";
@@ -30,25 +30,18 @@ import type { RootScreenProps } from "../../navigation/types";
 import { ApiUsageCard } from "./ApiUsageCard";
 import { MemberHealthRow } from "./MemberHealthRow";
 
-const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+/** A retry, a link or a reconnect changes the counts some seconds after it returns. */
+const REFETCH_INTERVAL_MS = 10 * SECOND_MS;
 
 export const SyncHealthScreen = ({ navigation }: RootScreenProps<"SyncHealth">): ReactElement => {
   const members = useTeamMembers();
   const isCrmReady = getCrmState(useMembership().workspace) === "connected";
   const isOffline = useIsOffline();
-  const health = useOperationQuery(getSyncHealthOperation, {});
+  const refetchIntervalMs = useIsFocused() ? REFETCH_INTERVAL_MS : undefined;
+  const health = useOperationQuery(getSyncHealthOperation, {}, { refetchIntervalMs });
   const crmStatus = useOperationQuery(getCrmStatusOperation, {});
   const retry = useOperationMutation(retryAllFailedOperation, [getSyncHealthOperation]);
   const failedCount = sumBy(health.data ?? [], (row) => row.failedCount);
-
-  // A retry, a link or a reconnect changes the counts some seconds after it returns.
-  const { refetch } = health;
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(() => void refetch({ cancelRefetch: false }), REFRESH_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [refetch]),
-  );
 
   const retryAll = (): Promise<void> =>
     retry
