@@ -54,9 +54,20 @@ const isLeftForPhone = (interaction: Interaction): boolean =>
   isFromPhone(interaction) &&
   interaction.crmActivityId === null;
 
+/** A phone captures texts until it has loaded the rule that turned them off. */
+const isLateText = (interaction: Interaction, textsDisabledAt: number): boolean =>
+  interaction.kind === "text" &&
+  interaction.crmActivityId === null &&
+  interaction.startedAt > textsDisabledAt;
+
 /** True for a due interaction that the server must not keep. `stored` is the unchanged document. */
-export const isExpired = (stored: Interaction, member: Member | null): boolean =>
+export const isExpired = (
+  stored: Interaction,
+  member: Member | null,
+  textsDisabledAt: number,
+): boolean =>
   stored.startedAt < (member?.captureAfter ?? 0) ||
+  isLateText(stored, textsDisabledAt) ||
   (isLeftForPhone(stored) && stored.nextAttemptAt !== DUE_IMMEDIATELY);
 
 const getUnmatchedResult = (interaction: Interaction, now: number): SyncResult =>

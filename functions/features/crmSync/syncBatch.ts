@@ -4,7 +4,7 @@ import type { Interaction } from "@ringnote/domains/interactions/interaction";
 import { partition } from "es-toolkit";
 import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import type { ServerContext } from "../../core/context";
-import { getInteractionCollection } from "../../core/documents";
+import { getCaptureRuleReference, getInteractionCollection } from "../../core/documents";
 import type { Lease } from "../../core/lease";
 import { MAX_COLLECTION_SIZE } from "../../providers/salesforce/client";
 import { attemptSync, type Attempt } from "./attemptSync";
@@ -33,6 +33,15 @@ const readDueSnapshots = async (
     : [];
 };
 
+/** Returns the time of the capture rule's last change while texts are off, and otherwise Infinity. */
+const readTextsDisabledAt = async (
+  context: ServerContext,
+  workspaceId: string,
+): Promise<number> => {
+  const rule = await getCaptureRuleReference(context, workspaceId).get();
+  return rule.updateTime && !rule.data()?.logTexts ? rule.updateTime.toMillis() : Infinity;
+};
+
 const toStoredResult = ({ interaction, matchFields, result }: Attempt): SyncResult =>
   result === "delete"
     ? result
@@ -51,11 +60,14 @@ export const syncBatch = async (
   if (snapshots.length === 0) return;
 
   const due = snapshots.map((snapshot) => snapshot.data());
-  const [participation, initialState] = await Promise.all([
+  const [participation, initialState, textsDisabledAt] = await Promise.all([
     readParticipation(context, workspaceId, due),
     readConnectionState(context, workspaceId),
+    due.some(({ kind }) => kind === "text") ? readTextsDisabledAt(context, workspaceId) : Infinity,
   ]);
-  const kept = due.filter((stored) => !isExpired(stored, findMember(participation, stored)));
+  const kept = due.filter(
+    (stored) => !isExpired(stored, findMember(participation, stored), textsDisabledAt),
+  );
   const [toMatch, others] = partition(kept, needsMatch);
   const candidates = [
     ...(await matchInteractions(context, workspaceId, participation, toMatch)),

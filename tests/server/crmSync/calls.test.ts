@@ -1,9 +1,16 @@
 import { CUSTOMERS } from "@ringnote/dev/seed/customerData";
 import { removeFromCrmOperation } from "@ringnote/domains/crmConnection/operations";
 import { DAY_MS, MINUTE_MS } from "@ringnote/domains/shared/durations";
-import { getMemberCollection } from "@ringnote/functions/core/documents";
+import { getCaptureRuleReference, getMemberCollection } from "@ringnote/functions/core/documents";
 import { describe, expect } from "vitest";
-import { test } from "../../support/syncFixtures";
+import { test as syncTest } from "../../support/syncFixtures";
+
+const test = syncTest.extend(
+  "setLogTexts",
+  ({ server, team }) =>
+    (logTexts: boolean) =>
+      getCaptureRuleReference(server.context, team.workspaceId).update({ logTexts }),
+);
 
 const FOLLOW_UP = { outcome: "follow_up", followUpDate: "2027-06-01" } as const;
 
@@ -51,11 +58,30 @@ describe("logging", () => {
     ]);
   });
 
-  test("a text is a plain Task with its body", async ({ sync }) => {
+  test("a text is a plain Task with its body", async ({ sync, setLogTexts }) => {
+    await setLogTexts(true);
     await sync.log({ kind: "text", direction: "inbound", summary: "See you at 3" });
     expect(sync.listTasks()).toMatchObject([
       { Subject: "Text from Priya Raman", TaskSubtype: "Task", Description: "See you at 3" },
     ]);
+  });
+
+  test("a text that arrived after texts were turned off is dropped", async ({
+    sync,
+    setLogTexts,
+  }) => {
+    await setLogTexts(false);
+    const id = await sync.log({ kind: "text", startedAt: Date.now() + MINUTE_MS });
+    expect([await sync.read(id), sync.listTasks()]).toEqual([undefined, []]);
+  });
+
+  test("a text that arrived before texts were turned off is logged", async ({
+    sync,
+    setLogTexts,
+  }) => {
+    await setLogTexts(false);
+    await sync.log({ kind: "text", startedAt: Date.now() - MINUTE_MS });
+    expect(sync.listTasks()).toHaveLength(1);
   });
 
   test("a call from before the member deleted their data is dropped", async ({
