@@ -91,7 +91,7 @@ export const ReportRowItem = ({
       title={row.name}
       titleLineCount={2}
       subtitle={subtitle}
-      subtitleLineCount={2}
+      subtitleLineCount={3}
       accessibilityLabel={joinDetails(row.name, subtitle, value, detail)}
       leading={
         row.type !== "opportunity" && (
