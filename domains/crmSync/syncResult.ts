@@ -54,9 +54,10 @@ const isLeftForPhone = (interaction: Interaction): boolean =>
   isFromPhone(interaction) &&
   interaction.crmActivityId === null;
 
-/** A phone captures texts until it has loaded the rule that turned them off. */
+/** A phone captures texts until it loads the rule that turned them off. A manual entry is exempt. */
 const isLateText = (interaction: Interaction, textsDisabledAt: number): boolean =>
   interaction.kind === "text" &&
+  interaction.source === "device" &&
   interaction.crmActivityId === null &&
   interaction.startedAt > textsDisabledAt;
 

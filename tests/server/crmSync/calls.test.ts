@@ -84,6 +84,15 @@ describe("logging", () => {
     expect(sync.listTasks()).toHaveLength(1);
   });
 
+  test("a text that is logged by hand while texts are off is logged", async ({
+    sync,
+    setLogTexts,
+  }) => {
+    await setLogTexts(false);
+    await sync.log({ kind: "text", source: "manual", startedAt: Date.now() + MINUTE_MS });
+    expect(sync.listTasks()).toHaveLength(1);
+  });
+
   test("a call from before the member deleted their data is dropped", async ({
     sync,
     server,
