@@ -1,6 +1,6 @@
 import { orderBy } from "es-toolkit";
 import type { InteractionKind } from "../interactions/interaction";
-import type { DateRange } from "../shared/dateRange";
+import type { LedgerEntry } from "./ledger";
 import type { AccountScore } from "./report";
 import { selectEntries, type ReportInput } from "./reportInput";
 
@@ -13,9 +13,9 @@ const ENGAGEMENT_WEIGHTS: Record<InteractionKind, number> = {
 
 type Engagement = { name: string; score: number; countedKeys: Set<string> };
 
-const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagement> => {
+const sumByAccount = (entries: LedgerEntry[]): Map<string, Engagement> => {
   const accounts = new Map<string, Engagement>();
-  for (const { kind, party, activityKey } of selectEntries(input, range)) {
+  for (const { kind, party, activityKey } of entries) {
     if (party.accountId === null) continue;
     const engagement = accounts.get(party.accountId) ?? {
       name: "",
@@ -31,16 +31,18 @@ const sumByAccount = (input: ReportInput, range: DateRange): Map<string, Engagem
   return accounts;
 };
 
-/** Returns each account with activity in the period, highest first. Shared activity counts once. */
-export const computeAccountScores = (input: ReportInput): AccountScore[] => {
-  const previous = sumByAccount(input, input.period.previous);
-  const scores = [...sumByAccount(input, input.period.current)].map(
-    ([accountId, { name, score }]) => ({
-      accountId,
-      name,
-      score,
-      previousScore: previous.get(accountId)?.score ?? 0,
-    }),
+/** Returns the accounts with activity in the period, highest first. Shared activity counts once. */
+export const computeAccountScores = (input: ReportInput, maxCount = Infinity): AccountScore[] => {
+  const scores = [...sumByAccount(selectEntries(input, input.period.current))].map(
+    ([accountId, { name, score }]) => ({ accountId, name, score }),
   );
-  return orderBy(scores, ["score", "name"], ["desc", "asc"]);
+  const topScores = orderBy(scores, ["score", "name"], ["desc", "asc"]).slice(0, maxCount);
+  const topIds = new Set<string | null>(topScores.map(({ accountId }) => accountId));
+  const previous = sumByAccount(
+    selectEntries(input, input.period.previous).filter(({ party }) => topIds.has(party.accountId)),
+  );
+  return topScores.map((account) => ({
+    ...account,
+    previousScore: previous.get(account.accountId)?.score ?? 0,
+  }));
 };

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import type { Member } from "../accounts/member";
 import { type DateRange, toTimeRange } from "../shared/dateRange";
 import type { LedgerEntry } from "./ledger";
@@ -26,7 +27,8 @@ export const createRangeTest = (
   members: ScopeMember[],
   range: DateRange,
 ): ((memberId: string, instant: number) => boolean) => {
-  const timeRanges = new Map(members.map(({ id, timezone }) => [id, toTimeRange(range, timezone)]));
+  const getTimeRange = memoize((timezone: string) => toTimeRange(range, timezone));
+  const timeRanges = new Map(members.map(({ id, timezone }) => [id, getTimeRange(timezone)]));
   return (memberId, instant) => {
     const timeRange = timeRanges.get(memberId);
     return timeRange !== undefined && instant >= timeRange.startAt && instant < timeRange.endAt;

@@ -14,10 +14,8 @@ export const readCompetitorReport = async (
   caller: Member,
   scope: ReportScope,
 ): Promise<CompetitorReport> => {
-  const [entries, settings] = await Promise.all([
-    readPeriodEntries(context, caller, scope),
-    readCompetitorSettings(context, caller.workspaceId),
-  ]);
+  const entries = await readPeriodEntries(context, caller, scope);
+  const settings = await readCompetitorSettings(context, caller.workspaceId);
   const competitors = settings.competitors.map(({ id, name }) => {
     const { current, previous } = selectCompetitor(entries, id);
     return { id, name, ...countMentions(current, previous) };

@@ -13,7 +13,7 @@ import {
 import type { ServerContext } from "../../core/context";
 import { getOpportunityCollection, readDocuments } from "../../core/documents";
 import { readOpenLeads } from "./leadStore";
-import { readReportInput, readScopeMembers } from "./reportScope";
+import { readReportInput, resolveScope } from "./reportScope";
 
 const readOpportunityRows = async (
   context: ServerContext,
@@ -21,7 +21,7 @@ const readOpportunityRows = async (
   query: ReportRowsQuery,
 ): Promise<ReportRow[]> => {
   const collection = getOpportunityCollection(context, caller.workspaceId);
-  const members = await readScopeMembers(context, caller, query);
+  const { members } = await resolveScope(context, caller, query);
   const opportunities = await readDocuments(
     query.stage ? collection.where("stage", "==", query.stage) : collection,
   );
@@ -34,7 +34,8 @@ const readAllRows = async (
   query: ReportRowsQuery,
 ): Promise<ReportRow[]> => {
   if (query.list === "opportunities") return readOpportunityRows(context, caller, query);
-  const input = await readReportInput(context, caller, query);
+  const scope = await resolveScope(context, caller, query);
+  const input = await readReportInput(context, caller.workspaceId, scope);
   switch (query.list) {
     case "activities":
       return listActivityRows(input, query);

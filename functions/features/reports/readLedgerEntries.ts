@@ -18,10 +18,10 @@ export const readLedgerEntries = async (
   ]);
 
   const changedIds = new Set(changes.map(({ id }) => id));
-  return sortEntries(
-    months
-      .flatMap((entries) => entries.filter(({ id }) => !changedIds.has(id)))
-      .concat(changedEntries)
-      .filter(({ startedAt, countsFrom }) => startedAt >= since && countsFrom <= now),
+  const isCounted = ({ startedAt, countsFrom }: LedgerEntry): boolean =>
+    startedAt >= since && countsFrom <= now;
+  const storedEntries = months.map((entries) =>
+    entries.filter((entry) => isCounted(entry) && !changedIds.has(entry.id)),
   );
+  return sortEntries(changedEntries.filter(isCounted).concat(...storedEntries));
 };

@@ -10,7 +10,7 @@ import { traceResponses } from "@ringnote/domains/reports/responses";
 import type { ServerContext } from "../../core/context";
 import { readOpenLeads } from "./leadStore";
 import { readPipelineFigures } from "./pipelineStore";
-import { readReportInput } from "./reportScope";
+import { readReportInput, resolveScope } from "./reportScope";
 
 const TOP_ACCOUNT_COUNT = 5;
 
@@ -20,10 +20,12 @@ export const readReport = async (
   caller: Member,
   scope: ReportScope,
 ): Promise<Report> => {
-  const input = await readReportInput(context, caller, scope);
-  const [leads, pipeline] = await Promise.all([
-    readOpenLeads(context, caller.workspaceId, input.members),
-    readPipelineFigures(context, caller.workspaceId, input.members, input.period),
+  const { workspaceId } = caller;
+  const resolved = await resolveScope(context, caller, scope);
+  const [input, leads, pipeline] = await Promise.all([
+    readReportInput(context, workspaceId, resolved),
+    readOpenLeads(context, workspaceId, resolved.members),
+    readPipelineFigures(context, workspaceId, resolved.members, resolved.period),
   ]);
   const history = traceResponses(input.entries);
   return {
@@ -33,6 +35,6 @@ export const readReport = async (
     responses: computeResponseFigures(input, history.responses),
     pipeline,
     leads: computeLeadFigures(input, leads),
-    topAccounts: computeAccountScores(input).slice(0, TOP_ACCOUNT_COUNT),
+    topAccounts: computeAccountScores(input, TOP_ACCOUNT_COUNT),
   };
 };
