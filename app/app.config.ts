@@ -49,7 +49,7 @@ export const createAppConfig = (environment: Environment, assetDirectory: string
   return {
     name: "Ringnote",
     slug: "ringnote",
-    version: "1.0.0",
+    version: "1.1.0",
     scheme: "ringnote",
     platforms: ["android", "ios"],
     orientation: "portrait",
