@@ -97,7 +97,8 @@ export const startEmulators = async (
       logPath,
       env: {
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
-        JAVA_TOOL_OPTIONS: "-Xmx1g -XX:+UseSerialGC",
+        // On two cores, the JVM's optimizing compiler takes more time than it saves.
+        JAVA_TOOL_OPTIONS: "-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1",
         METADATA_SERVER_DETECTION: "none",
         npm_config_offline: "true",
         RINGNOTE_HOST: address.host,
